@@ -1,0 +1,42 @@
+import type {ZodType} from 'zod';
+import type {Statement} from '../database/transaction';
+import {readAccess} from './AccessService';
+import type {ServiceContext} from './ServiceContext';
+
+export const SAVE_FAILED_MESSAGE =
+  "Couldn't save. Free some space and try again.";
+export const READ_ONLY_MESSAGE = 'Read-only. Subscribe to make changes.';
+
+/** A write that a rule turned down. Its message is for the user. */
+export class Refusal extends Error {}
+
+export interface Change<Value> {
+  schema: ZodType<Value>;
+  input: unknown;
+  /** For the few writes that go on after access has lapsed. */
+  isAllowedReadOnly?: boolean;
+  /** May read, and may throw a Refusal. No other write runs in between. */
+  plan(value: Value): Statement[] | Promise<Statement[]>;
+}
+
+/**
+ * The one way to change the database: check the input, check access, run one
+ * transaction. Rejects with a Refusal, or with SQLite's error once rolled back.
+ */
+export const write = <Value>(
+  context: ServiceContext,
+  change: Change<Value>,
+): Promise<void> =>
+  context.inTurn(async () => {
+    const checked = change.schema.safeParse(change.input);
+    if (!checked.success) {
+      throw new Refusal(checked.error.issues[0].message);
+    }
+    if (
+      !change.isAllowedReadOnly &&
+      (await readAccess(context)).status === 'expired'
+    ) {
+      throw new Refusal(READ_ONLY_MESSAGE);
+    }
+    await context.db.transact(await change.plan(checked.data));
+  });

@@ -1,0 +1,29 @@
+import {randomUUID} from 'node:crypto';
+import Sqlite from 'better-sqlite3';
+import {connectionOver} from '../src/database/Connection';
+import {prepareDatabase} from '../src/database/prepareDatabase';
+import {beginTrial} from '../src/services/AccessService';
+import {createServiceContext} from '../src/services/ServiceContext';
+
+export const executeOn =
+  sqlite =>
+  (sql, params = []) => {
+    const statement = sqlite.prepare(sql);
+    return statement.reader
+      ? {rows: statement.all(params), changes: 0}
+      : {rows: [], changes: statement.run(params).changes};
+  };
+
+/** A migrated database on its first day of trial. Move time with `clock.time`. */
+export const openTestDatabase = async (file = ':memory:') => {
+  const sqlite = new Sqlite(file);
+  const clock = {time: Date.parse('2027-03-01T09:00:00Z')};
+  const context = createServiceContext({
+    db: connectionOver(executeOn(sqlite)),
+    now: () => clock.time,
+    newId: randomUUID,
+  });
+  await prepareDatabase(context.db);
+  await beginTrial(context);
+  return {sqlite, clock, context};
+};

@@ -1,0 +1,3 @@
+// Hermes lacks these, so code that leans on them must fail here too.
+delete Intl.Segmenter;
+delete Intl.RelativeTimeFormat;
