@@ -1,0 +1,116 @@
+import {Fragment} from 'prosemirror-model';
+import type {Command} from 'prosemirror-state';
+import {runsToHtml} from '../../common/inlineHtml';
+import type {MarkTag} from '../../common/inlineHtml';
+import {EMPTY_LINE} from '../../common/pageLines';
+import type {Line} from '../../common/pageLines';
+import type {DocLine} from '../model/docLines';
+import {lineToNode} from '../model/lineNodes';
+import type {LineEdit, LineSpan} from '../model/lineSpan';
+import {cutSelection, shapeAfter, withContent} from './cutLines';
+import {lineCommand} from './lineCommand';
+import {isPlain} from './lineFormats';
+import {caretMarks} from './marks';
+
+// SQLite's text can hold neither NUL nor half of a surrogate pair.
+const storable = (html: string) =>
+  html.replace(/\0/g, '').replace(/[\ud800-\udfff]/gu, '\ufffd');
+
+/** A line that arrives inside a list or quote becomes part of it. */
+const settleInto = (target: DocLine, line: Line): DocLine => {
+  const node = lineToNode({...line, html: storable(line.html)});
+  if (isPlain(line)) {
+    return {...shapeAfter(target), node};
+  }
+  const {kind, item} = line;
+  const levelsAbove = (target.item?.depth ?? 1) - 1;
+  return {
+    kind,
+    node,
+    isQuoted: !!line.isQuoted || target.isQuoted,
+    item: item && {...item, depth: item.depth + levelsAbove},
+  };
+};
+
+/**
+ * Puts lines in place of the selection. Plain text runs on from the text on
+ * either side; a heading, item or quote among several keeps a line of its own.
+ */
+export const replaceSelected = (
+  span: LineSpan,
+  incoming: readonly Line[],
+): LineEdit => {
+  const {before, line, head, tail, after} = cutSelection(span);
+  const middle = incoming.map(each => settleInto(line, each));
+  const isInline = incoming.length === 1 && head.size + tail.size > 0;
+  const joinsHead = isInline || isPlain(incoming[0]);
+  const joinsTail = isInline || isPlain(incoming[incoming.length - 1]);
+
+  if (joinsHead) {
+    middle[0] = withContent(line, head.append(middle[0].node.content));
+  } else if (head.size > 0) {
+    middle.unshift(withContent(line, head));
+  }
+  const last = middle.length - 1;
+  const {content} = middle[last].node;
+  const caret = {line: before.length + last, offset: content.size};
+
+  if (tail.size > 0) {
+    // The rest of the line keeps its format; its tick, if it is all of it.
+    const shape =
+      head.size > 0 ? {...shapeAfter(line), kind: line.kind} : {...line};
+    const rest = {...shape, node: line.node, opensSection: false};
+    if (!joinsTail) {
+      middle.push(withContent(rest, tail));
+    } else if (last === 0) {
+      middle[0] = withContent(line, content.append(tail));
+    } else {
+      middle[last] = withContent(rest, content.append(tail));
+      if (head.size === 0 && joinsHead) {
+        middle[0] = {...middle[0], ...shapeAfter(line)};
+      }
+    }
+  }
+  return {lines: before.concat(middle, after), caret};
+};
+
+export const insertLines = (lines: readonly Line[]): Command =>
+  lineCommand(span => replaceSelected(span, lines));
+
+/** Removes the selection, joining the lines at its two ends. */
+export const deleteSelection = lineCommand(
+  span => replaceSelected(span, [EMPTY_LINE]),
+  ({from, to}) => from.line !== to.line || from.offset !== to.offset,
+);
+
+export const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
+/** Plain text as lines, with any line ending, blank lines and tabs kept. */
+export const textToLines = (
+  text: string,
+  marks: readonly MarkTag[] = [],
+): Line[] =>
+  text
+    .split(LINE_ENDING)
+    .map(row => ({kind: 'p', html: runsToHtml([{text: row, marks}])}));
+
+/** Inserts plain text, in the format at the caret. */
+export const insertText =
+  (text: string): Command =>
+  (state, dispatch) => {
+    const marks = caretMarks(state).map(mark => mark.type.name as MarkTag);
+    return insertLines(textToLines(text, marks))(state, dispatch);
+  };
+
+/** Breaks the line without starting a new paragraph or item. */
+export const insertLineBreak: Command = (state, dispatch) =>
+  lineCommand(span => {
+    const {before, line, head, tail, after} = cutSelection(span);
+    const {lineBreak} = state.schema.nodes;
+    const node = lineBreak.create(null, null, caretMarks(state));
+    const content = head.append(Fragment.from(node)).append(tail);
+    return {
+      lines: [...before, withContent(line, content), ...after],
+      caret: {line: before.length, offset: head.size + 1},
+    };
+  })(state, dispatch);
