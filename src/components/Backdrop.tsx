@@ -1,0 +1,45 @@
+import {useEffect, useState} from 'react';
+import type {ReactNode} from 'react';
+import {Animated, Platform, Pressable, StyleSheet} from 'react-native';
+import {captureBackKey} from '../native/backKey';
+
+const FADE_MS = 140;
+
+interface BackdropProps {
+  /** Android's Back, a screen reader's escape gesture, or Escape. */
+  onClose(): void;
+  onPress?(): void;
+  children: ReactNode;
+}
+
+const Backdrop = ({onClose, onPress, children}: BackdropProps) => {
+  const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => captureBackKey(onClose), [onClose]);
+
+  useEffect(() => {
+    const fade = Animated.timing(opacity, {
+      toValue: 1,
+      duration: FADE_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    fade.start();
+    return () => fade.stop();
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, {opacity}]}
+      onAccessibilityEscape={onClose}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        className="absolute inset-0 bg-backdrop"
+        onPress={onPress}
+      />
+      {children}
+    </Animated.View>
+  );
+};
+
+export default Backdrop;

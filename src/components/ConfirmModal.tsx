@@ -1,0 +1,44 @@
+import {useEffect} from 'react';
+import {dismissKeyboard} from '../native/keyboard';
+import {hasFailed} from '../utils/hasFailed';
+import DialogFrame from './DialogFrame';
+import Overlay from './Overlay';
+import Typography from './Typography';
+
+interface ConfirmModalProps {
+  title: string;
+  message: string;
+  actionLabel: string;
+  isDestructive?: boolean;
+  /** Return the mutation's promise: the dialog stays if it fails. */
+  onConfirm(): unknown;
+  onClose(): void;
+}
+
+const ConfirmModal = ({
+  message,
+  isDestructive = true,
+  onConfirm,
+  ...frame
+}: ConfirmModalProps) => {
+  useEffect(dismissKeyboard, []);
+
+  const handleAction = async () => {
+    if (!hasFailed(await onConfirm())) {
+      frame.onClose();
+    }
+  };
+
+  return (
+    <Overlay>
+      <DialogFrame
+        {...frame}
+        isDestructive={isDestructive}
+        onAction={handleAction}>
+        <Typography tone="softInk">{message}</Typography>
+      </DialogFrame>
+    </Overlay>
+  );
+};
+
+export default ConfirmModal;

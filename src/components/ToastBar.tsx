@@ -1,0 +1,55 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useStoreDispatch} from '../hooks/useStore';
+import {dismissToast} from '../store/toastsSlice';
+import type {Toast} from '../store/toastsSlice';
+import {SHADOWS} from '../theme/shadows';
+import Tappable from './Tappable';
+import Typography from './Typography';
+
+interface ToastBarProps {
+  toast: Toast;
+}
+
+const ToastBar = ({toast}: ToastBarProps) => {
+  const {id, message, durationMs, action} = toast;
+  const dispatch = useStoreDispatch();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibilityWithOptions?.(message, {
+      queue: true,
+    });
+    const timer = setTimeout(() => dispatch(dismissToast(id)), durationMs);
+    return () => clearTimeout(timer);
+  }, [dispatch, durationMs, id, message]);
+
+  return (
+    <View
+      role="alert"
+      // A mere notice lets taps through to what it covers.
+      pointerEvents={action ? 'auto' : 'none'}
+      className="min-h-12 flex-row items-center rounded-lg bg-ink"
+      style={SHADOWS.raised}>
+      <Typography
+        tone="surface"
+        numberOfLines={action && 2}
+        className="flex-1 px-4 py-3">
+        {message}
+      </Typography>
+      {action && (
+        <Tappable
+          className="justify-center self-stretch px-4"
+          onPress={() => {
+            dispatch(dismissToast(id));
+            action.onPress();
+          }}>
+          <Typography variant="label" tone="surface" className="underline">
+            {action.label}
+          </Typography>
+        </Tappable>
+      )}
+    </View>
+  );
+};
+
+export default ToastBar;

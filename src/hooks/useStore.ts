@@ -1,0 +1,5 @@
+import {useDispatch, useSelector} from 'react-redux';
+import type {Store, StoreState} from '../store/createStore';
+
+export const useStoreDispatch = useDispatch.withTypes<Store['dispatch']>();
+export const useStoreSelector = useSelector.withTypes<StoreState>();

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {themePreferenceSchema} from '../types/theme';
+import type {ThemePreference} from '../types/theme';
+
+// The only two things kept outside the database. Neither is worth failing for:
+// the theme falls back to the system's, and the database decides the trial.
+const THEME = 'theme';
+const HAS_LAUNCHED = 'hasLaunched';
+
+export const readThemeFlag = (): Promise<ThemePreference> =>
+  AsyncStorage.getItem(THEME)
+    .then(flag => themePreferenceSchema.parse(flag))
+    .catch(() => 'system');
+
+export const writeThemeFlag = (preference: ThemePreference) =>
+  AsyncStorage.setItem(THEME, preference);
+
+export const markLaunched = () =>
+  AsyncStorage.setItem(HAS_LAUNCHED, 'true').catch(() => {});

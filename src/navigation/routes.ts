@@ -1,0 +1,27 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Boards: undefined;
+  Lists: undefined;
+  Notebooks: undefined;
+  Focus: undefined;
+  Settings: undefined;
+};
+
+/** Routes carry ids, never records, so a screen always shows what is stored. */
+export type StackRoutes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  Notebook: {notebookId: string};
+  DeletedPages: {notebookId: string};
+  PageEditor: {pageId: string; find?: string; isNew?: boolean};
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
