@@ -1,11 +1,9 @@
-const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {getDefaultConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './src/theme/global.css',
+  // As in a browser, so that a class means the same size in both.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -8,6 +8,7 @@ const VARIANTS = {
   label: 'font-semibold text-[16px] leading-[22px]',
   body: 'font-regular text-[16px] leading-[22px]',
   caption: 'font-regular text-[14px] leading-[20px]',
+  tab: 'font-semibold text-[12px] leading-[16px]',
 };
 
 const TONES = {

@@ -1,0 +1,39 @@
+import {resolve} from 'node:path';
+import {defineConfig} from '@playwright/test';
+import {findChromium} from '../scripts/chromium';
+
+const root = resolve(__dirname, '..');
+const port = Number(process.env.E2E_PORT ?? 4173);
+const folder = resolve(root, process.env.E2E_DIR ?? 'dist/e2e');
+const where = `--outDir "${folder}/web"`;
+const serve = `npx vite preview --config web/vite.config.mts ${where} --port ${port} --strictPort`;
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: '.',
+  testIgnore: 'webkit/**',
+  outputDir: `${folder}/results`,
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 60_000,
+  expect: {timeout: 10_000},
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    isMobile: true,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+  webServer: {
+    command: process.env.E2E_NO_BUILD
+      ? serve
+      : `npm run build:web -- ${where} --logLevel error && ${serve}`,
+    cwd: root,
+    url: baseURL,
+    timeout: 300_000,
+  },
+});

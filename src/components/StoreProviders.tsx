@@ -1,0 +1,34 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import type {ReactNode} from 'react';
+import {Provider} from 'react-redux';
+import {useAccessWatch} from '../hooks/useAccessWatch';
+import {useStoreSelector} from '../hooks/useStore';
+import type {Store} from '../store/createStore';
+import OverlayHost from './OverlayHost';
+import PaletteProvider from './PaletteProvider';
+
+interface StoreProvidersProps {
+  store: Store;
+  children: ReactNode;
+}
+
+const Surroundings = ({children}: Pick<StoreProvidersProps, 'children'>) => {
+  const preference = useStoreSelector(state => state.theme);
+  useAccessWatch();
+  return (
+    <PaletteProvider preference={preference}>
+      <OverlayHost>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </OverlayHost>
+    </PaletteProvider>
+  );
+};
+
+/** All that a screen counts on once the database is open. */
+const StoreProviders = ({store, children}: StoreProvidersProps) => (
+  <Provider store={store}>
+    <Surroundings>{children}</Surroundings>
+  </Provider>
+);
+
+export default StoreProviders;

@@ -1,0 +1,49 @@
+import type {Connection} from '../database/Connection';
+import type {SqlReply, SqlRequest} from './databaseWorker.web';
+
+// A reloaded page may start before the old one has let go.
+const LOCK_WAIT_MS = 1500;
+
+let worker: Worker | undefined;
+
+/** The storage pool serves one tab, and a second one's failure would clear it. */
+const claimForThisTab = () =>
+  new Promise<void>((resolve, reject) => {
+    navigator.locks
+      .request('database', {signal: AbortSignal.timeout(LOCK_WAIT_MS)}, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(() =>
+        reject(
+          new Error('The app is open in another tab. Close it and try again.'),
+        ),
+      );
+  });
+
+const ask = <Result>(request: SqlRequest) =>
+  new Promise<Result>((resolve, reject) => {
+    const {port1, port2} = new MessageChannel();
+    port1.onmessage = ({data}: MessageEvent<SqlReply>) => {
+      port1.close();
+      if ('error' in data) {
+        reject(new Error(data.error));
+      } else {
+        resolve(data.result as Result);
+      }
+    };
+    worker?.postMessage(request, [port2]);
+  });
+
+export const openDatabase = async (): Promise<Connection> => {
+  if (!worker) {
+    await claimForThisTab();
+    worker = new Worker(new URL('./databaseWorker.web.ts', import.meta.url), {
+      type: 'module',
+    });
+  }
+  return {
+    query: (sql, params) => ask({sql, params}),
+    transact: statements => ask({statements}),
+  };
+};

@@ -1,0 +1,43 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {usePalette} from '../hooks/usePalette';
+import DeletedPagesScreen from '../screens/notebooks/DeletedPagesScreen';
+import NotebookScreen from '../screens/notebooks/NotebookScreen';
+import PageEditorScreen from '../screens/notebooks/PageEditorScreen';
+import HomeTabs from './HomeTabs';
+import type {StackRoutes} from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const ScreenStack = () => {
+  const {palette, isDark} = usePalette();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        primary: palette.accent,
+        background: palette.ground,
+        card: palette.surface,
+        text: palette.ink,
+        border: palette.line,
+        notification: palette.danger,
+      },
+    }),
+    [isDark, palette],
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Notebook" component={NotebookScreen} />
+        <Stack.Screen name="DeletedPages" component={DeletedPagesScreen} />
+        <Stack.Screen name="PageEditor" component={PageEditorScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default ScreenStack;
