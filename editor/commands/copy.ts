@@ -1,0 +1,54 @@
+import type {EditorState} from 'prosemirror-state';
+import {nestLines, normaliseLines} from '../../common/pageLines';
+import type {Line} from '../../common/pageLines';
+import {toLine} from '../model/docLines';
+import type {DocLine} from '../model/docLines';
+import {selectedSpan} from '../model/lineSpan';
+import {withContent} from './cutLines';
+import {PLAIN} from './lineFormats';
+
+/** The number that each numbered item shows. */
+const numbersOf = (lines: readonly DocLine[]) => {
+  const numbers = new Map<DocLine, number>();
+  nestLines<DocLine, DocLine>(lines, {
+    line: line => line,
+    item: (_, [line]) => line,
+    list: ({kind, start = 1}, items) => {
+      if (kind === 'number') {
+        items.forEach((line, index) => numbers.set(line, start + index));
+      }
+      return items[0];
+    },
+    quote: ([line]) => line,
+  });
+  return numbers;
+};
+
+/**
+ * The selection as lines. Words from inside one line come without its format,
+ * and a list that is copied from its middle keeps its numbers.
+ */
+export const copiedLines = (state: EditorState): Line[] => {
+  const {lines, from, to, isWholePage} = selectedSpan(state);
+  const copied = lines
+    .slice(from.line, to.line + 1)
+    .map((line, index, all) =>
+      withContent(
+        line,
+        line.node.content.cut(
+          index === 0 ? from.offset : 0,
+          index === all.length - 1 ? to.offset : undefined,
+        ),
+      ),
+    );
+
+  const last = copied.length - 1;
+  const start = numbersOf(lines).get(lines[from.line]) ?? 1;
+  if (copied[0].item && start !== 1) {
+    copied[0].item = {...copied[0].item, start};
+  }
+  if (!isWholePage && (last === 0 || to.offset === 0)) {
+    copied[last] = {...copied[last], ...PLAIN};
+  }
+  return normaliseLines(copied.map(toLine));
+};

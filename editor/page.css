@@ -1,0 +1,172 @@
+@import 'prosemirror-view/style/prosemirror.css';
+
+html {
+  -webkit-text-size-adjust: none;
+  text-size-adjust: none;
+  -webkit-tap-highlight-color: transparent;
+  background: var(--surface, transparent);
+  color: var(--ink);
+  caret-color: var(--accent);
+  font-family: 'Source Sans 3', system-ui, sans-serif;
+  line-height: 1.5;
+}
+
+/* Until the app has sent its colours, its own ground shows through. */
+html:not(.is-themed) body {
+  visibility: hidden;
+}
+
+body,
+p,
+h1,
+h2,
+h3,
+ul,
+ol,
+blockquote {
+  margin: 0;
+  padding: 0;
+}
+
+.ProseMirror {
+  box-sizing: border-box;
+  min-height: 100vh;
+  padding-block: 4px 96px;
+  outline: none;
+  tab-size: 4;
+}
+
+/* Gaps are padding, never margin, so that a section's edge doesn't change them. */
+.section {
+  padding-inline: 20px;
+}
+
+/* Skipped text is missing from the accessibility tree. */
+html:not(.is-read-aloud) .is-long > .section:not(.is-live) {
+  content-visibility: auto;
+}
+
+p {
+  padding-block: 0.2em;
+}
+
+h1,
+h2,
+h3 {
+  padding-block: 0.6em 0.15em;
+  line-height: 1.25;
+}
+
+h1 {
+  font-size: 1.5em;
+}
+
+h2 {
+  font-size: 1.28em;
+}
+
+h3 {
+  font-size: 1.1em;
+}
+
+[aria-placeholder] p::before {
+  content: 'Start writing';
+  position: absolute;
+  color: var(--softInk);
+  pointer-events: none;
+}
+
+blockquote {
+  padding-inline-start: 0.8em;
+  border-inline-start: 3px solid var(--accent);
+  color: var(--softInk);
+}
+
+/* The indent is the item's, not the list's, so each takes its own side. */
+li {
+  margin-inline-start: 1.6em;
+}
+
+li li li li {
+  margin-inline-start: min(1.6em, 6vw);
+}
+
+li::marker {
+  color: var(--softInk);
+}
+
+ol ol {
+  list-style-type: lower-alpha;
+}
+
+ol ol ol {
+  list-style-type: decimal;
+}
+
+li[data-checked] {
+  list-style: none;
+}
+
+li[data-checked] > div > p {
+  padding-block: max(0.2em, (44px - 1.5em) / 2);
+}
+
+li[data-checked='true'] > div > p {
+  color: var(--softInk);
+}
+
+[role='checkbox'] {
+  position: absolute;
+  top: 0;
+  inset-inline-end: 100%;
+  width: max(44px, 1.6em);
+  height: max(44px, 1.9em);
+  cursor: pointer;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+[aria-readonly='true'] [role='checkbox'] {
+  cursor: default;
+}
+
+[role='checkbox']::before,
+[aria-checked='true']::after {
+  content: '';
+  position: absolute;
+  top: calc(50% - 0.55em);
+  inset-inline-end: 0.5em;
+  box-sizing: border-box;
+  width: 1.1em;
+  height: 1.1em;
+}
+
+[role='checkbox']::before {
+  border: 0.1em solid var(--softInk);
+  border-radius: 0.28em;
+}
+
+[role='checkbox']:active::before {
+  opacity: 0.6;
+}
+
+[aria-checked='true']::before {
+  border-color: var(--accent);
+  background: var(--accent);
+}
+
+[aria-checked='true']::after {
+  background: var(--surface);
+  clip-path: polygon(18% 53%, 27% 44%, 42% 59%, 73% 27%, 82% 36%, 42% 77%);
+}
+
+.match {
+  border-radius: 2px;
+  background: var(--highlight);
+  color: var(--ink);
+}
+
+.match.is-current {
+  background: var(--accent);
+  color: var(--surface);
+}

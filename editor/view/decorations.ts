@@ -1,0 +1,51 @@
+import type {EditorState} from 'prosemirror-state';
+import {Decoration, DecorationSet} from 'prosemirror-view';
+import {findPlugin} from '../model/findMatches';
+import {sectionIndexAt} from '../model/places';
+
+/** From about 15,000 words, the browser may skip sections that are off screen. */
+const LONG_PAGE_SIZE = 90_000;
+/** Matches this far from the current one are screens away, and stay unmarked. */
+const MARKED_MATCHES = 300;
+
+export const isLongPage = ({doc}: EditorState): boolean =>
+  doc.content.size > LONG_PAGE_SIZE;
+
+/**
+ * The browser misplaces typing and selections in skipped text, so the sections
+ * at and beside the selection's ends, and at the page's ends, are always laid out.
+ */
+const liveSections = ({doc, selection}: EditorState): Decoration[] => {
+  const live = new Set(
+    [selection.from, selection.to]
+      .map(position => sectionIndexAt(doc, position))
+      .flatMap(index => [index - 1, index, index + 1])
+      .concat(0, doc.childCount - 1),
+  );
+  const decorations: Decoration[] = [];
+  doc.forEach(({nodeSize}, start, index) => {
+    if (live.has(index)) {
+      decorations.push(
+        Decoration.node(start, start + nodeSize, {class: 'is-live'}),
+      );
+    }
+  });
+  return decorations;
+};
+
+const matchMarks = (state: EditorState): Decoration[] => {
+  const {matches = [], current = 0} = findPlugin.getState(state) ?? {};
+  return matches
+    .slice(Math.max(current - MARKED_MATCHES, 0), current + MARKED_MATCHES)
+    .map(match =>
+      Decoration.inline(match.from, match.to, {
+        class: match === matches[current] ? 'match is-current' : 'match',
+      }),
+    );
+};
+
+export const pageDecorations = (state: EditorState): DecorationSet =>
+  DecorationSet.create(state.doc, [
+    ...(isLongPage(state) ? liveSections(state) : []),
+    ...matchMarks(state),
+  ]);

@@ -1,0 +1,140 @@
+import {keydownHandler} from 'prosemirror-keymap';
+import {TextSelection} from 'prosemirror-state';
+import type {Command} from 'prosemirror-state';
+import type {EditorProps, EditorView} from 'prosemirror-view';
+import {COMMANDS, inOneUndoStep} from '../commands/commandTable';
+import {deleteSelection, insertText, LINE_ENDING} from '../commands/insert';
+import {selectedLines} from '../commands/lineCommand';
+import {tickBoxes} from '../commands/lineFormats';
+import {pressBackspace, pressDelete, pressEnter} from '../commands/lineKeys';
+import {applyShortcut} from '../commands/shortcuts';
+import {selectedSpan} from '../model/lineSpan';
+
+const selectAll: Command = (state, dispatch) => {
+  const {doc} = state;
+  const {from} = TextSelection.atStart(doc);
+  const {to} = TextSelection.atEnd(doc);
+  dispatch?.(state.tr.setSelection(TextSelection.create(doc, from, to)));
+  return true;
+};
+
+const pressTab: Command = (state, dispatch) => {
+  const lines = selectedLines(selectedSpan(state));
+  if (lines.some(line => line.item)) {
+    COMMANDS.indent.run(state, dispatch);
+  } else if (state.selection.empty) {
+    insertText('\t')(state, dispatch);
+  }
+  return true;
+};
+
+const handleKeyDown = keydownHandler({
+  Enter: pressEnter,
+  'Shift-Enter': COMMANDS.lineBreak.run,
+  'Mod-Enter': inOneUndoStep(tickBoxes),
+  Backspace: pressBackspace,
+  'Shift-Backspace': pressBackspace,
+  'Mod-Backspace': pressBackspace,
+  'Alt-Backspace': pressBackspace,
+  Delete: pressDelete,
+  'Mod-Delete': pressDelete,
+  'Alt-Delete': pressDelete,
+  Tab: pressTab,
+  // Outside a list this moves focus, so the keyboard is never trapped.
+  'Shift-Tab': COMMANDS.outdent.run,
+  'Mod-]': COMMANDS.indent.run,
+  'Mod-[': COMMANDS.outdent.run,
+  'Mod-a': selectAll,
+  'Mod-b': COMMANDS.bold.run,
+  'Mod-i': COMMANDS.italic.run,
+  'Mod-u': COMMANDS.underline.run,
+  'Mod-Shift-x': COMMANDS.strike.run,
+  'Mod-Alt-1': COMMANDS.h1.run,
+  'Mod-Alt-2': COMMANDS.h2.run,
+  'Mod-Alt-3': COMMANDS.h3.run,
+  'Mod-Shift-7': COMMANDS.number.run,
+  'Mod-Shift-8': COMMANDS.bullet.run,
+  'Mod-Shift-9': COMMANDS.checkbox.run,
+  'Mod-Shift-b': COMMANDS.quote.run,
+  'Mod-\\': COMMANDS.clear.run,
+  'Mod-z': COMMANDS.undo.run,
+  'Mod-y': COMMANDS.redo.run,
+  'Mod-Shift-z': COMMANDS.redo.run,
+});
+
+const INPUT_COMMANDS: Record<string, Command | undefined> = {
+  deleteContentBackward: pressBackspace,
+  deleteWordBackward: pressBackspace,
+  deleteContentForward: pressDelete,
+  deleteWordForward: pressDelete,
+  formatBold: COMMANDS.bold.run,
+  formatItalic: COMMANDS.italic.run,
+  formatUnderline: COMMANDS.underline.run,
+  formatStrikeThrough: COMMANDS.strike.run,
+};
+
+const ENTER_COMMANDS: Record<string, Command | undefined> = {
+  insertParagraph: pressEnter,
+  insertLineBreak: COMMANDS.lineBreak.run,
+};
+
+const spansLines = ({state: {selection}}: EditorView) =>
+  !selection.$from.sameParent(selection.$to) ||
+  !selection.$from.parent.isTextblock;
+
+/** Hardware keys, and the input events that soft keyboards send in their place. */
+export const keyboardProps = (): EditorProps => {
+  let isEnterDown = false;
+
+  const commandFor = (view: EditorView, {inputType, data}: InputEvent) => {
+    if (inputType === 'insertText' && data) {
+      return LINE_ENDING.test(data) || spansLines(view)
+        ? insertText(data)
+        : undefined;
+    }
+    // On phones ProseMirror lets an Enter key through on purpose, and acts on
+    // what the browser does with it.
+    return (
+      INPUT_COMMANDS[inputType] ??
+      (isEnterDown ? undefined : ENTER_COMMANDS[inputType])
+    );
+  };
+
+  return {
+    handleKeyDown,
+    // A key typed over several lines would otherwise join them the generic way.
+    handleKeyPress: (view, {key}) =>
+      spansLines(view) &&
+      key !== 'Enter' &&
+      insertText(key)(view.state, view.dispatch),
+    handleDOMEvents: {
+      keydown: (_, event) => {
+        isEnterDown = event.keyCode === 13;
+      },
+      beforeinput: (view, event) => {
+        const command = event.cancelable && commandFor(view, event);
+        isEnterDown = false;
+        if (command && view.editable && command(view.state, view.dispatch)) {
+          event.preventDefault();
+        }
+      },
+      compositionstart: view => {
+        if (spansLines(view)) {
+          deleteSelection(view.state, view.dispatch);
+        }
+      },
+      compositionend: (view, {data}) => {
+        // The composed text reaches the state only after this event.
+        setTimeout(() => {
+          const tr =
+            data && !view.isDestroyed && !view.composing
+              ? applyShortcut(view.state)
+              : null;
+          if (tr) {
+            view.dispatch(tr);
+          }
+        });
+      },
+    },
+  };
+};

@@ -1,0 +1,69 @@
+import {Plugin} from 'prosemirror-state';
+import type {EditorState} from 'prosemirror-state';
+import {EditorView} from 'prosemirror-view';
+import type {ControlToApp} from '../../common/controlMessages';
+import {blockViews} from './blockViews';
+import {clipboardProps} from './clipboard';
+import {isLongPage, pageDecorations} from './decorations';
+import {keyboardProps} from './keyboard';
+import {CARET_MARGIN, handlePressBelowText} from './scrolling';
+
+interface PageViewOwner {
+  isEditable(): boolean;
+  onUpdate(before: EditorState, view: EditorView): void;
+  report(message: ControlToApp): void;
+}
+
+/** Commits a half-composed word. Losing focus is the one way that all engines do. */
+export const endComposition = (view: EditorView) => {
+  if (view.composing) {
+    view.dom.blur();
+    view.focus();
+  }
+};
+
+/** A section's two tokens and a paragraph's two. */
+const isBlank = ({doc}: EditorState) => doc.content.size === 4;
+
+export const createPageView = (
+  state: EditorState,
+  owner: PageViewOwner,
+): EditorView => {
+  const view: EditorView = new EditorView(document.body, {
+    state,
+    editable: owner.isEditable,
+    nodeViews: blockViews,
+    decorations: pageDecorations,
+    scrollMargin: CARET_MARGIN,
+    scrollThreshold: CARET_MARGIN,
+    attributes: current => ({
+      role: 'textbox',
+      'aria-label': 'Page text',
+      'aria-multiline': 'true',
+      'aria-readonly': String(!owner.isEditable()),
+      autocapitalize: 'sentences',
+      class: isLongPage(current) ? 'is-long' : '',
+      ...(isBlank(current) &&
+        owner.isEditable() && {'aria-placeholder': 'Start writing'}),
+    }),
+    handleDOMEvents: {mousedown: handlePressBelowText},
+    plugins: [
+      new Plugin({props: keyboardProps()}),
+      new Plugin({
+        props: clipboardProps(owner.report, () => endComposition(view)),
+      }),
+    ],
+    dispatchTransaction: tr => {
+      const before = view.state;
+      const after = before.apply(tr);
+      view.updateState(after);
+      if (after === before) {
+        // Only the size limit turns a transaction down.
+        owner.report({type: 'tooLarge'});
+      } else {
+        owner.onUpdate(before, view);
+      }
+    },
+  });
+  return view;
+};

@@ -1,0 +1,41 @@
+import {TextSelection} from 'prosemirror-state';
+import type {EditorView} from 'prosemirror-view';
+
+/** The room kept above and below the caret, in pixels. */
+export const CARET_MARGIN = 28;
+
+const caretRect = (view: EditorView) =>
+  view.coordsAtPos(view.state.selection.head);
+
+export const isCaretInView = (view: EditorView): boolean => {
+  const {top, bottom} = caretRect(view);
+  return top >= 0 && bottom <= window.innerHeight;
+};
+
+/** Brings a caret that is out of view to the middle. Needs no focus. */
+export const centreCaret = (view: EditorView) => {
+  if (!view.isDestroyed && !isCaretInView(view)) {
+    window.scrollBy(0, caretRect(view).top - window.innerHeight / 2);
+  }
+};
+
+export const positionAtCentre = (view: EditorView): number | undefined =>
+  view.posAtCoords({left: window.innerWidth / 2, top: window.innerHeight / 2})
+    ?.pos;
+
+/** A press on the blank space under the text puts the caret at its end. */
+export const handlePressBelowText = (view: EditorView, event: MouseEvent) => {
+  const lastSection = view.dom.lastElementChild;
+  if (
+    view.editable &&
+    !event.shiftKey &&
+    event.button === 0 &&
+    lastSection &&
+    event.clientY > lastSection.getBoundingClientRect().bottom
+  ) {
+    event.preventDefault();
+    const {tr, doc} = view.state;
+    view.dispatch(tr.setSelection(TextSelection.atEnd(doc)));
+    view.focus();
+  }
+};
