@@ -28,6 +28,25 @@ export const shapeAfter = ({isQuoted, item}: LineShape): LineShape => ({
   },
 });
 
+/** The two lines that a cut line becomes when something parts them. */
+export const partLine = ({line, head, tail}: Cut): [DocLine, DocLine] => {
+  const fresh = {...shapeAfter(line), node: line.node};
+  if (tail.size === 0) {
+    return [line, fresh];
+  }
+  const lower = {...fresh, kind: line.kind};
+  if (head.size > 0) {
+    return [line, lower];
+  }
+  // All the text moves down, with its heading or tick; the number stays above.
+  return line.item?.kind === 'number'
+    ? [line, lower]
+    : [
+        {...line, ...fresh},
+        {...lower, item: line.item},
+      ];
+};
+
 export const cutSelection = ({lines, from, to, isWholePage}: LineSpan): Cut => {
   const first = lines[from.line];
   const last = lines[to.line];

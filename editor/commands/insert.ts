@@ -4,17 +4,14 @@ import {runsToHtml} from '../../common/inlineHtml';
 import type {MarkTag} from '../../common/inlineHtml';
 import {EMPTY_LINE} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
+import {storable} from '../../common/storable';
 import type {DocLine} from '../model/docLines';
 import {lineToNode} from '../model/lineNodes';
 import type {LineEdit, LineSpan} from '../model/lineSpan';
-import {cutSelection, shapeAfter, withContent} from './cutLines';
+import {cutSelection, partLine, shapeAfter, withContent} from './cutLines';
 import {lineCommand} from './lineCommand';
 import {isPlain} from './lineFormats';
 import {caretMarks} from './marks';
-
-// SQLite's text can hold neither NUL nor half of a surrogate pair.
-const storable = (html: string) =>
-  html.replace(/\0/g, '').replace(/[\ud800-\udfff]/gu, '\ufffd');
 
 /** A line that arrives inside a list or quote becomes part of it. */
 const settleInto = (target: DocLine, line: Line): DocLine => {
@@ -40,38 +37,35 @@ export const replaceSelected = (
   span: LineSpan,
   incoming: readonly Line[],
 ): LineEdit => {
-  const {before, line, head, tail, after} = cutSelection(span);
+  const cut = cutSelection(span);
+  const {before, line, head, tail, after} = cut;
   const middle = incoming.map(each => settleInto(line, each));
-  const isInline = incoming.length === 1 && head.size + tail.size > 0;
-  const joinsHead = isInline || isPlain(incoming[0]);
-  const joinsTail = isInline || isPlain(incoming[incoming.length - 1]);
-
-  if (joinsHead) {
-    middle[0] = withContent(line, head.append(middle[0].node.content));
-  } else if (head.size > 0) {
-    middle.unshift(withContent(line, head));
-  }
   const last = middle.length - 1;
   const {content} = middle[last].node;
-  const caret = {line: before.length + last, offset: content.size};
 
-  if (tail.size > 0) {
-    // The rest of the line keeps its format; its tick, if it is all of it.
-    const shape =
-      head.size > 0 ? {...shapeAfter(line), kind: line.kind} : {...line};
-    const rest = {...shape, node: line.node, opensSection: false};
-    if (!joinsTail) {
-      middle.push(withContent(rest, tail));
-    } else if (last === 0) {
-      middle[0] = withContent(line, content.append(tail));
-    } else {
-      middle[last] = withContent(rest, content.append(tail));
-      if (head.size === 0 && joinsHead) {
-        middle[0] = {...middle[0], ...shapeAfter(line)};
-      }
-    }
+  if (last === 0 && (head.size + tail.size > 0 || isPlain(incoming[0]))) {
+    const joined = withContent(line, head.append(content).append(tail));
+    return {
+      lines: before.concat(joined, after),
+      caret: {line: before.length, offset: head.size + content.size},
+    };
   }
-  return {lines: before.concat(middle, after), caret};
+
+  const [upper, lower] = partLine(cut);
+  if (tail.size > 0 && isPlain(incoming[last])) {
+    middle[last] = withContent(lower, content.append(tail));
+  } else if (tail.size > 0) {
+    middle.push(withContent(lower, tail));
+  }
+  if (isPlain(incoming[0])) {
+    middle[0] = withContent(upper, head.append(middle[0].node.content));
+  } else if (head.size > 0) {
+    before.push(withContent(upper, head));
+  }
+  return {
+    lines: before.concat(middle, after),
+    caret: {line: before.length + last, offset: content.size},
+  };
 };
 
 export const insertLines = (lines: readonly Line[]): Command =>

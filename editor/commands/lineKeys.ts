@@ -1,8 +1,7 @@
 import type {Command} from 'prosemirror-state';
 import {EMPTY_LINE} from '../../common/pageLines';
-import type {DocLine} from '../model/docLines';
 import type {LineEdit, LineSpan} from '../model/lineSpan';
-import {cutSelection, shapeAfter, withContent} from './cutLines';
+import {cutSelection, partLine, withContent} from './cutLines';
 import {outdentLines} from './indent';
 import {deleteSelection, replaceSelected} from './insert';
 import {lineCommand, mapSelectedLines} from './lineCommand';
@@ -22,24 +21,12 @@ const peelFormat = (span: LineSpan): LineEdit =>
       );
 
 const splitLine = (span: LineSpan): LineEdit => {
-  const {before, line, head, tail, after} = cutSelection(span);
+  const cut = cutSelection(span);
+  const {before, line, head, tail, after} = cut;
   if (isCaret(span) && head.size + tail.size === 0 && !isPlain(line)) {
     return peelFormat(span);
   }
-  let upper: DocLine = line;
-  let lower: DocLine = {...shapeAfter(line), node: line.node};
-  if (tail.size > 0) {
-    lower.kind = line.kind;
-  }
-  if (tail.size > 0 && head.size === 0) {
-    // The text moves down with its heading or tick, and a new line opens above.
-    upper = {...line, ...shapeAfter(line)};
-    if (line.item?.kind === 'number') {
-      upper.item = line.item;
-    } else {
-      lower = {...lower, item: line.item};
-    }
-  }
+  const [upper, lower] = partLine(cut);
   return {
     lines: before.concat(
       withContent(upper, head),
