@@ -16,7 +16,26 @@ const plainTypeScript = {
   },
 };
 
+const phone = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/withoutNodeExtras.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.js'],
+  moduleNameMapper: {'\\.css$': '<rootDir>/test/fakes/stylesheet.js'},
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@reduxjs|nativewind|react-redux|immer|standard-navigation|uuid)',
+  ],
+});
+
 module.exports = {
+  // The first render under the React Native preset compiles what it imports.
+  testTimeout: 60_000,
   projects: [
     {
       ...plainTypeScript,
@@ -30,5 +49,7 @@ module.exports = {
       testEnvironment: 'jsdom',
       testMatch: ['<rootDir>/editor/**/*.test.ts'],
     },
+    phone('ios'),
+    phone('android'),
   ],
 };

@@ -1,0 +1,1 @@
+// Metro compiles the stylesheet; under Jest, classes have no effect.

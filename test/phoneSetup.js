@@ -1,0 +1,37 @@
+import {rmSync} from 'node:fs';
+import {appState} from './fakes/appState';
+import {storedFlags} from './fakes/asyncStorage';
+import {DocumentDirectoryPath} from './fakes/documents';
+import {closeSqlite} from './fakes/quickSqlite';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./fakes/documents'));
+jest.mock('react-native-quick-sqlite', () => require('./fakes/quickSqlite'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('./fakes/asyncStorage'),
+);
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: require('./fakes/appState').appState,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// As in Hermes, random values exist only once their polyfill is imported.
+delete global.crypto;
+jest.mock('react-native-get-random-values', () => {
+  global.crypto = {getRandomValues: require('node:crypto').randomFillSync};
+});
+
+afterEach(() => {
+  closeSqlite();
+  rmSync(DocumentDirectoryPath, {recursive: true, force: true});
+  storedFlags.clear();
+  appState.currentState = 'active';
+});
