@@ -8,9 +8,12 @@
       android:icon="@mipmap/ic_launcher"
       android:roundIcon="@mipmap/ic_launcher_round"
       android:allowBackup="false"
+      android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
+      <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
+      <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"

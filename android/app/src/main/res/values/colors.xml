@@ -1,0 +1,4 @@
+<resources>
+    <color name="ground">#F5F5F3</color>
+    <color name="accent">#476C8C</color>
+</resources>
