@@ -65,7 +65,7 @@ const layerRules = LAYERS.flatMap((folders, depth) =>
 
 module.exports = {
   root: true,
-  extends: '@react-native',
+  extends: ['eslint:recommended', '@react-native'],
   ignorePatterns: ['android', 'ios', 'dist', 'coverage', '*.generated.ts'],
   env: {es2021: true},
   rules: {

@@ -1,0 +1,32 @@
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, statSync} from 'node:fs';
+import {join} from 'node:path';
+
+const HERMESC_BY_SYSTEM: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const hermesc = join(
+  'node_modules/hermes-compiler/hermesc',
+  HERMESC_BY_SYSTEM[process.platform] ?? 'linux64-bin/hermesc',
+);
+
+const run = (program: string, ...args: string[]) =>
+  execFileSync(program, args, {stdio: 'inherit'});
+
+// As the release builds do it: Metro without minifying, then hermesc.
+for (const platform of ['android', 'ios']) {
+  const folder = join('dist', platform);
+  const bundle = join(folder, 'index.bundle');
+  const bytecode = join(folder, 'index.hbc');
+  mkdirSync(folder, {recursive: true});
+  run(
+    process.execPath,
+    ...['node_modules/react-native/cli.js', 'bundle', '--platform', platform],
+    ...['--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'],
+    ...['--bundle-output', bundle, '--assets-dest', folder],
+  );
+  run(hermesc, '-emit-binary', '-O', '-w', '-out', bytecode, bundle);
+  const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
+  console.log(`${bytecode}: ${megabytes} MB of Hermes bytecode`);
+}
