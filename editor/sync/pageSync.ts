@@ -1,5 +1,13 @@
 import type {Line, Splice} from '../../common/pageLines';
-import type {Place, SyncToApp, SyncToEditor} from '../../common/syncMessages';
+import {createRepeater} from '../../common/repeat';
+import type {
+  Place,
+  Revised,
+  SyncToApp,
+  SyncToEditor,
+} from '../../common/syncMessages';
+
+const RESEND_MS = 300;
 
 export interface PageToOpen {
   pageId: string;
@@ -28,24 +36,67 @@ export const createPageSync = (
 ): PageSync => {
   let current: {pageId: string; loadId: number} | undefined;
   let revision = 0;
-  post({type: 'ready'});
+  let unacknowledged: Revised[] = [];
+  const lastEdits = new Map<string, number>();
+
+  const instance = String(Math.random());
+  const announce = () => post({type: 'ready', instance});
+  const announcer = createRepeater(RESEND_MS, announce);
+  const resend = () => unacknowledged.forEach(message => post(message));
+  const resender = createRepeater(RESEND_MS, resend);
+
+  const send = (message: Revised) => {
+    unacknowledged.push(message);
+    resender.start();
+    post(message);
+  };
+
+  const acknowledge = (upTo: number) => {
+    const rest = unacknowledged.filter(message => message.revision > upTo);
+    if (rest.length === 0) {
+      resender.stop();
+    } else if (rest.length < unacknowledged.length) {
+      resender.restart();
+    }
+    unacknowledged = rest;
+  };
+
+  const load = (message: Extract<SyncToEditor, {type: 'load'}>) => {
+    const {pageId, loadId} = message;
+    if (current && loadId <= current.loadId) {
+      return;
+    }
+    announcer.stop();
+    surface.settle();
+    // It lacks an edit made here. The app loads again once it has that edit.
+    if ((lastEdits.get(pageId) ?? 0) > message.revision) {
+      return;
+    }
+    // Whatever the surface reports as it swaps pages belongs to neither.
+    current = undefined;
+    const lines = surface.open(message);
+    current = {pageId, loadId};
+    send({type: 'loaded', ...current, revision: ++revision, lines});
+  };
+
+  announcer.start();
+  announce();
   return {
     receive: message => {
-      const load = {pageId: message.pageId, loadId: message.loadId};
       if (message.type === 'load') {
+        load(message);
+      } else if (message.type === 'ack') {
+        acknowledge(message.revision);
+      } else {
+        resend();
         surface.settle();
-        current = load;
-        revision = message.revision;
-        post({type: 'loaded', ...load, lines: surface.open(message)});
-      } else if (message.type === 'finish') {
-        surface.settle();
-        post({type: 'finished', ...load, revision});
+        post({...message, type: 'finished', revision});
       }
     },
     reportChange: (splice, place) => {
       if (current) {
-        revision += 1;
-        post({type: 'patch', ...current, revision, ...splice, place});
+        lastEdits.set(current.pageId, ++revision);
+        send({type: 'patch', ...current, revision, ...splice, place});
       }
     },
     reportPlace: place => current && post({type: 'place', ...current, place}),

@@ -19,6 +19,24 @@ export interface Change<Value> {
   plan(value: Value): Statement[] | Promise<Statement[]>;
 }
 
+/** The checked input of a change. Rejects with a Refusal. */
+export const checkChange = async <Value>(
+  context: ServiceContext,
+  change: Omit<Change<Value>, 'plan'>,
+): Promise<Value> => {
+  const checked = change.schema.safeParse(change.input);
+  if (!checked.success) {
+    throw new Refusal(checked.error.issues[0].message);
+  }
+  if (
+    !change.isAllowedReadOnly &&
+    (await readAccess(context)).status === 'expired'
+  ) {
+    throw new Refusal(READ_ONLY_MESSAGE);
+  }
+  return checked.data;
+};
+
 /**
  * The one way to change the database: check the input, check access, run one
  * transaction. Rejects with a Refusal, or with SQLite's error once rolled back.
@@ -28,15 +46,6 @@ export const write = <Value>(
   change: Change<Value>,
 ): Promise<void> =>
   context.inTurn(async () => {
-    const checked = change.schema.safeParse(change.input);
-    if (!checked.success) {
-      throw new Refusal(checked.error.issues[0].message);
-    }
-    if (
-      !change.isAllowedReadOnly &&
-      (await readAccess(context)).status === 'expired'
-    ) {
-      throw new Refusal(READ_ONLY_MESSAGE);
-    }
-    await context.db.transact(await change.plan(checked.data));
+    const value = await checkChange(context, change);
+    await context.db.transact(await change.plan(value));
   });

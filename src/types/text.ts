@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 // SQLite's text can hold neither NUL nor half of a surrogate pair.
-const storable = (text: string) =>
+export const storable = (text: string) =>
   text.replace(/\0/g, '').replace(/[\ud800-\udfff]/gu, '\ufffd');
 
 /** Text of at most `max` code points, kept as typed. */

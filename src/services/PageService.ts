@@ -1,0 +1,165 @@
+import {z} from 'zod';
+import type {Statement} from '../database/transaction';
+import type {PageNeighbours, PageSummary} from '../types/notebooks';
+import {requireNotebook} from './NotebookService';
+import {closeSlot, countSiblings, openSlot, planReorder} from './positions';
+import type {Ordering, Slot} from './positions';
+import {timestamp} from './ServiceContext';
+import type {ServiceContext} from './ServiceContext';
+import {Refusal, write} from './write';
+
+export const PAGE_MISSING_MESSAGE = 'That page no longer exists.';
+
+const PAGES: Ordering = {
+  table: 'pages',
+  siblings: 'notebook_id = ? AND deleted_at IS NULL',
+};
+
+/** The `label` and `preview` of a row of `pages`. */
+export const LABEL_AND_PREVIEW = `
+  coalesce(nullif(title, ''), nullif(first_line, ''), 'Untitled') AS label,
+  iif(title = '', second_line, first_line) AS preview`;
+
+const SELECT_SUMMARIES = `
+  SELECT id, notebook_id AS notebookId, title, ${LABEL_AND_PREVIEW}, position,
+    updated_at AS updatedAt, deleted_at AS deletedAt
+  FROM pages`;
+
+export const listPages = (context: ServiceContext, notebookId: string) =>
+  context.db.query<PageSummary>(
+    `${SELECT_SUMMARIES} WHERE ${PAGES.siblings} ORDER BY position`,
+    [notebookId],
+  );
+
+/** Most recently deleted first. */
+export const listDeletedPages = (context: ServiceContext, notebookId: string) =>
+  context.db.query<PageSummary>(
+    `${SELECT_SUMMARIES} WHERE notebook_id = ? AND deleted_at IS NOT NULL
+     ORDER BY deleted_at DESC`,
+    [notebookId],
+  );
+
+export const readPageSummary = async (
+  context: ServiceContext,
+  pageId: string,
+): Promise<PageSummary | null> => {
+  const [page] = await context.db.query<PageSummary>(
+    `${SELECT_SUMMARIES} WHERE id = ?`,
+    [pageId],
+  );
+  return page ?? null;
+};
+
+export const readNeighbours = async (
+  context: ServiceContext,
+  pageId: string,
+): Promise<PageNeighbours | null> => {
+  const siblings =
+    'FROM pages WHERE notebook_id = page.notebook_id AND deleted_at IS NULL';
+  const [neighbours] = await context.db.query<PageNeighbours>(
+    `SELECT notebook_id AS notebookId, position + 1 AS number,
+       (SELECT max(position) + 1 ${siblings}) AS count,
+       (SELECT id ${siblings} AND position = page.position - 1) AS previousId,
+       (SELECT id ${siblings} AND position = page.position + 1) AS nextId
+     FROM pages AS page WHERE id = ? AND deleted_at IS NULL`,
+    [pageId],
+  );
+  return neighbours ?? null;
+};
+
+export const addPage = async (context: ServiceContext, notebookId: string) => {
+  const id = context.newId();
+  await write(context, {
+    schema: z.string(),
+    input: notebookId,
+    plan: async () => {
+      const {pageCount} = await requireNotebook(context, notebookId);
+      return [
+        {
+          sql: 'INSERT INTO pages (id, notebook_id, position, updated_at) VALUES (?, ?, ?, ?)',
+          params: [id, notebookId, pageCount, timestamp(context)],
+        },
+        {sql: 'INSERT INTO page_contents (page_id) VALUES (?)', params: [id]},
+        {sql: 'INSERT INTO page_search (page_id) VALUES (?)', params: [id]},
+      ];
+    },
+  });
+  return id;
+};
+
+/** A page that is not in the expected state is left alone, as after a second tap. */
+const changePage = (
+  context: ServiceContext,
+  pageId: string,
+  expected: 'listed' | 'deleted',
+  plan: (slot: Slot) => Statement[] | Promise<Statement[]>,
+) =>
+  write(context, {
+    schema: z.string(),
+    input: pageId,
+    plan: async () => {
+      const page = await readPageSummary(context, pageId);
+      if (!page) {
+        throw new Refusal(PAGE_MISSING_MESSAGE);
+      }
+      return (page.deletedAt ? 'deleted' : 'listed') === expected
+        ? plan({parentId: page.notebookId, position: page.position})
+        : [];
+    },
+  });
+
+export const reorderPage = (
+  context: ServiceContext,
+  pageId: string,
+  toIndex: number,
+) =>
+  changePage(context, pageId, 'listed', slot =>
+    planReorder(context.db, PAGES, pageId, slot, toIndex),
+  );
+
+export const movePageToNotebook = (
+  context: ServiceContext,
+  pageId: string,
+  notebookId: string,
+) =>
+  changePage(context, pageId, 'listed', async slot => {
+    if (slot.parentId === notebookId) {
+      return [];
+    }
+    const {pageCount} = await requireNotebook(context, notebookId);
+    return [
+      closeSlot(PAGES, slot),
+      {
+        sql: 'UPDATE pages SET notebook_id = ?, position = ? WHERE id = ?',
+        params: [notebookId, pageCount, pageId],
+      },
+    ];
+  });
+
+export const deletePage = (context: ServiceContext, pageId: string) =>
+  changePage(context, pageId, 'listed', slot => [
+    closeSlot(PAGES, slot),
+    {
+      sql: 'UPDATE pages SET deleted_at = ? WHERE id = ?',
+      params: [timestamp(context), pageId],
+    },
+  ]);
+
+/** Puts a deleted page back at its old position, or at the end if that is gone. */
+export const restorePage = (context: ServiceContext, pageId: string) =>
+  changePage(context, pageId, 'deleted', async slot => {
+    const count = await countSiblings(context.db, PAGES, slot.parentId);
+    const position = Math.min(slot.position, count);
+    return [
+      openSlot(PAGES, {...slot, position}),
+      {
+        sql: 'UPDATE pages SET deleted_at = NULL, position = ? WHERE id = ?',
+        params: [position, pageId],
+      },
+    ];
+  });
+
+export const deletePageForGood = (context: ServiceContext, pageId: string) =>
+  changePage(context, pageId, 'deleted', () => [
+    {sql: 'DELETE FROM pages WHERE id = ?', params: [pageId]},
+  ]);

@@ -1,0 +1,75 @@
+import {z} from 'zod';
+import type {TextRange} from '../../common/foldText';
+import type {Place} from '../../common/syncMessages';
+import {colorSchema} from './colors';
+import type {ColorName} from './colors';
+import {requiredText, trimmedText} from './text';
+
+export const notebookNameSchema = requiredText('Name', 60);
+export const notebookSchema = z.object({
+  name: notebookNameSchema,
+  color: colorSchema,
+});
+export const pageTitleSchema = trimmedText('Title', 120);
+
+export interface Notebook {
+  id: string;
+  name: string;
+  color: ColorName;
+  createdAt: string;
+  pageCount: number;
+}
+
+/** What deleting a notebook would take with it. */
+export interface NotebookContents {
+  pages: number;
+  deletedPages: number;
+  unsavedPages: number;
+}
+
+export interface PageSummary {
+  id: string;
+  notebookId: string;
+  title: string;
+  /** The title, else the first line, else "Untitled". */
+  label: string;
+  /** A line of text that does not repeat the label. */
+  preview: string;
+  position: number;
+  updatedAt: string;
+  deletedAt: string | null;
+}
+
+export interface PageNeighbours {
+  notebookId: string;
+  /** Counts from 1. */
+  number: number;
+  count: number;
+  previousId: string | null;
+  nextId: string | null;
+}
+
+export interface PageVersion {
+  id: number;
+  createdAt: string;
+  title: string;
+  preview: string;
+}
+
+export interface SearchResult {
+  pageId: string;
+  notebookId: string;
+  notebookName: string;
+  notebookColor: ColorName;
+  label: string;
+  labelMatch: TextRange | null;
+  snippet: string;
+  snippetMatch: TextRange | null;
+  /** Where the first match starts; null when only the title matches. */
+  place: Place | null;
+}
+
+export interface SearchResults {
+  results: SearchResult[];
+  hasMore: boolean;
+}
