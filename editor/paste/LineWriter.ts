@@ -12,15 +12,19 @@ export interface Draft {
   item?: SourceItem;
 }
 
-const SOURCE_SPACES = /[ \t\n\r\f]+/g;
+const SOURCE_SPACES = /[ \t\n\r\f]{2,}|[\t\n\r\f]/g;
 // Editors write a no-break space wherever a plain one would collapse. Only one
 // that stands alone inside a text was meant to bind two words.
 const NO_BREAK_SPACES = /(\S\u00a0(?=\S))|\u00a0/g;
 
+const FILLER = /[\u00a0\u200b\ufeff]/;
+
 const withoutFillers = (text: string) =>
-  text
-    .replace(NO_BREAK_SPACES, (_, binding) => binding ?? ' ')
-    .replace(/^\u200b+$|\ufeff/g, '');
+  !FILLER.test(text)
+    ? text
+    : text
+        .replace(NO_BREAK_SPACES, (_, binding) => binding ?? ' ')
+        .replace(/^\u200b+$|\ufeff/g, '');
 
 /** Lays text out in lines as a browser would. */
 export class LineWriter {
@@ -34,6 +38,17 @@ export class LineWriter {
   private marker?: ItemKind;
 
   addText(text: string, scope: Scope) {
+    // Line ends between blocks lay out the source, whatever the white-space mode.
+    if (
+      !this.line &&
+      scope.layout === 'block' &&
+      !scope.isCode &&
+      !text.trim() &&
+      text.includes('\n')
+    ) {
+      return;
+    }
+
     const rows = scope.spaces === 'collapse' ? [text] : text.split(/\r\n?|\n/);
     rows.forEach((row, index) => {
       if (index > 0) {
@@ -51,6 +66,15 @@ export class LineWriter {
   addBreak(scope: Scope) {
     if (scope.isInRow) {
       this.separate('apart', scope);
+    } else if (
+      !scope.isVerbatim &&
+      !scope.item &&
+      /^\n?$/.test(this.lastText())
+    ) {
+      // A break with no text before it leaves an empty line.
+      this.endLine();
+      this.open({...scope, kind: 'p'});
+      this.endLine();
     } else {
       this.space = undefined;
       this.open(scope).runs.push({text: '\n', marks: scope.marks});
@@ -90,7 +114,7 @@ export class LineWriter {
   }
 
   nextCell() {
-    this.tabs += '\t';
+    this.tabs += this.line ? '\t' : '';
   }
 
   /** A bullet or box drawn ahead of the text makes its line an item. */
@@ -100,12 +124,6 @@ export class LineWriter {
     } else if (!this.line && !scope.isInRow) {
       this.marker = kind;
     }
-  }
-
-  /** Makes the current line count even if no text comes. */
-  open(scope: Scope): Draft {
-    this.line ??= this.continueItem(scope) ?? this.startLine(scope);
-    return this.line;
   }
 
   end() {
@@ -130,6 +148,11 @@ export class LineWriter {
     if (words && collapsed.endsWith(' ')) {
       addSpace(text.slice(text.trimEnd().length));
     }
+  }
+
+  private open(scope: Scope): Draft {
+    this.line ??= this.continueItem(scope) ?? this.startLine(scope);
+    return this.line;
   }
 
   private lastText() {

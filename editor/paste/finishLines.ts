@@ -4,12 +4,13 @@ import type {Line} from '../../common/pageLines';
 import type {Draft} from './LineWriter';
 import {readTypedMarker} from './rules/typedMarkers';
 
+const MAX_START = 999_999_999;
+
 const isBlank = ({runs}: Draft) => runs.every(run => !run.text.trim());
 
-const trimEnd = ({runs, item}: Draft) => {
-  // Outside a list, a last line break is the gap that the writer left.
+const trimEnd = ({runs}: Draft) => {
   for (let run = runs.pop(); run; run = runs.pop()) {
-    const text = !item && run.text === '\n' ? run.text : run.text.trimEnd();
+    const text = run.text.trimEnd();
     if (text) {
       runs.push({...run, text});
       return;
@@ -54,7 +55,7 @@ const toLines = (drafts: Draft[]): Line[] => {
       if (item.kind === 'number') {
         counts[depth] = number;
         if (number !== 1 && (isListStart || number - 1 !== before)) {
-          line.item.start = number;
+          line.item.start = Math.min(number, MAX_START);
         } else if (number === 1 && depth === 1 && before && before > 1) {
           // Two lists that touch would count on as one.
           lines.push({...EMPTY_LINE, ...(isQuoted && {isQuoted})});

@@ -1,6 +1,7 @@
 import type {Line} from '../../common/pageLines';
 import {finishLines} from './finishLines';
 import {LineWriter} from './LineWriter';
+import {parseInert} from './parseInert';
 import {readBlock} from './rules/blocks';
 import {readCheckbox} from './rules/checkboxes';
 import {readControl} from './rules/controls';
@@ -49,6 +50,15 @@ const PAGE_SCOPE: Scope = {
   item: undefined,
 };
 
+const applyRules: Rule = (tag, scope, reading) => {
+  for (const rule of RULES) {
+    const standIn = rule(tag, scope, reading);
+    if (standIn !== undefined) {
+      return standIn;
+    }
+  }
+};
+
 /** Opens an element; `isRead` tells that a rule has dealt with its content. */
 const enter = (element: Element, outer: Scope, reading: Reading) => {
   const name = element.localName;
@@ -57,10 +67,7 @@ const enter = (element: Element, outer: Scope, reading: Reading) => {
   const style = reading.sheet.styleOf(name, classes, inline);
   const tag = {element, name, classes, style, outer};
   const scope: Scope = {...outer, layout: 'inline'};
-  let standIn: string | void = undefined;
-  for (let at = 0; at < RULES.length && standIn === undefined; at++) {
-    standIn = RULES[at](tag, scope, reading);
-  }
+  const standIn = applyRules(tag, scope, reading);
   reading.writer.separate(scope.layout, outer);
   if (standIn === '\n') {
     reading.writer.addBreak(scope);
@@ -99,20 +106,16 @@ const walk = (body: Element, reading: Reading) => {
 
 /**
  * The lines of any HTML, none if it has no text, and what could not be kept as
- * it was. DOMParser's document is inert: nothing in it runs or loads.
+ * it was.
  */
 export const readForeignHtml = (
   html: string,
 ): {lines: Line[]; simplified: Simplified[]} => {
-  // Opening the body first keeps a space at the start of a fragment.
-  const source = new DOMParser().parseFromString(
-    `<!doctype html><body>${html}`,
-    'text/html',
-  );
+  const body = parseInert(html);
   const writer = new LineWriter();
   const simplified = new Set<Simplified>();
-  const sheet = new StyleSheet(source);
-  walk(source.body, {writer, sheet, simplified, wordLists: new Map()});
+  const sheet = new StyleSheet(body);
+  walk(body, {writer, sheet, simplified, wordLists: new Map()});
   writer.end();
   return {
     lines: finishLines(writer.drafts, writer.hasBlocks),

@@ -1,21 +1,22 @@
 /** Lower-case declarations. Read by hand, as browsers drop Word's `mso-` ones. */
 export type Style = Readonly<Record<string, string | undefined>>;
 
-const SHORTHANDS: Record<string, (value: string) => Style> = {
-  font: value => {
-    // Only the words before the size are styles; a family may be named Bold.
-    const [styles] = value.split(/[\d.]{1,9}(?:p[xt]|r?em|%)|["',]/, 1);
-    return /^(inherit|unset|var\()/.test(value)
-      ? {'font-weight': 'inherit', 'font-style': 'inherit'}
-      : {
-          'font-weight': /\b(bold|[1-9]\d0\b)/.exec(styles)?.[0] ?? 'normal',
-          'font-style': /italic|oblique/.exec(styles)?.[0] ?? 'normal',
-        };
-  },
-  'text-decoration-line': value => ({'text-decoration': value}),
-  'white-space-collapse': value => ({'white-space': value}),
-  'list-style': value => ({'list-style-type': value}),
+const readFont = (value: string): Style => {
+  // Only the words before the size are styles; a family may be named Bold.
+  const [styles] = value.split(/[\d.]{1,9}(?:p[xt]|r?em|%)|["',]/, 1);
+  return /^(inherit|unset|var\()/.test(value)
+    ? {'font-weight': 'inherit', 'font-style': 'inherit'}
+    : {
+        'font-weight': /\b(bold|[1-9]\d0\b)/.exec(styles)?.[0] ?? 'normal',
+        'font-style': /italic|oblique/.exec(styles)?.[0] ?? 'normal',
+      };
 };
+
+const SYNONYMS = new Map([
+  ['text-decoration-line', 'text-decoration'],
+  ['white-space-collapse', 'white-space'],
+  ['list-style', 'list-style-type'],
+]);
 
 const readDeclarations = (css: string): Style => {
   const style: Record<string, string> = {};
@@ -23,10 +24,10 @@ const readDeclarations = (css: string): Style => {
     const colon = declaration.indexOf(':');
     const name = declaration.slice(0, colon).trim();
     const [value] = declaration.slice(colon + 1).split('!', 1);
-    if (colon > 0 && SHORTHANDS.hasOwnProperty(name)) {
-      Object.assign(style, SHORTHANDS[name](value.trim()));
+    if (colon > 0 && name === 'font') {
+      Object.assign(style, readFont(value.trim()));
     } else if (colon > 0) {
-      style[name] = value.trim();
+      style[SYNONYMS.get(name) ?? name] = value.trim();
     }
   }
   return style;
@@ -49,8 +50,8 @@ export class StyleSheet {
   private rules = new Map<string, Record<string, string>>();
   private known = new Map<string, Style>();
 
-  constructor(document: Document) {
-    for (const {textContent} of document.querySelectorAll('style')) {
+  constructor(body: Element) {
+    for (const {textContent} of body.querySelectorAll('style')) {
       this.addRules(textContent ?? '');
     }
   }
@@ -64,7 +65,10 @@ export class StyleSheet {
     const key = `${name}\0${classes}\0${inline}`;
     let style = this.known.get(key);
     if (!style) {
-      const names = classes.split(/\s+/).map(one => `.${one}`);
+      const names = classes
+        .toLowerCase()
+        .split(/\s+/)
+        .map(one => `.${one}`);
       style = [name, ...names, ...names.map(one => name + one)].reduce(
         (all, selector) => Object.assign(all, this.rules.get(selector)),
         {},
@@ -87,7 +91,7 @@ export class StyleSheet {
           parts[at - 1].lastIndexOf(';') + 1,
         );
         for (const selector of selectors.split(',')) {
-          this.addRule(selector.trim(), style);
+          this.addRule(selector.trim().toLowerCase(), style);
         }
       } else if (part === '}' && depth > 0) {
         depth -= 1;

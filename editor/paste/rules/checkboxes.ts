@@ -9,17 +9,18 @@ const statedTick = ({element, classes, style}: Tag) =>
   element.getAttribute('data-list')?.match(/^(un)?checked$/)?.[0] ??
   style['--en-checked'] ??
   /(?:^|\s)((un)?checked)(\s|$)/.exec(classes)?.[1] ??
-  (style['--en-todo'] === 'true' || /\bchecklist\b/.test(classes)
+  (style['--en-todo'] === 'true' || /\b(checklist|en-todolist)\b/.test(classes)
     ? 'false'
     : undefined);
 
 // Whether an element that draws a box is ticked; undefined for any other.
 const drawnTick = ({element, name, classes}: Tag) => {
-  if (name === 'en-todo') {
-    return element.getAttribute('checked') === 'true';
-  }
-  if (name === 'input' && element.getAttribute('type') === 'checkbox') {
-    return element.hasAttribute('checked');
+  if (
+    name === 'en-todo' ||
+    (name === 'input' && element.getAttribute('type') === 'checkbox')
+  ) {
+    // Evernote writes checked="false".
+    return (element.getAttribute('checked') ?? 'false') !== 'false';
   }
   if (element.getAttribute('role') === 'checkbox') {
     return element.getAttribute('aria-checked') === 'true';

@@ -6,13 +6,16 @@ const NOT_TEXT = namesIn(
   'script style title template noscript noframes noembed iframe xml datalist ' +
     'rp desc defs metadata annotation annotation-xml',
 );
-// Text for screen readers, and markers that Word Online draws beside real lists.
-const UNSEEN_CLASS = /\b(sr-only|visually-?hidden|ListMarkerWrappingSpan)\b/;
+// Word's comment anchors, and markers that apps draw beside their real lists.
+const NOT_TEXT_CLASS =
+  /\b(msocomanchor|msocomoff|ListMarkerWrappingSpan|list-bullet-todo|list-counter-wrapper)\b/;
 
 const isUnseen = (style: Style) =>
   style.display === 'none' ||
   style.visibility === 'hidden' ||
   style['mso-hide'] === 'all' ||
+  style['mso-special-character'] === 'comment' ||
+  // Shrunk to a dot, for screen readers alone.
   (style.position === 'absolute' &&
     style.width === '1px' &&
     style.height === '1px');
@@ -22,7 +25,7 @@ export const readHidden: Rule = ({element, name, classes, style}) => {
   if (
     NOT_TEXT.has(name) ||
     isUnseen(style) ||
-    UNSEEN_CLASS.test(classes) ||
+    NOT_TEXT_CLASS.test(classes) ||
     // `until-found` only folds a section away.
     element.getAttribute('hidden')?.match(/^(?!until-found)/)
   ) {

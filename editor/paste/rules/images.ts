@@ -3,7 +3,7 @@ import type {Rule} from '../scope';
 
 const PICTURES = namesIn('img video canvas embed v:imagedata en-media');
 const EMOJI =
-  /^[#*\d]?[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{RI}\u200d\u20e3\ufe0f\u{e0020}-\u{e007f}]+$|^:[\w+-]+:$/u;
+  /^(\p{Extended_Pictographic}|\p{RI}|[#*\d]\ufe0f)[\p{Extended_Pictographic}\p{Emoji_Component}]*$|^:[\w+-]+:$/u;
 
 /** Pictures are left out, except that a picture of an emoji becomes its text. */
 export const readImage: Rule = ({element, name}, _, {simplified}) => {

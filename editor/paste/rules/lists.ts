@@ -4,7 +4,6 @@ import type {Rule, SourceList, Tag} from '../scope';
 
 const LISTS = namesIn('ul ol menu dir');
 const MAX_LEVEL = 99;
-const MAX_NUMBER = 999_999_999;
 
 export const newList = (kind: ItemKind, depth = 1, start = 1): SourceList => ({
   kind,
@@ -18,10 +17,7 @@ export const nextItem = (list: SourceList, level: number, given?: number) => {
   const {counts, kind, start} = list;
   const depth = Math.min(Math.max(level, 1), MAX_LEVEL);
   const first = counts.length === 0 ? start : 1;
-  const number = Math.min(
-    given ?? (counts[depth] ?? first - 1) + 1,
-    MAX_NUMBER,
-  );
+  const number = given ?? (counts[depth] ?? first - 1) + 1;
   counts.length = depth;
   counts[depth] = number;
   return {kind, depth, number};

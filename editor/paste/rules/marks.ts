@@ -5,7 +5,7 @@ import type {Rule} from '../scope';
 const TAG_MARKS = new Map(
   Object.entries({
     strong: 'b strong th',
-    em: 'i em cite dfn var',
+    em: 'i em address cite dfn var',
     u: 'u ins',
     s: 's strike del',
   }).flatMap(([mark, names]) =>

@@ -1,4 +1,3 @@
-import type {ItemKind} from '../../../common/pageLines';
 import {readCount} from '../scope';
 import type {Rule} from '../scope';
 import {newList, nextItem} from './lists';
@@ -12,7 +11,7 @@ const isComment = (node: Node, start: string) =>
 
 /** The nodes that draw a paragraph's marker for readers without Word's lists. */
 const findMarker = (paragraph: Element): ChildNode[] => {
-  const walker = paragraph.ownerDocument.createTreeWalker(paragraph);
+  const walker = document.createTreeWalker(paragraph);
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     if (isComment(node, '[if !supportLists')) {
       const nodes: ChildNode[] = [];
@@ -22,9 +21,16 @@ const findMarker = (paragraph: Element): ChildNode[] => {
         }
         nodes.push(next);
       }
+      break;
     } else if (node instanceof Element) {
       if (/mso-list:\s*ignore/i.test(node.getAttribute('style') ?? '')) {
-        return [node];
+        // Its parent may be what names the marker's font.
+        const parent = node.parentElement;
+        return [
+          parent && parent !== paragraph && parent.childNodes.length === 1
+            ? parent
+            : node,
+        ];
       }
     } else if (node instanceof Text && node.data.trim()) {
       break;
@@ -33,12 +39,10 @@ const findMarker = (paragraph: Element): ChildNode[] => {
   return [];
 };
 
-const symbolBox = (marker: string, nodes: Node[]): ItemKind | undefined => {
+const wingdingsBox = (marker: string, markup: string) => {
   // Symbol fonts' letters also come moved up to the private use area.
   const letter = String.fromCharCode(marker.charCodeAt(0) % 0xf000);
-  const isWingdings = nodes.some(node =>
-    /wingdings(?! [23])/i.test((node as Partial<Element>).outerHTML ?? ''),
-  );
+  const isWingdings = /wingdings(?! [23])/i.test(markup);
   return (['unchecked', 'checked'] as const).find(
     kind => isWingdings && WINGDINGS_BOXES[kind].test(letter),
   );
@@ -57,23 +61,23 @@ export const readWordList: Rule = (tag, scope, {sheet, wordLists, writer}) => {
   if (!id || name === 'li' || scope.layout !== 'block') {
     return;
   }
-  const nodes = findMarker(element);
-  const marker = nodes
-    .map(node => (node instanceof Comment ? '' : node.textContent))
-    .join('')
-    .trim();
+  const drawn = element.cloneNode() as Element;
+  for (const node of findMarker(element)) {
+    drawn.append(node);
+  }
+  const marker = drawn.textContent?.trim() ?? '';
   const rule = sheet.ruleFor(`@list ${id}:level${level}`);
   const isNumbered = rule
     ? !/bullet|image|none/.test(rule['mso-level-number-format'] ?? '')
-    : /\p{N}|\p{L}./u.test(marker);
+    : /\p{N}|\p{L}.|[A-Z]/u.test(marker) && !/dings/i.test(drawn.innerHTML);
 
   if (scope.kind !== 'p') {
     // A heading stays one, and its number is part of how it is cited.
-    nodes.forEach(node => node.remove());
+
     element.prepend(isNumbered ? `${marker} ` : '');
     return;
   }
-  nodes.forEach(node => node.remove());
+
   const list = wordLists.get(id) ?? newList('number');
   wordLists.set(id, list);
   const number = readCount(/(\d{1,9})\D{0,9}$/.exec(marker)?.[1]);
@@ -81,6 +85,8 @@ export const readWordList: Rule = (tag, scope, {sheet, wordLists, writer}) => {
     ...nextItem(list, Number(level), number),
     kind: isNumbered
       ? 'number'
-      : (boxOfGlyph(marker) ?? symbolBox(marker, nodes) ?? 'bullet'),
+      : (boxOfGlyph(marker) ??
+        wingdingsBox(marker, drawn.innerHTML) ??
+        'bullet'),
   };
 };
