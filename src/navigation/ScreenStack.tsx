@@ -1,16 +1,19 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
+import {useDraftWatch} from '../hooks/editor/useDrafts';
 import {usePalette} from '../hooks/usePalette';
 import DeletedPagesScreen from '../screens/notebooks/DeletedPagesScreen';
 import NotebookScreen from '../screens/notebooks/NotebookScreen';
 import PageEditorScreen from '../screens/notebooks/PageEditorScreen';
+import PageVersionScreen from '../screens/notebooks/PageVersionScreen';
 import HomeTabs from './HomeTabs';
 import type {StackRoutes} from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const ScreenStack = () => {
+  useDraftWatch();
   const {palette, isDark} = usePalette();
   const theme = useMemo(
     () => ({
@@ -35,6 +38,7 @@ const ScreenStack = () => {
         <Stack.Screen name="Notebook" component={NotebookScreen} />
         <Stack.Screen name="DeletedPages" component={DeletedPagesScreen} />
         <Stack.Screen name="PageEditor" component={PageEditorScreen} />
+        <Stack.Screen name="PageVersion" component={PageVersionScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

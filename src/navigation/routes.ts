@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Place} from '../../common/syncMessages';
 
 export type TabRoutes = {
   Boards: undefined;
@@ -14,7 +15,8 @@ export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Notebook: {notebookId: string};
   DeletedPages: {notebookId: string};
-  PageEditor: {pageId: string; find?: string; isNew?: boolean};
+  PageEditor: {pageId: string; place?: Place; find?: string; isNew?: boolean};
+  PageVersion: {pageId: string; versionId: number};
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

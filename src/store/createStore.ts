@@ -3,10 +3,17 @@ import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import type {ServiceContext} from '../services/ServiceContext';
 import {accessSlice} from './accessSlice';
 import {api} from './api';
+import {editorSlice} from './editorSlice';
 import {themeSlice} from './themeSlice';
 import {showToast, toastsSlice} from './toastsSlice';
 
-const reducer = combineSlices(api, accessSlice, themeSlice, toastsSlice);
+const reducer = combineSlices(
+  api,
+  accessSlice,
+  editorSlice,
+  themeSlice,
+  toastsSlice,
+);
 
 export type StoreState = ReturnType<typeof reducer>;
 

@@ -1,0 +1,92 @@
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
+import type {EditorRemote} from '../../hooks/editor/useEditorRemote';
+import {useSessionField} from '../../hooks/editor/useEditorSession';
+import {useFieldFocus} from '../../hooks/editor/useFieldFocus';
+import {useStoreSelector} from '../../hooks/useStore';
+import {KEEPS_FOCUS} from '../../native/browserProps';
+import type {EditorSession} from '../../services/editor/EditorSession';
+import IconButton from '../IconButton';
+import TextField from '../TextField';
+import Typography from '../Typography';
+
+interface FindBarProps {
+  session: EditorSession;
+  remote: EditorRemote;
+  /** From a search result. With none, the field takes the keyboard. */
+  initialQuery?: string;
+  onClose(): void;
+}
+
+const FindBar = ({session, remote, initialQuery, onClose}: FindBarProps) => {
+  const [query, setQuery] = useState(initialQuery ?? '');
+  const isReady = useSessionField(session, 'phase') === 'ready';
+  const shownPageId = useSessionField(session, 'pageId');
+  const found = useStoreSelector(({editor}) => editor.found);
+  const focusProps = useFieldFocus();
+
+  // Each load starts with no find, so another page or a new view is asked again.
+  useEffect(() => {
+    if (isReady) {
+      remote.send({type: 'find', query});
+    }
+  }, [isReady, query, remote, shownPageId]);
+
+  useEffect(() => () => remote.send({type: 'find', query: ''}), [remote]);
+
+  const hasMatches = !!query && !!found?.count;
+  const step = (direction: 1 | -1) =>
+    remote.send({type: 'findStep', step: direction});
+
+  return (
+    <View className="flex-row items-center border-b border-line py-1.5 pl-3 pr-1.5">
+      <View className="flex-1 flex-row items-center rounded-lg bg-ground pr-3">
+        <TextField
+          label="Find in page"
+          placeholder="Find in page"
+          value={query}
+          autoFocus={!initialQuery}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          className="min-w-0 flex-1"
+          onChangeText={setQuery}
+          onSubmitEditing={() => step(1)}
+          {...focusProps}
+        />
+        <Typography aria-live="polite" variant="caption" tone="softInk">
+          {!!query &&
+            found &&
+            (hasMatches ? `${found.current}/${found.count}` : 'No matches')}
+        </Typography>
+      </View>
+      <View className="flex-row" {...KEEPS_FOCUS}>
+        <IconButton
+          icon="chevron-up"
+          label="Previous match"
+          disabled={!hasMatches}
+          onPress={() => step(-1)}
+        />
+        <IconButton
+          icon="chevron-down"
+          label="Next match"
+          disabled={!hasMatches}
+          onPress={() => step(1)}
+        />
+      </View>
+      <IconButton
+        icon="close"
+        label="Close find"
+        onPress={() => {
+          // A field that is removed reports no blur of its own.
+          focusProps.onBlur();
+          onClose();
+        }}
+      />
+    </View>
+  );
+};
+
+export default FindBar;

@@ -1,0 +1,89 @@
+import {memo} from 'react';
+import {Text, View} from 'react-native';
+import {htmlToRuns} from '../../../common/inlineHtml';
+import type {MarkTag} from '../../../common/inlineHtml';
+import type {Line} from '../../../common/pageLines';
+import Icon from '../Icon';
+
+const INDENT = 20;
+
+const SIZES = {
+  p: 'text-[17px] leading-[26px]',
+  h1: 'text-[26px] leading-[32px]',
+  h2: 'text-[22px] leading-[28px]',
+  h3: 'text-[19px] leading-[26px]',
+};
+
+const faceOf = (isBold: boolean, isItalic: boolean) => {
+  if (isBold) {
+    return isItalic ? 'font-bold italic' : 'font-bold';
+  }
+  return isItalic ? 'font-italic' : 'font-regular';
+};
+
+const decorationOf = (marks: readonly MarkTag[]) => {
+  if (marks.includes('u')) {
+    return marks.includes('s') ? 'underline line-through' : 'underline';
+  }
+  return marks.includes('s') ? 'line-through' : 'none';
+};
+
+interface ReadingLineProps {
+  line: Line;
+  /** Its number, if it is in a numbered list. */
+  number?: number;
+}
+
+/** A line of a page with its formats, to read and copy but not to edit. */
+const ReadingLine = ({line, number}: ReadingLineProps) => {
+  const {kind, html, item, isQuoted} = line;
+  const type = `font-regular ${isQuoted ? 'text-soft-ink' : 'text-ink'} ${SIZES[kind]}`;
+  const isChecked = item?.kind === 'checked';
+
+  return (
+    <View
+      className={`flex-row pb-1 ${kind === 'p' ? 'pt-1' : 'pt-3'} ${isQuoted ? 'border-l-[3px] border-line pl-3' : ''}`}>
+      {item && (
+        <View
+          className="min-w-7 pr-1"
+          style={{marginStart: (item.depth - 1) * INDENT}}>
+          {isChecked || item.kind === 'unchecked' ? (
+            <View
+              accessible
+              role="img"
+              aria-label={isChecked ? 'Ticked' : 'Not ticked'}
+              className="h-[26px] justify-center">
+              <Icon
+                name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                size={20}
+                tone={isChecked ? 'accent' : 'softInk'}
+              />
+            </View>
+          ) : (
+            <Text className={type}>
+              {item.kind === 'number' ? `${number}.` : '•'}
+            </Text>
+          )}
+        </View>
+      )}
+      <Text
+        selectable
+        role={kind === 'p' ? undefined : 'heading'}
+        className={`min-h-[26px] flex-1 ${type}`}>
+        {htmlToRuns(html).map(({text, marks}, index) => (
+          <Text
+            key={index}
+            className={faceOf(
+              kind !== 'p' || marks.includes('strong'),
+              marks.includes('em'),
+            )}
+            style={{textDecorationLine: decorationOf(marks)}}>
+            {text}
+          </Text>
+        ))}
+      </Text>
+    </View>
+  );
+};
+
+export default memo(ReadingLine);

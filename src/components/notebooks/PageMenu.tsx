@@ -1,0 +1,107 @@
+import {useDrafts} from '../../hooks/editor/useDrafts';
+import {useStoreDispatch} from '../../hooks/useStore';
+import {useNotebooksQuery} from '../../store/notebooksApi';
+import {deletePageWithUndo, sendPageToNotebook} from '../../store/pageMoves';
+import {useRenamePageMutation} from '../../store/pagesApi';
+import {pageTitleSchema} from '../../types/notebooks';
+import type {PageSummary} from '../../types/notebooks';
+import {countOf} from '../../utils/countOf';
+import MenuModal from '../MenuModal';
+import NameModal from '../NameModal';
+
+/** Which of a page's dialogs is open. */
+export interface PageDialog {
+  page: PageSummary;
+  step: 'menu' | 'rename' | 'move';
+}
+
+interface PageMenuProps {
+  dialog: PageDialog;
+  /** The notebook's pages, in order. */
+  pages: readonly PageSummary[];
+  onMove(page: PageSummary, to: number): void;
+  onChange(dialog: PageDialog | undefined): void;
+}
+
+/** A page row's menu, and the dialogs that it leads to. */
+const PageMenu = ({dialog, pages, onMove, onChange}: PageMenuProps) => {
+  const {page, step} = dialog;
+  const dispatch = useStoreDispatch();
+  const drafts = useDrafts();
+  const [rename] = useRenamePageMutation();
+  const {data: notebooks = []} = useNotebooksQuery();
+  const others = notebooks.filter(({id}) => id !== page.notebookId);
+  const index = pages.findIndex(({id}) => id === page.id);
+  const handleClose = () => onChange(undefined);
+
+  switch (step) {
+    case 'rename': {
+      const draft = drafts.readUnsaved().find(({pageId}) => pageId === page.id);
+      return (
+        <NameModal
+          title="Rename page"
+          actionLabel="Rename"
+          fieldLabel="Title"
+          schema={pageTitleSchema}
+          initialName={(draft ?? page).title}
+          onSubmit={title => rename({pageId: page.id, title})}
+          onClose={handleClose}
+        />
+      );
+    }
+    case 'move':
+      return (
+        <MenuModal
+          title="Move to notebook"
+          onClose={handleClose}
+          actions={others.map(notebook => ({
+            label: notebook.name,
+            detail: countOf(notebook.pageCount, 'page'),
+            icon: 'notebook-outline',
+            color: notebook.color,
+            onPress: () => dispatch(sendPageToNotebook(page, notebook)),
+          }))}
+        />
+      );
+    case 'menu':
+      return (
+        <MenuModal
+          title={page.label}
+          onClose={handleClose}
+          actions={[
+            {
+              label: 'Rename',
+              icon: 'pencil-outline',
+              onPress: () => onChange({page, step: 'rename'}),
+            },
+            {
+              label: 'Move up',
+              icon: 'arrow-up',
+              isDisabled: index === 0,
+              onPress: () => onMove(page, index - 1),
+            },
+            {
+              label: 'Move down',
+              icon: 'arrow-down',
+              isDisabled: index === pages.length - 1,
+              onPress: () => onMove(page, index + 1),
+            },
+            {
+              label: 'Move to notebook',
+              icon: 'file-move-outline',
+              isDisabled: others.length === 0,
+              onPress: () => onChange({page, step: 'move'}),
+            },
+            {
+              label: 'Delete',
+              icon: 'trash-can-outline',
+              isDestructive: true,
+              onPress: () => dispatch(deletePageWithUndo(page)),
+            },
+          ]}
+        />
+      );
+  }
+};
+
+export default PageMenu;

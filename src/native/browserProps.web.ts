@@ -1,0 +1,17 @@
+import type {MouseEvent, WheelEvent} from 'react';
+
+export const KEEPS_FOCUS: object = {
+  onMouseDown: (event: MouseEvent) => event.preventDefault(),
+};
+
+export const SCROLLS_SIDEWAYS: object = {
+  onWheel: ({currentTarget, deltaY}: WheelEvent) => {
+    currentTarget.scrollLeft += deltaY;
+  },
+};
+
+// react-native-web's measureLayout subtracts the scroll of each offset parent,
+// which a phone's does not. This keeps the list from being one.
+export const MEASURES_FROM_CONTENT: object = {
+  style: {position: 'static', transform: 'none'},
+};

@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import BackHeader from '../../components/BackHeader';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import NotebookMenu from '../../components/notebooks/NotebookMenu';
+import type {NotebookDialog} from '../../components/notebooks/NotebookMenu';
+import PageList from '../../components/notebooks/PageList';
+import ReadState from '../../components/ReadState';
+import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useSingleFlight} from '../../hooks/useSingleFlight';
+import type {ScreenProps} from '../../navigation/routes';
+import {useNotebookQuery} from '../../store/notebooksApi';
+import {useAddPageMutation, usePagesQuery} from '../../store/pagesApi';
+
+const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
+  const {notebookId} = route.params;
+  const isReadOnly = useIsReadOnly();
+  const {data: notebook} = useNotebookQuery(notebookId);
+  const query = usePagesQuery(notebookId);
+  const [addPage] = useAddPageMutation();
+  const [dialog, setDialog] = useState<NotebookDialog>();
+
+  const handleAdd = useSingleFlight(async () => {
+    // The second tap of a double tap can land while the editor slides in.
+    if (navigation.isFocused()) {
+      const {data: pageId} = await addPage(notebookId);
+      if (pageId) {
+        navigation.navigate('PageEditor', {pageId, isNew: true});
+      }
+    }
+  });
+
+  return (
+    <View className="flex-1">
+      <BackHeader title={notebook?.name}>
+        {!isReadOnly && (
+          <IconButton
+            icon="plus"
+            tone="accent"
+            label="Add page"
+            onPress={handleAdd}
+          />
+        )}
+        <IconButton
+          icon="dots-horizontal"
+          label="Notebook menu"
+          onPress={() => notebook && setDialog({notebook, step: 'menu'})}
+        />
+      </BackHeader>
+      <ReadState query={query}>
+        {pages =>
+          pages.length > 0 ? (
+            <PageList pages={pages} />
+          ) : (
+            <EmptyState
+              icon="file-document-outline"
+              title="No pages yet"
+              message="Pages save themselves as you write."
+              action={
+                isReadOnly
+                  ? undefined
+                  : {label: 'Start writing', onPress: handleAdd}
+              }
+            />
+          )
+        }
+      </ReadState>
+      {dialog && (
+        <NotebookMenu
+          dialog={dialog}
+          onChange={setDialog}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </View>
+  );
+};
+
+export default NotebookScreen;
