@@ -130,7 +130,7 @@ describe('Word’s list paragraphs', () => {
     ],
     [
       'letters',
-      `${wordItem('A', 'a')}<p>b</p>${wordItem('B', 'c')}`,
+      `${wordItem('a', 'a')}<p>b</p>${wordItem('b', 'c')}`,
       '1. a\nb\n2. c',
     ],
     [

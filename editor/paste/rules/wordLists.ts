@@ -67,9 +67,11 @@ export const readWordList: Rule = (tag, scope, {sheet, wordLists, writer}) => {
   }
   const marker = drawn.textContent?.trim() ?? '';
   const rule = sheet.ruleFor(`@list ${id}:level${level}`);
+  // Without its rule, a lone "o" or a symbol font's letter is taken for a bullet.
   const isNumbered = rule
     ? !/bullet|image|none/.test(rule['mso-level-number-format'] ?? '')
-    : /\p{N}|\p{L}.|[A-Z]/u.test(marker) && !/dings/i.test(drawn.innerHTML);
+    : /\p{N}|\p{L}.|[A-Za-np-z]/u.test(marker) &&
+      !/dings/i.test(drawn.innerHTML);
 
   if (scope.kind !== 'p') {
     // A heading stays one, and its number is part of how it is cited.
