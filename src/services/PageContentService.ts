@@ -53,16 +53,11 @@ const saveSchema = z.object({
     .optional(),
 });
 
-const update = (
-  table: string,
-  idColumn: string,
-  id: string,
-  values: Record<string, SqlValue>,
-): Statement => {
-  const columns = Object.keys(values).map(column => `${column} = ?`);
+const updatePage = (id: string, row: Record<string, SqlValue>): Statement => {
+  const columns = Object.keys(row).map(column => `${column} = ?`);
   return {
-    sql: `UPDATE ${table} SET ${columns.join(', ')} WHERE ${idColumn} = ?`,
-    params: [...Object.values(values), id],
+    sql: `UPDATE pages SET ${columns.join(', ')} WHERE id = ?`,
+    params: [...Object.values(row), id],
     mustChange: true,
   };
 };
@@ -95,16 +90,20 @@ export const savePage = async (
         const {foldedText, plainLines} = toSearchText(lines);
         [row.first_line, row.second_line] = toPreviews(lines);
         row.updated_at = timestamp(context);
+        // REPLACE frees the old text's space first; UPDATE needs room for both.
         text.push(
-          update('page_contents', 'page_id', pageId, {content_html: html}),
-          update('page_search', 'page_id', pageId, {
-            folded_text: foldedText,
-            plain_lines: plainLines,
-          }),
+          {
+            sql: 'REPLACE INTO page_contents (page_id, content_html) VALUES (?, ?)',
+            params: [pageId, html],
+          },
+          {
+            sql: 'REPLACE INTO page_search (page_id, folded_text, plain_lines) VALUES (?, ?, ?)',
+            params: [pageId, foldedText, plainLines],
+          },
         );
       }
       return [
-        update('pages', 'id', pageId, row),
+        updatePage(pageId, row),
         ...text,
         ...versions.flatMap(version => planVersion(context, pageId, version)),
       ];

@@ -1,7 +1,7 @@
 import {foldText} from '../../common/foldText';
+import {storable} from '../../common/storable';
 import type {ColorName} from '../types/colors';
 import type {SearchResult, SearchResults} from '../types/notebooks';
-import {storable} from '../types/text';
 import {LABEL_AND_PREVIEW} from './PageService';
 import type {ServiceContext} from './ServiceContext';
 import {cutSnippet, findFirst} from './snippet';

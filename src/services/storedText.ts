@@ -4,7 +4,7 @@ import {MARK_TAGS, htmlToText} from '../../common/inlineHtml';
 import {linesToHtml} from '../../common/pageHtml';
 import {normaliseLines} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
-import {storable} from '../types/text';
+import {storable} from '../../common/storable';
 
 const PREVIEW_LENGTH = 120;
 

@@ -1,8 +1,5 @@
 import {z} from 'zod';
-
-// SQLite's text can hold neither NUL nor half of a surrogate pair.
-export const storable = (text: string) =>
-  text.replace(/\0/g, '').replace(/[\ud800-\udfff]/gu, '\ufffd');
+import {storable} from '../../common/storable';
 
 /** Text of at most `max` code points, kept as typed. */
 export const boundedText = (label: string, max: number) =>

@@ -1,0 +1,140 @@
+import {delaying} from './routes';
+import {startEditing, startPhone, wait} from './simulatedPhone';
+
+describe('changing page', () => {
+  test('a late edit and a composed word go to their own page', async () => {
+    const phone = await startEditing('<p>A</p>', '<p>B</p>');
+    const [a, b] = phone.pageIds;
+    const untouched = phone.stored(b);
+    phone.route = delaying('patch', 900);
+    phone.editor.type('1');
+    phone.editor.compose('2');
+    phone.session.open(b);
+    await wait(5000);
+    expect(phone.stored(a).html).toBe('<p>A12</p>');
+    expect(phone.stored(b)).toEqual(untouched);
+  });
+
+  test('coming back before a late edit arrives never shows the older text', async () => {
+    const phone = await startEditing('<p>A</p>', '<p>B</p>');
+    const [a, b] = phone.pageIds;
+    phone.route = delaying('patch', 900);
+    phone.editor.type('1');
+    phone.session.open(b);
+    await wait(20);
+    phone.session.open(a);
+    await wait(800);
+    expect(phone.editor.html()).toBe('<p>B</p>');
+    await wait(200);
+    phone.editor.type('2');
+    await wait(2000);
+    expect(phone.stored(a).html).toBe('<p>A12</p>');
+  });
+
+  test('three in quick turn, the first late: text matches title, nothing is written', async () => {
+    const phone = await startEditing('', '<p>A</p>', '<p>B</p>', '<p>C</p>');
+    const [, a, b, c] = phone.pageIds;
+    const mismatches = [];
+    phone.session.subscribe(() => {
+      const {phase, pageId} = phone.screen();
+      if (phase === 'ready' && pageId !== phone.editor.page.pageId) {
+        mismatches.push(pageId);
+      }
+    });
+    phone.route = ({type, pageId}) => [
+      type === 'load' && pageId === a ? 700 : 5,
+    ];
+    for (const pageId of [a, b, c]) {
+      phone.session.open(pageId);
+      await wait(30);
+    }
+    await wait(5000);
+    expect(phone.screen()).toMatchObject({phase: 'ready', pageId: c});
+    expect(phone.editor.html()).toBe('<p>C</p>');
+    expect(mismatches).toEqual([]);
+    expect(phone.commits).toBe(0);
+  });
+
+  test('a load that is resent opens the page once', async () => {
+    const phone = await startPhone(['<p>A</p>']);
+    phone.route = delaying('loaded', 2000);
+    phone.openScreen(phone.pageIds[0]);
+    await wait(100);
+    phone.editor.type('1');
+    await wait(4000);
+    expect(phone.editor.opened).toBe(1);
+    expect(phone.stored(phone.pageIds[0]).html).toBe('<p>A1</p>');
+  });
+
+  test('200 pages in turn leave one draft in memory', async () => {
+    const phone = await startEditing(...Array(200).fill('<p>A</p>'));
+    for (const pageId of phone.pageIds) {
+      phone.session.open(pageId);
+      await wait(20);
+      phone.editor.type('1');
+    }
+    await wait(20);
+    expect(phone.drafts.countDrafts()).toBe(1);
+  });
+});
+
+describe('the web view', () => {
+  test('comes back from two deaths with the latest text and place', async () => {
+    const phone = await startEditing('<p>top</p><p>v</p>');
+    phone.editor.type('2');
+    await wait(10);
+    phone.killView();
+    phone.killView();
+    await wait(50);
+    expect(phone.editor.page.place.line).toBe(1);
+    phone.editor.type('!');
+    await phone.leave();
+    expect(phone.stored(phone.pageIds[0]).html).toBe('<p>top</p><p>v2!</p>');
+  });
+
+  test('is remounted if its page starts again by itself', async () => {
+    const phone = await startEditing('<p>A</p>');
+    phone.view.handle.receive({type: 'ready', instance: 'another'});
+    await wait(50);
+    expect(phone.screen()).toMatchObject({phase: 'ready', viewKey: 1});
+  });
+
+  test('that is ready 3 seconds late overwrites nothing', async () => {
+    const phone = await startPhone(['<p>A</p>']);
+    phone.route = delaying('ready', 3000);
+    phone.openScreen(phone.pageIds[0]);
+    await wait(1000);
+    phone.drafts.setAppActive(false);
+    await phone.leave();
+    await wait(20_000);
+    expect(phone.commits).toBe(0);
+  });
+
+  test.each([
+    ['never answers', () => wait(10_000)],
+    ['reports an error', phone => phone.view.handle.failed()],
+    ['keeps dying', phone => [1, 2, 3, 4].forEach(phone.killView)],
+  ])(
+    'that %s offers Retry, and only a title can be saved',
+    async (_name, fail) => {
+      const phone = await startPhone(['<p>A</p>']);
+      const [page] = phone.pageIds;
+      phone.route = () => [];
+      phone.openScreen(page);
+      await wait(0);
+      await fail(phone);
+      expect(phone.screen().phase).toBe('failed');
+      phone.session.setTitle('Kept');
+      await wait(1000);
+      expect(phone.stored(page)).toMatchObject({
+        title: 'Kept',
+        html: '<p>A</p>',
+      });
+
+      phone.route = () => [5];
+      phone.session.retry();
+      await wait(50);
+      expect(phone.screen().phase).toBe('ready');
+    },
+  );
+});

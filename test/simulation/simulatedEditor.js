@@ -1,0 +1,91 @@
+import {AllSelection, Selection} from 'prosemirror-state';
+import {htmlToLines, linesToHtml} from '../../common/pageHtml';
+import {COMMANDS} from '../../editor/commands/commandTable';
+import {deleteSelection, insertText} from '../../editor/commands/insert';
+import {docToLines, spliceBetween} from '../../editor/model/docLines';
+import {createPageState} from '../../editor/model/pageState';
+import {createPageSync} from '../../editor/sync/pageSync';
+
+/**
+ * The editor page without its DOM: the real state, commands and sync. A composed
+ * word is held back, as a keyboard may hold it, until the composition ends.
+ */
+export const createSimulatedEditor = (post, observer = {}) => {
+  let state;
+  let composed = '';
+
+  const html = () => linesToHtml(docToLines(state.doc));
+  const dispatch = transaction => {
+    const before = state;
+    state = state.apply(transaction);
+    const splice = spliceBetween(before.doc, state.doc);
+    if (splice) {
+      sync.reportChange(splice, {line: splice.from, offset: 0});
+    }
+  };
+  const settle = () => {
+    const text = composed;
+    composed = '';
+    if (text) {
+      insertText(text)(state, dispatch);
+    }
+  };
+  const run = command => {
+    if (state && editor.isEditable) {
+      settle();
+      command(state, dispatch);
+    }
+  };
+  const select = choose =>
+    run(() => dispatch(state.tr.setSelection(choose(state.doc))));
+
+  const open = page => {
+    if (composed) {
+      throw new Error(`The composed word "${composed}" was dropped.`);
+    }
+    const ours = htmlToLines(page.html);
+    const lines = ours ?? [{kind: 'p', html: page.html.replace(/<.*?>/g, '')}];
+    state = createPageState(lines);
+    state = state.apply(state.tr.setSelection(Selection.atEnd(state.doc)));
+    editor.page = page;
+    editor.opened += 1;
+    observer.onOpen?.(editor);
+    return ours ? undefined : lines;
+  };
+
+  const editor = {
+    isEditable: false,
+    opened: 0,
+    html,
+    receive: message => {
+      if (message.type === 'editable') {
+        editor.isEditable = message.isEditable;
+      } else {
+        sync.receive(message);
+      }
+    },
+    type: text => run(insertText(text)),
+    compose: text => run(() => (composed = text)),
+    command: name => run(COMMANDS[name].run),
+    deleteSelection: () => run(deleteSelection),
+    selectAll: () => select(doc => new AllSelection(doc)),
+    /** Puts the caret a fraction of the way through the page. */
+    moveCaret: fraction =>
+      select(doc => {
+        const at = Math.floor(doc.content.size * fraction);
+        // A real caret never stands between the halves of an emoji.
+        const isInsideEmoji = /[\udc00-\udfff]/.test(
+          doc.textBetween(at, at + 1),
+        );
+        return Selection.near(doc.resolve(isInsideEmoji ? at + 1 : at));
+      }),
+    reportPlace: place => sync.reportPlace(place),
+    /** Sends a change that the commands would never make. */
+    reportChange: splice => sync.reportChange(splice, {line: 0, offset: 0}),
+  };
+  const sync = createPageSync({open, settle}, message => {
+    observer.onPost?.(editor, message);
+    post(message);
+  });
+  return editor;
+};

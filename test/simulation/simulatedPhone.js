@@ -1,0 +1,192 @@
+import {htmlToLines} from '../../common/pageHtml';
+import {readToApp, readToEditor} from '../../common/protocol';
+import {connectionOver} from '../../src/database/Connection';
+import {createDraftStore} from '../../src/services/editor/DraftStore';
+import {createEditorSession} from '../../src/services/editor/EditorSession';
+import {createNotebook} from '../../src/services/NotebookService';
+import {savePage} from '../../src/services/PageContentService';
+import {addPage} from '../../src/services/PageService';
+import {createServiceContext} from '../../src/services/ServiceContext';
+import {executeOn, openTestDatabase} from '../testDatabase';
+import {createSimulatedEditor} from './simulatedEditor';
+
+export const wait = ms => jest.advanceTimersByTimeAsync(ms);
+const sleep = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+/**
+ * The app below React, with an editor screen, on real SQLite and Jest's fake
+ * timers. `route(message)` gives a delay for each copy of a message that arrives.
+ */
+export const startPhone = async (pageHtmls, observer = {}) => {
+  const {sqlite, clock, context: setUp} = await openTestDatabase();
+  jest.useFakeTimers({now: clock.time});
+  const notebookId = await createNotebook(setUp, {
+    name: 'Notes',
+    color: 'sage',
+  });
+  const pageIds = [];
+  for (const html of pageHtmls) {
+    const id = await addPage(setUp, notebookId);
+    await savePage(setUp, id, {
+      lines: htmlToLines(html),
+      place: {line: 0, offset: 0},
+    });
+    pageIds.push(id);
+  }
+
+  const execute = executeOn(sqlite);
+  const disk = connectionOver((sql, params) => {
+    if (sql === 'COMMIT' && phone.isDiskFailing) {
+      throw new Error('disk I/O error');
+    }
+    return execute(sql, params);
+  });
+  const transact = async statements => {
+    if (phone.writeDelay) {
+      await sleep(phone.writeDelay);
+    }
+    const rows = await disk.transact(statements);
+    phone.commits += 1;
+    return rows;
+  };
+
+  const send = (message, read, deliver) => {
+    const json = JSON.stringify(message);
+    for (const delay of phone.route(message)) {
+      setTimeout(() => deliver(read(json)), delay);
+    }
+  };
+
+  const mountView = () => {
+    const view = {isMounted: true};
+    view.handle = phone.session.attachView(message =>
+      send(
+        message,
+        readToEditor,
+        copy => view.isMounted && view.editor.receive(copy),
+      ),
+    );
+    const deliver = copy => {
+      observer.onArrival?.(view, copy);
+      view.handle.receive(copy);
+    };
+    view.editor = createSimulatedEditor(
+      message => view.isMounted && send(message, readToApp, deliver),
+      observer,
+    );
+    view.editor.view = view;
+    phone.view = view;
+    phone.editor = view.editor;
+  };
+
+  const unmountView = () => {
+    Object.assign(phone.view, {isMounted: false, goneAt: Date.now()});
+    phone.view.handle.detach();
+  };
+
+  const phone = {
+    sqlite,
+    notebookId,
+    pageIds,
+    route: () => [5],
+    isDiskFailing: false,
+    writeDelay: 0,
+    isExpired: false,
+    commits: 0,
+    toasts: [],
+    savedPageIds: [],
+
+    /** Also stands for a kill: nothing but the database is left. */
+    launch: () => {
+      jest.clearAllTimers();
+      phone.session = undefined;
+      phone.context = createServiceContext({
+        db: {query: disk.query, transact},
+        now: () => Date.now(),
+        newId: setUp.newId,
+      });
+      phone.drafts = createDraftStore(phone.context, {
+        onSaved: pageId => phone.savedPageIds.push(pageId),
+        onFailure: message => phone.toasts.push(message),
+      });
+    },
+
+    openScreen: (pageId, place) => {
+      const session = createEditorSession(phone.drafts, {
+        isLocked: phone.isExpired,
+      });
+      let {viewKey} = session.getSnapshot();
+      phone.session = session;
+      session.open(pageId, place);
+      mountView();
+      session.subscribe(() => {
+        if (
+          session === phone.session &&
+          viewKey !== session.getSnapshot().viewKey
+        ) {
+          ({viewKey} = session.getSnapshot());
+          unmountView();
+          mountView();
+        }
+      });
+    },
+
+    closeScreen: () => {
+      unmountView();
+      phone.session.close();
+      phone.session = undefined;
+    },
+
+    /** Returns how long the screen had to stay. */
+    leave: async () => {
+      const start = Date.now();
+      let hasLeft = false;
+      phone.session.leave().then(() => (hasLeft = true));
+      await wait(0);
+      while (!hasLeft) {
+        await wait(10);
+      }
+      phone.closeScreen();
+      await wait(0);
+      return Date.now() - start;
+    },
+
+    killView: () => phone.view.handle.died(),
+
+    setExpired: isExpired => {
+      const start = isExpired ? 0 : Date.now();
+      sqlite
+        .prepare('UPDATE entitlement SET trial_started_at = ?')
+        .run(new Date(start).toISOString());
+      phone.isExpired = isExpired;
+      phone.session?.setLocked(isExpired);
+    },
+
+    screen: () => phone.session.getSnapshot(),
+    stored: pageId =>
+      sqlite
+        .prepare(
+          `SELECT title, content_html AS html, updated_at AS updatedAt
+           FROM pages JOIN page_contents ON page_id = id WHERE id = ?`,
+        )
+        .get(pageId),
+    /** Oldest first. */
+    versions: pageId =>
+      sqlite
+        .prepare(
+          'SELECT content_html FROM page_versions WHERE page_id = ? ORDER BY id',
+        )
+        .pluck()
+        .all(pageId),
+  };
+  phone.launch();
+  return phone;
+};
+
+/** A phone whose editor is ready on the first of the pages. */
+export const startEditing = async (...pageHtmls) => {
+  const phone = await startPhone(pageHtmls);
+  phone.openScreen(phone.pageIds[0]);
+  await wait(50);
+  return phone;
+};
