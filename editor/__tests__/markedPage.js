@@ -5,6 +5,8 @@ import {docToLines} from '../model/docLines';
 import {createPageState} from '../model/pageState';
 import {placeAt, positionOf} from '../model/places';
 
+export * from './storedTags';
+
 export const storedHtml = state => linesToHtml(docToLines(state.doc));
 
 export const select = (state, anchor, head = anchor) =>
@@ -52,20 +54,3 @@ export const type = (state, text) =>
         )
       : run(before, insertText(character));
   }, state);
-
-const element =
-  (tag, attributes = '') =>
-  (...children) =>
-    `<${tag}${attributes}>${children.join('')}</${tag}>`;
-export const [p, h1, h2, ul, ol, quote] = 'p h1 h2 ul ol blockquote'
-  .split(' ')
-  .map(tag => element(tag));
-export const olFrom = start => element('ol', ` start="${start}"`);
-
-const item =
-  attributes =>
-  (text, ...lists) =>
-    element('li', attributes)(p(text), ...lists);
-export const li = item('');
-export const open = item(' data-checked="false"');
-export const done = item(' data-checked="true"');

@@ -19,12 +19,13 @@ type Report = (message: ControlToApp) => void;
 
 const MOST_LINES = Math.ceil(MAX_PAGE_LENGTH / '<p></p>'.length);
 
-/** Text that can't fit is refused here, before any time is spent on it. */
+/** Spots text that no page could hold, before any time is spent on it. */
+const cannotFit = (text: string) =>
+  text.length > MAX_PAGE_LENGTH ||
+  text.split(LINE_ENDING, MOST_LINES).length === MOST_LINES;
+
 export const pasteText = (view: EditorView, text: string, report: Report) => {
-  if (
-    text.length > MAX_PAGE_LENGTH ||
-    text.split(LINE_ENDING, MOST_LINES).length === MOST_LINES
-  ) {
+  if (cannotFit(text)) {
     report({type: 'tooLarge'});
   } else if (text) {
     inOneUndoStep(insertText(text))(view.state, view.dispatch);
@@ -33,6 +34,9 @@ export const pasteText = (view: EditorView, text: string, report: Report) => {
 
 const paste = (view: EditorView, data: DataTransfer, report: Report) => {
   const text = data.getData('text/plain') || data.getData('text/uri-list');
+  if (cannotFit(text)) {
+    return report({type: 'tooLarge'});
+  }
   const html = data.getData('text/html');
   const {lines, simplified} = readForeignHtml(html);
   const {doc} = view.state;

@@ -4,6 +4,7 @@ import {EditorView} from 'prosemirror-view';
 import type {ControlToApp} from '../../common/controlMessages';
 import {blockViews} from './blockViews';
 import {clipboardProps} from './clipboard';
+import {createComposedLines} from './composedLines';
 import {isLongPage, pageDecorations} from './decorations';
 import {keyboardProps} from './keyboard';
 import {CARET_MARGIN, handlePressBelowText} from './scrolling';
@@ -29,6 +30,7 @@ export const createPageView = (
   state: EditorState,
   owner: PageViewOwner,
 ): EditorView => {
+  const composedLines = createComposedLines();
   const view: EditorView = new EditorView(document.body, {
     state,
     editable: owner.isEditable,
@@ -49,11 +51,15 @@ export const createPageView = (
     handleDOMEvents: {mousedown: handlePressBelowText},
     plugins: [
       new Plugin({props: keyboardProps()}),
+      new Plugin({props: composedLines.props}),
       new Plugin({
         props: clipboardProps(owner.report, () => endComposition(view)),
       }),
     ],
     dispatchTransaction: tr => {
+      if (composedLines.isWaiting()) {
+        return;
+      }
       const before = view.state;
       const after = before.apply(tr);
       view.updateState(after);

@@ -1,0 +1,170 @@
+import {expect} from '@playwright/test';
+import {htmlToLines, linesToHtml} from '../../common/pageHtml';
+import {applySplice} from '../../common/pageLines';
+import {EDITOR_PAGE} from '../../src/native/editorPage.generated';
+import {PALETTES} from '../../src/theme/palettes';
+
+// Stands where the app does: keeps each message and acknowledges it.
+const HOST = `<script>
+  window.posted = [];
+  window.problems = [];
+  window.onerror = message => problems.push(message);
+  window.tell = message =>
+    dispatchEvent(new MessageEvent('message', {data: JSON.stringify(message)}));
+  window.ReactNativeWebView = {postMessage: json => {
+    const message = JSON.parse(json);
+    posted.push(message);
+    if (message.type === 'patch' || message.type === 'loaded') {
+      Promise.resolve().then(() => tell({...message, type: 'ack'}));
+    }
+  }};
+</script>`;
+export const HOSTED_PAGE = EDITOR_PAGE.replace('<head>', `<head>${HOST}`);
+
+/** 10,000 words, so that one on each side makes a page long. */
+export const FILLER =
+  `<p>${'Tide tables and ferry times. '.repeat(10)}</p>`.repeat(200);
+
+/**
+ * The shipped editor page without the app around it, in any engine. `browser`
+ * has Playwright's `evaluate`, `keyboard` and `mouse`.
+ */
+export class HostedEditor {
+  loadId = 0;
+  lines = [];
+  padding = '';
+
+  constructor(browser, padding = '') {
+    this.browser = browser;
+    this.padding = padding;
+  }
+
+  tell(message) {
+    return this.browser.evaluate(sent => window.tell(sent), message);
+  }
+
+  setAppearance(changes = {}) {
+    const colors = PALETTES[changes.isDark ? 'dark' : 'light'];
+    const usual = {isDark: false, fontScale: 1, isScreenReaderOn: false};
+    return this.tell({
+      type: 'appearance',
+      appearance: {...usual, colors, ...changes},
+    });
+  }
+
+  /** Loads HTML between the padding, with the caret at a place within it. */
+  async load(html, place = {line: 0, offset: 0}, pageId = 'page') {
+    const page = this.padding + html + this.padding;
+    const above = this.padding ? htmlToLines(this.padding).length : 0;
+    this.lines = htmlToLines(page);
+    this.loadId += 1;
+    await this.setAppearance();
+    await this.tell({type: 'editable', isEditable: true});
+    await this.tell({
+      type: 'load',
+      pageId,
+      loadId: this.loadId,
+      revision: (await this.last('patch'))?.revision ?? 0,
+      html: page,
+      place: {...place, line: place.line + above},
+    });
+  }
+
+  /** Loads HTML and starts editing at the end of it, or at a place. */
+  async edit(html = '<p></p>', place = undefined) {
+    const end = {line: htmlToLines(html).length - 1, offset: 1e6};
+    await this.load(html, place ?? end);
+    await this.tell({type: 'focus'});
+  }
+
+  command(name) {
+    return this.tell({type: 'command', name});
+  }
+
+  /** Types text, in which `{Key}` presses a key. */
+  async type(text) {
+    for (const [index, part] of text.split(/[{}]/).entries()) {
+      if (index % 2) {
+        await this.browser.keyboard.press(part);
+        // The browser reports a moved selection a moment after the key.
+        await this.nextFrame();
+      } else if (part) {
+        await this.browser.keyboard.type(part);
+      }
+    }
+  }
+
+  nextFrame() {
+    return this.browser.evaluate(
+      () =>
+        new Promise(resolve =>
+          requestAnimationFrame(() => setTimeout(resolve)),
+        ),
+    );
+  }
+
+  paste(data) {
+    return this.browser.evaluate(entries => {
+      const clipboardData = new DataTransfer();
+      entries.forEach(([type, value]) => clipboardData.setData(type, value));
+      const init = {clipboardData, bubbles: true, cancelable: true};
+      document.activeElement.dispatchEvent(new ClipboardEvent('paste', init));
+    }, Object.entries(data));
+  }
+
+  last(type) {
+    return this.browser.evaluate(
+      wanted =>
+        window.posted.filter(each => each.type === wanted).pop() ?? null,
+      type,
+    );
+  }
+
+  /** What the app would store, from the messages alone. */
+  async stored() {
+    const posted = await this.browser.evaluate(() => window.posted);
+    let {lines} = this;
+    let revision = 0;
+    for (const message of posted) {
+      if (message.loadId === this.loadId && message.revision > revision) {
+        revision = message.revision;
+        lines =
+          message.type === 'patch'
+            ? applySplice(lines, message)
+            : (message.lines ?? lines);
+      }
+    }
+    const html = linesToHtml(lines);
+    const {padding} = this;
+    return html.startsWith(padding) && html.endsWith(padding)
+      ? html.slice(padding.length, html.length - padding.length)
+      : html;
+  }
+
+  async expectStored(html) {
+    await expect.poll(() => this.stored()).toBe(html);
+    const shown = await this.browser.evaluate(
+      () => document.querySelector('[role=textbox]').textContent,
+    );
+    const text = (this.padding + html + this.padding).replace(/<[^>]+>/g, '');
+    expect(shown.replace(/[&<>]/g, '')).toBe(text.replace(/&\w+;/g, ''));
+  }
+
+  /** Whether the first element that matches, or else the caret's line, is on screen. */
+  isInView(selector = null) {
+    return this.browser.evaluate(wanted => {
+      const {focusNode} = getSelection();
+      const element = wanted
+        ? document.querySelector(wanted)
+        : focusNode.nodeType === 1
+          ? focusNode
+          : focusNode.parentElement;
+      const {top, bottom} = element.getBoundingClientRect();
+      return top >= 0 && bottom <= innerHeight;
+    }, selector);
+  }
+
+  async expectNoProblems() {
+    expect(await this.browser.evaluate(() => window.problems)).toEqual([]);
+  }
+}
