@@ -5,8 +5,8 @@ import {findChromium} from '../scripts/chromium';
 const root = resolve(__dirname, '..');
 const port = Number(process.env.E2E_PORT ?? 4173);
 const folder = resolve(root, process.env.E2E_DIR ?? 'dist/e2e');
-const where = `--outDir "${folder}/web"`;
-const serve = `npx vite preview --config web/vite.config.mts ${where} --port ${port} --strictPort`;
+const build = `npm run -s build:web -- --outDir "${folder}/web" --logLevel error`;
+const serve = `npx sirv "${folder}/web" --host 127.0.0.1 --port ${port} --quiet`;
 const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
@@ -29,9 +29,7 @@ export default defineConfig({
     launchOptions: {executablePath: findChromium()},
   },
   webServer: {
-    command: process.env.E2E_NO_BUILD
-      ? serve
-      : `npm run build:web -- ${where} --logLevel error && ${serve}`,
+    command: process.env.E2E_NO_BUILD ? serve : `${build} && ${serve}`,
     cwd: root,
     url: baseURL,
     timeout: 300_000,

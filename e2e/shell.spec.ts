@@ -1,4 +1,4 @@
-import {App, expect, test} from './support';
+import {App, expect, longPress, test} from './support';
 
 const TABS = ['Boards', 'Lists', 'Notebooks', 'Focus', 'Settings'];
 const SAVE_FAILED = "Couldn't save. Free some space and try again.";
@@ -89,6 +89,18 @@ test('a database of a newer format is explained and left as it is', async ({
   expect(await app.sql('PRAGMA user_version')).toEqual([{user_version: 999}]);
 });
 
+test('a database that fails to load offers Retry', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.route('**/databaseWorker*', route => route.abort(), {times: 1});
+  await app.relaunch();
+  await expect(page.getByText("The database didn't load.")).toBeVisible();
+  await app.button('Retry').tap();
+  await expect(page.getByRole('tab', {name: 'Notebooks'})).toBeVisible();
+});
+
 test('a blank or overlong name is refused at the field', async ({
   app,
   page,
@@ -134,6 +146,24 @@ test('on a full disk the write rolls back, the toast shows and the name stays', 
   await expect.poll(named).toEqual([{name: 'Garden'}]);
 });
 
+test('a long press opens a menu that outlasts the finger, and a tap outside closes it', async ({
+  app,
+  page,
+}) => {
+  await startNotebook(app, 'Garden');
+  await create(app).tap();
+  await app.button('Back').tap();
+  await longPress(app.button(/^Garden/));
+  await app.button('Rename').tap();
+  await expect(page.getByRole('textbox', {name: 'Name'})).toHaveValue('Garden');
+  await app.button('Cancel').tap();
+
+  await longPress(app.button(/^Garden/));
+  await app.button('Rename').tap({trial: true});
+  await page.touchscreen.tap(195, 300);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('access is checked again on return to the foreground', async ({
   app,
   page,
@@ -168,5 +198,16 @@ test.describe('in a wide window, with a mouse', () => {
     await page.keyboard.type('Typed');
     await page.keyboard.press('Enter');
     await expect(page.getByRole('heading', {name: 'Typed'})).toBeVisible();
+  });
+
+  test('closing a dialog returns the focus to its button', async ({
+    app,
+    page,
+  }) => {
+    await page.getByRole('tab', {name: 'Notebooks'}).press('Enter');
+    await app.button('New notebook').press('Enter');
+    await expect(page.getByRole('textbox', {name: 'Name'})).toBeFocused();
+    await page.keyboard.press('Escape');
+    await expect(app.button('New notebook')).toBeFocused();
   });
 });

@@ -43,6 +43,8 @@ export default defineConfig({
   plugins: [
     worklets([WORKLET_LIBRARIES, /^(?!.*node_modules).*\/src\/.*\.tsx?$/]),
     rnw({jsxRuntime: 'automatic', jsxImportSource: 'nativewind'}),
+    // rnw defines `global` as `window`, which the database's worker lacks.
+    {name: 'global', config: () => ({define: {global: 'globalThis'}})},
   ],
   css: {postcss: {plugins: [tailwind(fromRoot('tailwind.config.js'))]}},
   optimizeDeps: {
@@ -57,5 +59,6 @@ export default defineConfig({
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
+    rolldownOptions: {checks: {bundlerTimings: false}},
   },
 });

@@ -1,19 +1,24 @@
 import {useEffect, useState} from 'react';
 import type {ReactNode} from 'react';
 import {Animated, Platform, Pressable, StyleSheet} from 'react-native';
+import {announce} from '../native/announce';
 import {captureBackKey} from '../native/backKey';
 
 const FADE_MS = 140;
 
 interface BackdropProps {
+  /** Spoken as it opens. */
+  title: string;
   /** Android's Back, a screen reader's escape gesture, or Escape. */
   onClose(): void;
   onPress?(): void;
   children: ReactNode;
 }
 
-const Backdrop = ({onClose, onPress, children}: BackdropProps) => {
+const Backdrop = ({title, onClose, onPress, children}: BackdropProps) => {
   const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => announce(title), [title]);
 
   useEffect(() => captureBackKey(onClose), [onClose]);
 

@@ -23,9 +23,15 @@ const ColorPicker = ({value, onChange}: ColorPickerProps) => {
           className="w-1/4 items-center py-1.5"
           onPress={() => onChange(name)}>
           <View
-            className="h-9 w-9 items-center justify-center rounded-full"
-            style={{backgroundColor: swatches[name].ink}}>
-            {name === value && <Icon name="check" size={20} tone="surface" />}
+            className="h-10 w-10 items-center justify-center rounded-full"
+            style={{
+              backgroundColor: swatches[name][name === value ? 'ink' : 'tint'],
+            }}>
+            {name === value ? (
+              <Icon name="check" size={22} tone="surface" />
+            ) : (
+              <Icon name="circle" size={20} color={swatches[name].ink} />
+            )}
           </View>
         </Tappable>
       ))}

@@ -29,7 +29,7 @@ const DialogFrame = ({
   const {top, bottom} = useSafeAreaInsets();
   const handleAction = useSingleFlight(onAction);
   return (
-    <Backdrop onClose={onClose}>
+    <Backdrop title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View
           className="flex-1 justify-center p-4"

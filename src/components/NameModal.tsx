@@ -1,7 +1,8 @@
 import {useState} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import type {ZodType} from 'zod';
 import {useSingleFlight} from '../hooks/useSingleFlight';
+import {announce} from '../native/announce';
 import {COLOR_NAMES} from '../types/colors';
 import type {ColorName} from '../types/colors';
 import {hasFailed} from '../utils/hasFailed';
@@ -42,7 +43,7 @@ const NameForm = ({
   const handleSubmit = useSingleFlight(async () => {
     if (!checked.success) {
       setIsTried(true);
-      AccessibilityInfo.announceForAccessibility(problem ?? '');
+      announce(problem ?? '');
     } else if (!hasFailed(await onSubmit(checked.data, color))) {
       frame.onClose();
     }

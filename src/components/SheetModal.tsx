@@ -23,7 +23,7 @@ const SheetModal = ({title, onClose, children}: SheetModalProps) => {
 
   return (
     <Overlay>
-      <Backdrop onClose={handleClose} onPress={handleClose}>
+      <Backdrop title={title} onClose={handleClose} onPress={handleClose}>
         <View
           role="dialog"
           aria-label={title}

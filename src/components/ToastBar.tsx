@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useStoreDispatch} from '../hooks/useStore';
+import {announce} from '../native/announce';
 import {dismissToast} from '../store/toastsSlice';
 import type {Toast} from '../store/toastsSlice';
 import {SHADOWS} from '../theme/shadows';
@@ -16,9 +17,7 @@ const ToastBar = ({toast}: ToastBarProps) => {
   const dispatch = useStoreDispatch();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibilityWithOptions?.(message, {
-      queue: true,
-    });
+    announce(message);
     const timer = setTimeout(() => dispatch(dismissToast(id)), durationMs);
     return () => clearTimeout(timer);
   }, [dispatch, durationMs, id, message]);

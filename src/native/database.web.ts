@@ -4,6 +4,7 @@ import type {SqlReply, SqlRequest} from './databaseWorker.web';
 // A reloaded page may start before the old one has let go.
 const LOCK_WAIT_MS = 1500;
 
+let isClaimed = false;
 let worker: Worker | undefined;
 
 /** The storage pool serves one tab, and a second one's failure would clear it. */
@@ -35,13 +36,22 @@ const ask = <Result>(request: SqlRequest) =>
     worker?.postMessage(request, [port2]);
   });
 
+const startWorker = () =>
+  new Promise<Worker>((resolve, reject) => {
+    const started = new Worker(
+      new URL('./databaseWorker.web.ts', import.meta.url),
+      {type: 'module'},
+    );
+    started.onmessage = () => resolve(started);
+    started.onerror = () => reject(new Error("The database didn't load."));
+  });
+
 export const openDatabase = async (): Promise<Connection> => {
-  if (!worker) {
+  if (!isClaimed) {
     await claimForThisTab();
-    worker = new Worker(new URL('./databaseWorker.web.ts', import.meta.url), {
-      type: 'module',
-    });
+    isClaimed = true;
   }
+  worker ??= await startWorker();
   return {
     query: (sql, params) => ask({sql, params}),
     transact: statements => ask({statements}),

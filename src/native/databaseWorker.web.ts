@@ -75,3 +75,5 @@ onmessage = async ({data, ports: [port]}: MessageEvent<SqlRequest>) => {
     reply({error: messageOf(error)});
   }
 };
+
+postMessage('loaded');
