@@ -1,5 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
+import type {TextInput} from 'react-native';
 import type {EditorRemote} from '../../hooks/editor/useEditorRemote';
 import {useSessionField} from '../../hooks/editor/useEditorSession';
 import {useFieldFocus} from '../../hooks/editor/useFieldFocus';
@@ -24,6 +25,13 @@ const FindBar = ({session, remote, initialQuery, onClose}: FindBarProps) => {
   const shownPageId = useSessionField(session, 'pageId');
   const found = useStoreSelector(({editor}) => editor.found);
   const focusProps = useFieldFocus();
+  const field = useRef<TextInput>(null);
+
+  // Not autoFocus: as the bar mounts, the closing menu still keeps focus out.
+  useEffect(() => {
+    const timer = setTimeout(() => initialQuery || field.current?.focus());
+    return () => clearTimeout(timer);
+  }, [initialQuery]);
 
   // Each load starts with no find, so another page or a new view is asked again.
   useEffect(() => {
@@ -42,10 +50,10 @@ const FindBar = ({session, remote, initialQuery, onClose}: FindBarProps) => {
     <View className="flex-row items-center border-b border-line py-1.5 pl-3 pr-1.5">
       <View className="flex-1 flex-row items-center rounded-lg bg-ground pr-3">
         <TextField
+          ref={field}
           label="Find in page"
           placeholder="Find in page"
           value={query}
-          autoFocus={!initialQuery}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"

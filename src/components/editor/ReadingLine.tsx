@@ -8,10 +8,10 @@ import Icon from '../Icon';
 const INDENT = 20;
 
 const SIZES = {
-  p: 'text-[17px] leading-[26px]',
-  h1: 'text-[26px] leading-[32px]',
-  h2: 'text-[22px] leading-[28px]',
-  h3: 'text-[19px] leading-[26px]',
+  p: 'text-[18px] leading-[26px]',
+  h1: 'text-[27px] leading-[33px]',
+  h2: 'text-[23px] leading-[29px]',
+  h3: 'text-[20px] leading-[26px]',
 };
 
 const faceOf = (isBold: boolean, isItalic: boolean) => {
@@ -42,7 +42,7 @@ const ReadingLine = ({line, number}: ReadingLineProps) => {
 
   return (
     <View
-      className={`flex-row pb-1 ${kind === 'p' ? 'pt-1' : 'pt-3'} ${isQuoted ? 'border-l-[3px] border-line pl-3' : ''}`}>
+      className={`flex-row pb-1 ${kind === 'p' ? 'pt-1' : 'pt-3'} ${isQuoted ? 'border-l-[3px] border-accent pl-3' : ''}`}>
       {item && (
         <View
           className="min-w-7 pr-1"

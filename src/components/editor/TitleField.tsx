@@ -6,7 +6,11 @@ import type {EditorSession} from '../../services/editor/EditorSession';
 import TextField from '../TextField';
 import Typography from '../Typography';
 
-const TYPE = 'font-bold text-[24px] leading-[30px]';
+// The title stays in view, so a long one must leave room for the text.
+const typeFor = (title: string) =>
+  title.length > 36
+    ? 'text-[20px] leading-[25px]'
+    : 'text-[27px] leading-[33px]';
 
 const onOneLine = (text: string) =>
   text.replace(/[ \t]*[\r\n\u2028\u2029]\s*/g, ' ');
@@ -26,10 +30,10 @@ const TitleField = ({session, isNew, onSubmit}: TitleFieldProps) => {
 
   // Until the page has been read, typing would have nowhere to go.
   if (!isRead) {
-    return <View className="h-14" />;
+    return <View className="h-[58px]" />;
   }
   return (
-    <View className="px-5 pt-3">
+    <View className="mx-5 border-b border-line pt-1">
       {/* Multiline only to wrap. react-native-web submits such a field by blurOnSubmit. */}
       <TextField
         isBare
@@ -43,13 +47,17 @@ const TitleField = ({session, isNew, onSubmit}: TitleFieldProps) => {
         submitBehavior="submit"
         blurOnSubmit
         maxFontSizeMultiplier={1.6}
-        className={`max-h-[104px] px-0 py-[7px] web:[field-sizing:content] ${TYPE}`}
+        className={`max-h-[95px] px-0 py-2.5 font-bold web:[field-sizing:content] ${typeFor(title)}`}
         onChangeText={text => session.setTitle(onOneLine(text))}
         onSubmitEditing={onSubmit}
         {...focusProps}
       />
       {!!error && (
-        <Typography role="alert" variant="caption" tone="danger">
+        <Typography
+          role="alert"
+          variant="caption"
+          tone="danger"
+          className="pb-2">
           {error}
         </Typography>
       )}

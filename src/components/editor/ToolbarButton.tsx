@@ -40,7 +40,9 @@ const ToolbarButton = ({command, width, onPress}: ToolbarButtonProps) => {
       className="h-12 items-center justify-center"
       style={{width}}
       onPress={() => onPress(name)}>
+      {/* In a browser, a click inside a disabled button would take the focus. */}
       <View
+        pointerEvents="none"
         className="h-9 w-9 items-center justify-center rounded-lg border"
         style={well}>
         <Icon name={icon} size={22} tone={isPressed ? 'accent' : 'ink'} />

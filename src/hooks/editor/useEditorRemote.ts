@@ -14,8 +14,9 @@ export interface EditorRemote {
 
 const createRemote = (session: EditorSession): EditorRemote => {
   const view: EditorRemote['view'] = {current: null};
-  const send = (message: ToEditor) =>
+  const send = (message: ToEditor) => {
     view.current?.post(JSON.stringify(message));
+  };
 
   const focusText = () => {
     const focusIfReady = () => {
