@@ -3,7 +3,7 @@ import type {TextRange} from '../../common/foldText';
 
 const CHARACTERS_BEFORE = 30;
 const CHARACTERS_AFTER = 120;
-const STRIDE = 1000;
+const STRIDE = 100;
 
 /** The nearest offset at or before `at` that splits no surrogate pair. */
 const wholeCharacter = (text: string, at: number) =>

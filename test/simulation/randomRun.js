@@ -28,11 +28,11 @@ const createDice = seed => {
  */
 const createRoute = ({random, below}, isFair) => {
   let lastLossAt = 0;
-  const delay = () => below(isFair || random() < 0.7 ? 60 : 3000);
+  const delay = () => 1 + below(isFair || random() < 0.7 ? 60 : 3000);
   return ({type}) => {
-    // It carries no text, and its order is all that a lock relies on.
+    // It carries no text, and a lock relies on its arriving in order.
     if (type === 'editable') {
-      return [0];
+      return [1];
     }
     if (random() < 0.25 && (!isFair || Date.now() - lastLossAt > 1000)) {
       lastLossAt = Date.now();
@@ -63,6 +63,7 @@ export const randomRun = async (seed, tally) => {
   const world = {isFair: seed % 2 === 0, isActive: true, isSoundSince: 0};
   const titles = new Map();
   let words = 0;
+  let slowUntil = 0;
   phone.pageIds.forEach((id, index) => witness.notePage(id, PAGES[index]));
   phone.route = createRoute(dice, world.isFair);
   logVersions(phone);
@@ -80,10 +81,10 @@ export const randomRun = async (seed, tally) => {
     }
   };
   const setDisk = trouble => {
-    const wasSlow = phone.writeDelay > 0;
+    // A slow write that has begun still takes its time.
+    slowUntil = Math.max(slowUntil, Date.now() + phone.writeDelay + 1);
     Object.assign(phone, {isDiskFailing: false, writeDelay: 0}, trouble);
-    const soundAt = Date.now() + (wasSlow ? 2000 : 1);
-    world.isSoundSince = trouble ? Infinity : soundAt;
+    world.isSoundSince = trouble ? Infinity : slowUntil;
   };
 
   const actions = {
@@ -120,13 +121,14 @@ export const randomRun = async (seed, tally) => {
     },
     leave: async () => {
       const {view} = phone;
+      const {pageId} = phone.screen();
+      // Another page whose write failed earlier waits for its own retry.
+      const isDue = text =>
+        text.view === view &&
+        (text.pageId === pageId || text.typedAt >= world.isSoundSince);
       await phone.leave();
       if (world.isFair && isSound()) {
-        witness.expectStored(
-          phone,
-          'Leaving lost text.',
-          text => text.view === view,
-        );
+        witness.expectStored(phone, 'Leaving lost text.', isDue);
       }
       await pass(below(300));
       phone.openScreen(pick(phone.pageIds));

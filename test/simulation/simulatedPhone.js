@@ -84,6 +84,11 @@ export const startPhone = async (pageHtmls, observer = {}) => {
     phone.view.handle.detach();
   };
 
+  const selectPage = sqlite.prepare(
+    `SELECT title, content_html AS html, updated_at AS updatedAt
+     FROM pages JOIN page_contents ON page_id = id WHERE id = ?`,
+  );
+
   const phone = {
     sqlite,
     notebookId,
@@ -163,13 +168,7 @@ export const startPhone = async (pageHtmls, observer = {}) => {
     },
 
     screen: () => phone.session.getSnapshot(),
-    stored: pageId =>
-      sqlite
-        .prepare(
-          `SELECT title, content_html AS html, updated_at AS updatedAt
-           FROM pages JOIN page_contents ON page_id = id WHERE id = ?`,
-        )
-        .get(pageId),
+    stored: pageId => selectPage.get(pageId),
     /** Oldest first. */
     versions: pageId =>
       sqlite
