@@ -68,7 +68,7 @@ test('a drop that cannot be saved goes back', async ({app, page}) => {
   await expect.poll(async () => (await top('C')) > (await top('B'))).toBe(true);
 });
 
-test('a long list draws few rows, scrolls by touch and reorders far down', async ({
+test('a long list draws few rows, scrolls by touch, keeps its place and reorders far down', async ({
   app,
   page,
 }) => {
@@ -85,6 +85,11 @@ test('a long list draws few rows, scrolls by touch and reorders far down', async
   await editor
     .row('P62')
     .evaluate(row => row.scrollIntoView({block: 'center'}));
+  await editor.openPage('P62');
+  await editor.leave();
+  // A list that has lost its place moves on over the next few frames.
+  await page.waitForTimeout(500);
+  await expect(editor.row('P62')).toBeInViewport();
   await drag(editor.row('P62'), editor.row('P60'));
   await expect
     .poll(async () =>

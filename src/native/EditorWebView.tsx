@@ -76,6 +76,8 @@ const EditorWebView = ({
       allowsLinkPreview={false}
       indicatorStyle={isDark ? 'white' : 'black'}
       automaticallyAdjustContentInsets={false}
+      // The screen makes room for the keyboard; iOS would inset the page again.
+      removeIosKeyboardObserver
       hideKeyboardAccessoryView
       keyboardDisplayRequiresUserAction={false}
     />

@@ -1,4 +1,5 @@
 import type {MouseEvent, WheelEvent} from 'react';
+import './coveredScreens.web.css';
 
 export const KEEPS_FOCUS: object = {
   onMouseDown: (event: MouseEvent) => event.preventDefault(),

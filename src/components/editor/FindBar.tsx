@@ -11,16 +11,20 @@ import IconButton from '../IconButton';
 import TextField from '../TextField';
 import Typography from '../Typography';
 
+/** A search result brings its query. With none, the field takes the keyboard. */
+export interface FindRequest {
+  query?: string;
+}
+
 interface FindBarProps {
   session: EditorSession;
   remote: EditorRemote;
-  /** From a search result. With none, the field takes the keyboard. */
-  initialQuery?: string;
+  request: FindRequest;
   onClose(): void;
 }
 
-const FindBar = ({session, remote, initialQuery, onClose}: FindBarProps) => {
-  const [query, setQuery] = useState(initialQuery ?? '');
+const FindBar = ({session, remote, request, onClose}: FindBarProps) => {
+  const [query, setQuery] = useState(request.query ?? '');
   const isReady = useSessionField(session, 'phase') === 'ready';
   const shownPageId = useSessionField(session, 'pageId');
   const found = useStoreSelector(({editor}) => editor.found);
@@ -29,9 +33,9 @@ const FindBar = ({session, remote, initialQuery, onClose}: FindBarProps) => {
 
   // Not autoFocus: as the bar mounts, the closing menu still keeps focus out.
   useEffect(() => {
-    const timer = setTimeout(() => initialQuery || field.current?.focus());
+    const timer = setTimeout(() => request.query || field.current?.focus());
     return () => clearTimeout(timer);
-  }, [initialQuery]);
+  }, [request]);
 
   // Each load starts with no find, so another page or a new view is asked again.
   useEffect(() => {

@@ -2,6 +2,10 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {
+  ReanimatedLogLevel,
+  configureReanimatedLogger,
+} from 'react-native-reanimated';
 import {PAGE_TOO_LARGE_MESSAGE} from '../../../common/pageLines';
 import {createPageSync} from '../../../editor/sync/pageSync';
 import {changeAppState} from '../../../test/fakes/appState';
@@ -14,6 +18,8 @@ import {addPage} from '../../services/PageService';
 
 jest.mock('react-native-webview', () => require('../../../test/fakes/webView'));
 jest.useFakeTimers();
+// draggable-flatlist passes dependency lists, of which reanimated warns.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
 const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 const button = name => screen.getByRole('button', {name});

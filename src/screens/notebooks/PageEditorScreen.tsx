@@ -5,6 +5,7 @@ import BackHeader from '../../components/BackHeader';
 import EditorCanvas from '../../components/editor/EditorCanvas';
 import EditorMenu from '../../components/editor/EditorMenu';
 import FindBar from '../../components/editor/FindBar';
+import type {FindRequest} from '../../components/editor/FindBar';
 import PageStepper from '../../components/editor/PageStepper';
 import SaveStatusLabel from '../../components/editor/SaveStatusLabel';
 import TitleField from '../../components/editor/TitleField';
@@ -30,7 +31,9 @@ const PageEditorScreen = ({navigation, route}: ScreenProps<'PageEditor'>) => {
   const remote = useEditorRemote(session);
   const phase = useSessionField(session, 'phase');
   const viewKey = useSessionField(session, 'viewKey');
-  const [isFinding, setIsFinding] = useState(!!find);
+  const [findRequest, setFindRequest] = useState<FindRequest | null>(
+    find ? {query: find} : null,
+  );
   const isBroken = phase === 'failed' || phase === 'missing';
 
   const handleStep = (nextId: string) => {
@@ -52,7 +55,7 @@ const PageEditorScreen = ({navigation, route}: ScreenProps<'PageEditor'>) => {
           <EditorMenu
             session={session}
             remote={remote}
-            onFind={() => setIsFinding(true)}
+            onFind={() => setFindRequest({})}
           />
         </BackHeader>
         {phase === 'failed' && (
@@ -71,15 +74,12 @@ const PageEditorScreen = ({navigation, route}: ScreenProps<'PageEditor'>) => {
           />
         )}
         <View className={isBroken ? 'hidden' : 'flex-1'}>
-          {isFinding && (
+          {findRequest && (
             <FindBar
               session={session}
               remote={remote}
-              initialQuery={find}
-              onClose={() => {
-                setIsFinding(false);
-                navigation.setParams({find: undefined});
-              }}
+              request={findRequest}
+              onClose={() => setFindRequest(null)}
             />
           )}
           <TitleField
