@@ -40,7 +40,9 @@ export const swipe = (target: Locator, by: {dx?: number; dy?: number}) =>
 
 /** Holds `target`, carries it to the centre of `destination` and lets go. */
 export const drag = async (target: Locator, destination: Locator) => {
-  const to = await centreOf(destination);
+  // Finding either may scroll, so both are brought into view before measuring.
+  await destination.scrollIntoViewIfNeeded();
   const from = await centreOf(target);
+  const to = await centreOf(destination);
   await stroke(target, {dx: to.x - from.x, dy: to.y - from.y}, HOLD_MS);
 };
