@@ -13,43 +13,39 @@ export const delayBridge = async (page: Page, {toApp = 0, toEditor = 0}) => {
       if (isInstalled) {
         return;
       }
-      const delayIn = (receiver, direction, isFromOtherEnd) => {
-        let turn = Promise.resolve();
-        receiver.addEventListener(
-          'message',
-          event => {
-            if (!event.isTrusted || !isFromOtherEnd(event)) {
-              return;
-            }
-            event.stopImmediatePropagation();
-            const {data, source} = event;
-            const ms = window.bridgeDelays[direction];
-            if (ms === Infinity) {
-              return;
-            }
-            const due = new Promise(resolve => setTimeout(resolve, ms));
-            turn = turn.then(async () => {
-              await due;
-              if (!source.closed) {
-                receiver.dispatchEvent(
-                  new MessageEvent('message', {data, source}),
-                );
-              }
-            });
-          },
-          true,
-        );
+      const lanes = {toApp: Promise.resolve(), toEditor: Promise.resolve()};
+      const carry = (lane, deliver) => {
+        const ms = window.bridgeDelays[lane];
+        if (ms !== Infinity) {
+          const due = new Promise(resolve => setTimeout(resolve, ms));
+          lanes[lane] = lanes[lane].then(() => due).then(deliver);
+        }
       };
-      const delayFrame = frame =>
-        delayIn(frame.contentWindow, 'toEditor', () => true);
 
-      delayIn(window, 'toApp', ({source}) => source && source !== window);
-      document.querySelectorAll('iframe').forEach(delayFrame);
-      document.addEventListener(
-        'load',
-        ({target}) => target.tagName === 'IFRAME' && delayFrame(target),
-        true,
-      );
+      const delayed = new WeakSet();
+      const delayPostsTo = view => {
+        if (!delayed.has(view)) {
+          delayed.add(view);
+          const post = view.postMessage.bind(view);
+          view.postMessage = (...args) =>
+            carry('toEditor', () => view.closed || post(...args));
+        }
+      };
+      document
+        .querySelectorAll('iframe')
+        .forEach(frame => delayPostsTo(frame.contentWindow));
+
+      const intercept = event => {
+        const {isTrusted, data, source} = event;
+        if (isTrusted && source && source !== window) {
+          event.stopImmediatePropagation();
+          // A new view speaks first.
+          delayPostsTo(source);
+          const late = new MessageEvent('message', {data, source});
+          carry('toApp', () => source.closed || dispatchEvent(late));
+        }
+      };
+      addEventListener('message', intercept, true);
     },
     {toApp, toEditor},
   );
