@@ -39,10 +39,11 @@ for (const [way, leave] of Object.entries(WAYS_OUT)) {
     page,
   }) => {
     const editor = await startTyping(app);
-    await delayBridge(page, {toApp: 250});
     await stopAutosaveTimers(page);
-    await page.keyboard.type('milk');
     await editor.title.fill('milk');
+    await editor.focusEnd();
+    await delayBridge(page, {toApp: 350});
+    await page.keyboard.type('milk');
     await leave(app);
     await expect
       .poll(() => editor.stored())

@@ -31,21 +31,27 @@ export const delayBridge = async (page: Page, {toApp = 0, toEditor = 0}) => {
             carry('toEditor', () => view.closed || post(...args));
         }
       };
-      document
-        .querySelectorAll('iframe')
-        .forEach(frame => delayPostsTo(frame.contentWindow));
-
-      const intercept = event => {
-        const {isTrusted, data, source} = event;
-        if (isTrusted && source && source !== window) {
-          event.stopImmediatePropagation();
-          // A new view speaks first.
-          delayPostsTo(source);
-          const late = new MessageEvent('message', {data, source});
-          carry('toApp', () => source.closed || dispatchEvent(late));
-        }
+      const carryToApp = (source, data) => {
+        const late = new MessageEvent('message', {data, source});
+        carry('toApp', () => source.closed || dispatchEvent(late));
       };
-      addEventListener('message', intercept, true);
+
+      // The app already listens to this view, so its messages are held as they are sent.
+      const current = document.querySelector('iframe')?.contentWindow;
+      if (current) {
+        delayPostsTo(current);
+        current.ReactNativeWebView.postMessage = data =>
+          carryToApp(current, data);
+      }
+      // Later views are heard here first, and speak before they are spoken to.
+      addEventListener('message', event => {
+        const {isTrusted, data, source} = event;
+        if (isTrusted && source && source !== window && source !== current) {
+          event.stopImmediatePropagation();
+          delayPostsTo(source);
+          carryToApp(source, data);
+        }
+      });
     },
     {toApp, toEditor},
   );
