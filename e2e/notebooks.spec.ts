@@ -150,6 +150,7 @@ test('search finds a word across formats and accents, and opens at it', async ({
   await editor.start(
     `${filler}<p>At the Ca<strong>fé</strong> 100%</p>${filler}<p>cafe</p>`,
   );
+  await editor.title.fill('Page one');
   await editor.focusEnd();
   await page.keyboard.type('!');
   await editor.leave();
@@ -161,6 +162,10 @@ test('search finds a word across formats and accents, and opens at it', async ({
     await search.fill('0%');
     await expect(editor.row('Page')).toBeVisible();
   }
+  await search.fill('pag');
+  await expect(
+    editor.row('Page').getByText('Pag', {exact: true}),
+  ).toBeVisible();
   await search.fill('CAFE');
   await expect(editor.row('Page')).toContainText('At the Café 100%');
   await expect(editor.row('Page')).toContainText('Notes');

@@ -10,7 +10,7 @@ import Tappable from './Tappable';
 import Typography from './Typography';
 
 interface ListRowProps extends PressableProps {
-  title: string;
+  title: ReactNode;
   facts?: readonly string[];
   icon?: IconName;
   color?: ColorName;

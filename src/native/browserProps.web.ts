@@ -1,5 +1,4 @@
 import type {MouseEvent, WheelEvent} from 'react';
-import './coveredScreens.web.css';
 
 export const KEEPS_FOCUS: object = {
   onMouseDown: (event: MouseEvent) => event.preventDefault(),

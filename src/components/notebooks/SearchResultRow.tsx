@@ -28,8 +28,10 @@ const SearchResultRow = ({result, query}: SearchResultRowProps) => {
   };
 
   return (
-    <ListRow title={label} onPress={handlePress}>
-      {!!snippet && (
+    <ListRow
+      title={<MarkedText text={label} match={result.labelMatch} />}
+      onPress={handlePress}>
+      {!!snippet && snippet !== label && (
         <Typography tone="softInk" numberOfLines={3}>
           <MarkedText text={snippet} match={result.snippetMatch} />
         </Typography>
