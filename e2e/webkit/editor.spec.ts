@@ -1,9 +1,9 @@
-import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {test as base} from '@playwright/test';
 import {describeCoreFlows} from '../editorPage/coreFlows';
 import {HOSTED_PAGE, HostedEditor} from '../editorPage/HostedEditor';
-import {WebKitWindow} from './WebKitWindow';
+import {listenOnLoopback} from '../../scripts/loopback';
+import {WebKitWindow} from '../../scripts/WebKitWindow';
 
 const test = base.extend({
   webkit: [
@@ -11,10 +11,10 @@ const test = base.extend({
     async ({}, run) => {
       const server = createServer((_, response) =>
         response.setHeader('content-type', 'text/html').end(HOSTED_PAGE),
-      ).listen(0, '127.0.0.1');
-      await once(server, 'listening');
+      );
+      const url = await listenOnLoopback(server);
       const window = await new WebKitWindow().open();
-      await run({window, url: `http://127.0.0.1:${server.address().port}/`});
+      await run({window, url});
       await window.close();
       server.close();
     },
