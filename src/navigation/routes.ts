@@ -13,6 +13,11 @@ export type TabRoutes = {
 /** Routes carry ids, never records, so a screen always shows what is stored. */
 export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
+  Board: {boardId: string};
+  Card: {cardId: string};
+  Checklist: {checklistId: string};
+  History: undefined;
+  Subscription: undefined;
   Notebook: {notebookId: string};
   DeletedPages: {notebookId: string};
   PageEditor: {pageId: string; place?: Place; find?: string; isNew?: boolean};
