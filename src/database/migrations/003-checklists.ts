@@ -3,7 +3,8 @@ export const checklists = [
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
     created_at TEXT NOT NULL,
-    updated_at TEXT NOT NULL
+    updated_at TEXT NOT NULL,
+    top_position INTEGER NOT NULL DEFAULT 0
   )`,
   `CREATE TABLE checklist_items (
     id TEXT PRIMARY KEY,
