@@ -1,0 +1,2 @@
+// A browser has only a buzz, which is too strong to stand in for a light tap.
+export const tapLightly = () => {};
