@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useDraftWatch} from '../hooks/editor/useDrafts';
 import {usePalette} from '../hooks/usePalette';
+import ChecklistScreen from '../screens/lists/ChecklistScreen';
 import DeletedPagesScreen from '../screens/notebooks/DeletedPagesScreen';
 import NotebookScreen from '../screens/notebooks/NotebookScreen';
 import PageEditorScreen from '../screens/notebooks/PageEditorScreen';
@@ -35,6 +36,7 @@ const ScreenStack = () => {
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="Notebook" component={NotebookScreen} />
         <Stack.Screen name="DeletedPages" component={DeletedPagesScreen} />
         <Stack.Screen name="PageEditor" component={PageEditorScreen} />
