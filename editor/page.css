@@ -7,7 +7,10 @@ html {
   background: var(--surface, transparent);
   color: var(--ink);
   caret-color: var(--accent);
-  font-family: 'Source Sans 3', system-ui, sans-serif;
+  font-family:
+    'Source Sans 3',
+    -apple-system,
+    sans-serif;
   line-height: 1.5;
 }
 
@@ -31,7 +34,7 @@ blockquote {
 .ProseMirror {
   box-sizing: border-box;
   min-height: 100vh;
-  padding-block: 4px 96px;
+  padding-block: 10px 96px;
   outline: none;
   tab-size: 4;
 }
@@ -42,8 +45,13 @@ blockquote {
 }
 
 /* Skipped text is missing from the accessibility tree. */
-html:not(.is-read-aloud) .is-long > .section:not(.is-live) {
+html:not(.is-read-aloud) .is-long > .section:not(.is-live),
+html.is-opening .section:not(.is-live) {
   content-visibility: auto;
+}
+
+::selection {
+  background: var(--selection);
 }
 
 p {

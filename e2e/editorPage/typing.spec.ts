@@ -140,9 +140,23 @@ test('a screen reader gets all of a long page', async ({editor, page}) => {
           ).length,
       );
   await editor.load(p('word '.repeat(50)).repeat(400));
+  await expect(page.locator('html')).not.toHaveClass(/is-opening/);
   expect(await skipped()).toBeGreaterThan(0);
   await editor.setAppearance({isScreenReaderOn: true});
-  expect(await skipped()).toBe(0);
+  await expect.poll(skipped).toBe(0);
+});
+
+test('a page that is not long is laid out whole once open, and stays put', async ({
+  editor,
+  page,
+}) => {
+  const gap = p('word '.repeat(50)).repeat(100);
+  await editor.load(gap + h1('here') + gap, {line: 100, offset: 0});
+  await expect(page.locator('.section').nth(2)).toHaveCSS(
+    'content-visibility',
+    'visible',
+  );
+  expect(await editor.isInView('h1')).toBe(true);
 });
 
 test('each page has its own undo history', async ({editor}) => {

@@ -17,7 +17,12 @@ import {applyAppearance} from './appearance';
 import {pasteText} from './clipboard';
 import {foundState, onlyChanges, toolbarState} from './controlStates';
 import {createPageView, endComposition} from './pageView';
-import {centreCaret, isCaretInView, positionAtCentre} from './scrolling';
+import {
+  centreCaret,
+  isCaretInView,
+  positionAtCentre,
+  revealOpenedPage,
+} from './scrolling';
 
 /** How long the caret or the scroll rests before its place is reported. */
 const PLACE_DELAY_MS = 150;
@@ -67,10 +72,7 @@ export class PageEditor implements Surface {
     );
     this.shown = {pageId, view};
 
-    window.scrollTo(0, 0);
-    centreCaret(view);
-    // A font that arrives after the first layout moves the text.
-    document.fonts.ready.then(() => centreCaret(view));
+    revealOpenedPage(view);
     if (this.isFocusWanted) {
       this.focus();
     }
@@ -159,6 +161,10 @@ export class PageEditor implements Surface {
       const tr = find(view.state);
       view.dispatch(tr);
       if (tr.selectionSet) {
+        if (!view.hasFocus()) {
+          // The view doesn't own a selection made earlier, which would stay painted.
+          getSelection()?.removeAllRanges();
+        }
         centreCaret(view);
       }
     }

@@ -8,6 +8,8 @@ export const applyAppearance = (appearance: Appearance) => {
   for (const [role, color] of Object.entries(appearance.colors)) {
     style.setProperty(`--${role}`, color);
   }
+  // The accent, at a third of its strength.
+  style.setProperty('--selection', `${appearance.colors.accent}55`);
   style.colorScheme = appearance.isDark ? 'dark' : 'light';
   style.fontSize = `${BASE_FONT_SIZE * appearance.fontScale}px`;
   classList.add('is-themed');

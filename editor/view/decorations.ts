@@ -46,6 +46,6 @@ const matchMarks = (state: EditorState): Decoration[] => {
 
 export const pageDecorations = (state: EditorState): DecorationSet =>
   DecorationSet.create(state.doc, [
-    ...(isLongPage(state) ? liveSections(state) : []),
+    ...liveSections(state),
     ...matchMarks(state),
   ]);

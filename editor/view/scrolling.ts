@@ -4,6 +4,8 @@ import type {EditorView} from 'prosemirror-view';
 /** The room kept above and below the caret, in pixels. */
 export const CARET_MARGIN = 28;
 
+const OPENING_MS = 120;
+
 const caretRect = (view: EditorView) =>
   view.coordsAtPos(view.state.selection.head);
 
@@ -17,6 +19,26 @@ export const centreCaret = (view: EditorView) => {
   if (!view.isDestroyed && !isCaretInView(view)) {
     window.scrollBy(0, caretRect(view).top - window.innerHeight / 2);
   }
+};
+
+/**
+ * Shows a newly opened page at its caret. Only the text around it is laid out
+ * for the first paint; the rest follows, without moving what is on screen.
+ */
+export const revealOpenedPage = (view: EditorView) => {
+  const {classList} = document.documentElement;
+  classList.add('is-opening');
+  window.scrollTo(0, 0);
+  centreCaret(view);
+  // A font that arrives after the first layout moves the text.
+  document.fonts.ready.then(() => centreCaret(view));
+  setTimeout(() => {
+    if (!view.isDestroyed) {
+      const {top} = caretRect(view);
+      classList.remove('is-opening');
+      window.scrollBy(0, caretRect(view).top - top);
+    }
+  }, OPENING_MS);
 };
 
 export const positionAtCentre = (view: EditorView): number | undefined =>
