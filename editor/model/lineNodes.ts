@@ -4,7 +4,12 @@ import type {MarkTag, Run} from '../../common/inlineHtml';
 import type {Line} from '../../common/pageLines';
 import {schema} from './schema';
 
-const htmlOfNode = new WeakMap<Node, string>();
+let htmlOfNode = new WeakMap<Node, string>();
+
+/** A weak map keeps the room of its dead entries, so each page starts a new one. */
+export const forgetLineHtml = () => {
+  htmlOfNode = new WeakMap();
+};
 
 /** The paragraph or heading that shows a line. */
 export const lineToNode = ({kind, html}: Line): Node => {

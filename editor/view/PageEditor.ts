@@ -8,6 +8,7 @@ import type {Line} from '../../common/pageLines';
 import {COMMANDS} from '../commands/commandTable';
 import {docToLines, spliceBetween} from '../model/docLines';
 import {findText, stepFind} from '../model/findMatches';
+import {forgetLineHtml} from '../model/lineNodes';
 import {createPageState} from '../model/pageState';
 import {placeAt, positionOf} from '../model/places';
 import {createRecentStates} from '../model/recentStates';
@@ -122,6 +123,7 @@ export class PageEditor implements Surface {
     if (this.shown) {
       this.recentStates.keep(this.shown.pageId, this.shown.view.state);
       this.shown.view.destroy();
+      forgetLineHtml();
     }
   }
 
