@@ -87,48 +87,54 @@ test('any run of changes matches plain arrays, at positions 0..n', async () => {
         [notebook, [...pages]],
         [other, []],
       ]);
-      const deleted = new Map();
+      // Deleted pages stay in the model's lists, where they hold their places.
+      const deleted = new Set();
+      const listedOf = ids => ids.filter(id => !deleted.has(id));
 
       for (const [action, which, index] of steps) {
         const id = pages[which % pages.length];
         const target = index % 2 ? notebook : other;
         const list = [...model.values()].find(ids => ids.includes(id));
-        const take = () => list.splice(list.indexOf(id), 1);
+        const take = ids => ids.splice(ids.indexOf(id), 1);
         if (action === 'add') {
           pages.push(await addPage(context, target));
           model.get(target).push(pages.at(-1));
         } else if (action === 'reorder') {
           await reorderPage(context, id, index);
-          list?.splice(Math.max(0, index), 0, ...take());
+          if (!deleted.has(id)) {
+            const order = listedOf(list);
+            order.splice(Math.max(0, index), 0, ...take(order));
+            list.forEach((old, at) => {
+              list[at] = deleted.has(old) ? old : order.shift();
+            });
+          }
         } else if (action === 'move') {
           await movePageToNotebook(context, id, target);
-          if (list && list !== model.get(target)) {
-            model.get(target).push(...take());
+          if (!deleted.has(id) && list !== model.get(target)) {
+            model.get(target).push(...take(list));
           }
         } else if (action === 'delete') {
           await deletePage(context, id);
-          if (list) {
-            deleted.set(id, {list, at: list.indexOf(id)});
-            take();
-          }
+          deleted.add(id);
         } else if (action === 'restore') {
           await restorePage(context, id);
-          deleted.get(id)?.list.splice(deleted.get(id).at, 0, id);
           deleted.delete(id);
         } else if (pages.length > 1) {
           await deletePageForGood(context, id);
           if (deleted.delete(id)) {
-            pages.splice(pages.indexOf(id), 1);
+            take(pages);
+            take(list);
           }
         }
       }
 
-      for (const [notebookId, ids] of model) {
+      for (const [notebookId, all] of model) {
+        const ids = listedOf(all);
         expect(await listPages(context, notebookId)).toMatchObject(
           ids.map((id, position) => ({id, position})),
         );
         expect(await listDeletedPages(context, notebookId)).toHaveLength(
-          [...deleted.values()].filter(({list}) => list === ids).length,
+          all.length - ids.length,
         );
         for (const [at, id] of ids.entries()) {
           expect(await readNeighbours(context, id)).toEqual({
@@ -143,4 +149,21 @@ test('any run of changes matches plain arrays, at positions 0..n', async () => {
     },
   );
   await fc.assert(property, {seed: 1});
+});
+
+test('deleted neighbours return to their order, whichever goes or comes first', async () => {
+  const order = fc.shuffledSubarray([0, 1, 2, 3], {minLength: 4});
+  const property = fc.asyncProperty(order, order, async (going, coming) => {
+    const {context, notebook, pages} = await openNotebook(5);
+    for (const at of going) {
+      await deletePage(context, pages[at]);
+    }
+    for (const at of coming) {
+      await restorePage(context, pages[at]);
+    }
+    expect(await listPages(context, notebook)).toMatchObject(
+      pages.map((id, position) => ({id, position})),
+    );
+  });
+  await fc.assert(property, {seed: 1, numRuns: 30});
 });

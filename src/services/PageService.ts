@@ -1,8 +1,9 @@
 import {z} from 'zod';
 import type {Statement} from '../database/transaction';
 import type {PageNeighbours, PageSummary} from '../types/notebooks';
+import {DELETED_PAGES, slotAmongAll, slotAmongListed} from './deletedPages';
 import {requireNotebook} from './NotebookService';
-import {closeSlot, countSiblings, openSlot, planReorder} from './positions';
+import {closeSlot, openSlot, planReorder} from './positions';
 import type {Ordering, Slot} from './positions';
 import {timestamp} from './ServiceContext';
 import type {ServiceContext} from './ServiceContext';
@@ -34,8 +35,7 @@ export const listPages = (context: ServiceContext, notebookId: string) =>
 /** Most recently deleted first. */
 export const listDeletedPages = (context: ServiceContext, notebookId: string) =>
   context.db.query<PageSummary>(
-    `${SELECT_SUMMARIES} WHERE notebook_id = ? AND deleted_at IS NOT NULL
-     ORDER BY deleted_at DESC`,
+    `${SELECT_SUMMARIES} WHERE ${DELETED_PAGES.siblings} ORDER BY deleted_at DESC`,
     [notebookId],
   );
 
@@ -129,6 +129,7 @@ export const movePageToNotebook = (
     const {pageCount} = await requireNotebook(context, notebookId);
     return [
       closeSlot(PAGES, slot),
+      closeSlot(DELETED_PAGES, await slotAmongAll(context.db, slot)),
       {
         sql: 'UPDATE pages SET notebook_id = ?, position = ? WHERE id = ?',
         params: [notebookId, pageCount, pageId],
@@ -137,29 +138,32 @@ export const movePageToNotebook = (
   });
 
 export const deletePage = (context: ServiceContext, pageId: string) =>
-  changePage(context, pageId, 'listed', slot => [
-    closeSlot(PAGES, slot),
-    {
-      sql: 'UPDATE pages SET deleted_at = ? WHERE id = ?',
-      params: [timestamp(context), pageId],
-    },
-  ]);
+  changePage(context, pageId, 'listed', async slot => {
+    const {position} = await slotAmongAll(context.db, slot);
+    return [
+      closeSlot(PAGES, slot),
+      {
+        sql: 'UPDATE pages SET deleted_at = ?, position = ? WHERE id = ?',
+        params: [timestamp(context), position, pageId],
+      },
+    ];
+  });
 
-/** Puts a deleted page back at its old position, or at the end if that is gone. */
+/** Puts a deleted page back where it stood. */
 export const restorePage = (context: ServiceContext, pageId: string) =>
   changePage(context, pageId, 'deleted', async slot => {
-    const count = await countSiblings(context.db, PAGES, slot.parentId);
-    const position = Math.min(slot.position, count);
+    const listed = await slotAmongListed(context.db, slot);
     return [
-      openSlot(PAGES, {...slot, position}),
+      openSlot(PAGES, listed),
       {
         sql: 'UPDATE pages SET deleted_at = NULL, position = ? WHERE id = ?',
-        params: [position, pageId],
+        params: [listed.position, pageId],
       },
     ];
   });
 
 export const deletePageForGood = (context: ServiceContext, pageId: string) =>
-  changePage(context, pageId, 'deleted', () => [
+  changePage(context, pageId, 'deleted', slot => [
+    closeSlot(DELETED_PAGES, slot),
     {sql: 'DELETE FROM pages WHERE id = ?', params: [pageId]},
   ]);
