@@ -30,6 +30,8 @@ const withoutFillers = (text: string) =>
 export class LineWriter {
   readonly drafts: Draft[] = [];
   hasBlocks = false;
+  /** The stored HTML of the lines so far can be no shorter than this. */
+  leastLength = 0;
   private line?: Draft;
   /** Collapsed space, written only if more text follows on the line. */
   private space?: Run;
@@ -89,7 +91,10 @@ export class LineWriter {
     const {space, tabs} = this;
     const lastText = this.lastText();
     const isEdgeSpace = !this.line && !this.hasBlocks && this.isSpaceTyped;
-    const {runs} = this.open(scope);
+    const {runs, item} = this.open(scope);
+    const size = text.trim().length;
+    const tags = item ? '<li><p></p></li>' : '<p></p>';
+    this.leastLength += size && runs.length === 0 ? size + tags.length : size;
     if (tabs) {
       runs.push({text: tabs, marks: []});
     } else if (

@@ -3,7 +3,7 @@ import {MARK_TAGS, runsToHtml} from '../../common/inlineHtml';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
 import {ITEM_KINDS, LINE_KINDS, normaliseLines} from '../../common/pageLines';
 import {linesToClipboardHtml} from './clipboardHtml';
-import {readForeignHtml} from './readForeignHtml';
+import {readPastedHtml} from './readForeignHtml';
 
 // Everything that the rules for other apps would tidy away or read as a marker.
 const PIECES = [
@@ -60,7 +60,7 @@ test.each([
   fc.assert(
     fc.property(storedPage, lines => {
       const html = throughClipboard(linesToClipboardHtml(lines));
-      expect(readForeignHtml(html)).toEqual({lines, simplified: []});
+      expect(readPastedHtml(html)).toEqual({lines, simplified: []});
     }),
     {seed: 3, numRuns: 400},
   );

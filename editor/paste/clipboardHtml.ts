@@ -15,7 +15,7 @@ const withVisibleParts = (line: Line): Line => {
   return {...line, html: box + line.html + filler};
 };
 
-/** Lines as HTML that other apps show in full and `readForeignHtml` reads back. */
+/** Lines as HTML that other apps show in full and `readPastedHtml` reads back. */
 export const linesToClipboardHtml = (lines: readonly Line[]): string => {
   const html = linesToHtml(normaliseLines(lines).map(withVisibleParts)).replace(
     /<li data-checked/g,

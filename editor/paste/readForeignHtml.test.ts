@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
-import {readForeignHtml} from './readForeignHtml';
+import {MAX_PAGE_LENGTH} from '../../common/pageLines';
+import {readForeignHtml, readPastedHtml} from './readForeignHtml';
 
 // jsdom parses as browsers do, except that it has no limit on a tree's depth
 // and no named properties on forms.
-const stored = html => linesToHtml(readForeignHtml(html).lines);
+const stored = html => linesToHtml(readPastedHtml(html).lines);
 
 test.each([
   ['a script', '<p>a<script>b()</script></p>'],
@@ -26,7 +27,7 @@ test.each([
 test.each(['', ' \n', '<p> </p><div><br></div>', '<img src="a">', '<br>'])(
   '%j has no lines',
   html => {
-    expect(readForeignHtml(html).lines).toEqual([]);
+    expect(readPastedHtml(html).lines).toEqual([]);
   },
 );
 
@@ -35,7 +36,7 @@ test.each([
   ['<table role="presentation"><tr><td><img></table>', ['images']],
   ['<table><tr><td><a href="b">a</a></table>', ['links', 'tables']],
 ])('%s simplifies %j', (html, parts) => {
-  expect(readForeignHtml(html).simplified).toEqual(parts);
+  expect(readPastedHtml(html).simplified).toEqual(parts);
 });
 
 test.each([
@@ -46,8 +47,26 @@ test.each([
   expect(stored(opening.repeat(3000))).toBe(expected);
 });
 
+test('hidden text is left out of a paste, but kept in a stored page', () => {
+  const html =
+    '<p>a<span style="display:none"> b</span></p><p hidden>c</p>' +
+    '<p style="visibility:hidden">d<script>e()</script></p>';
+  expect(stored(html)).toBe('<p>a</p>');
+  expect(linesToHtml(readForeignHtml(html).lines)).toBe(
+    '<p>a b</p><p>c</p><p>d</p>',
+  );
+});
+
+test('a paste is read up to the limit, and just past it if there is more', () => {
+  const full = `<p>${'a'.repeat(MAX_PAGE_LENGTH / 4 - 7)}</p>`.repeat(4);
+  const over = `${full}<p>b</p><p>c</p>`;
+  expect(stored(full)).toHaveLength(MAX_PAGE_LENGTH);
+  expect(stored(over).slice(MAX_PAGE_LENGTH)).toBe('<p>b</p>');
+  expect(readForeignHtml(over).lines).toHaveLength(6);
+});
+
 test('a list deeper than 8 is flattened', () => {
-  const {lines} = readForeignHtml('<ul><li>a'.repeat(10));
+  const {lines} = readPastedHtml('<ul><li>a'.repeat(10));
   expect(lines.map(line => line.item.depth).join('')).toBe('1234567888');
 });
 

@@ -1,3 +1,4 @@
+import {MAX_PAGE_LENGTH} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
 import {finishLines} from './finishLines';
 import {LineWriter} from './LineWriter';
@@ -6,7 +7,7 @@ import {readBlock} from './rules/blocks';
 import {readCheckbox} from './rules/checkboxes';
 import {readControl} from './rules/controls';
 import {readHeading} from './rules/headings';
-import {readHidden} from './rules/hidden';
+import {readHidden, readNonText} from './rules/hidden';
 import {readImage} from './rules/images';
 import {readLink} from './rules/links';
 import {readList} from './rules/lists';
@@ -20,7 +21,7 @@ import {StyleSheet} from './styleSheet';
 
 // In order: a rule sees what those before it made of the element.
 const RULES: Rule[] = [
-  readHidden,
+  readNonText,
   readBlock,
   readMarks,
   readSpacing,
@@ -51,7 +52,7 @@ const PAGE_SCOPE: Scope = {
 };
 
 const applyRules: Rule = (tag, scope, reading) => {
-  for (const rule of RULES) {
+  for (const rule of reading.rules) {
     const standIn = rule(tag, scope, reading);
     if (standIn !== undefined) {
       return standIn;
@@ -78,11 +79,11 @@ const enter = (element: Element, outer: Scope, reading: Reading) => {
 };
 
 // A loop with its own stack, as markup may nest deeper than calls can.
-const walk = (body: Element, reading: Reading) => {
+const walk = (body: Element, reading: Reading, maxLength: number) => {
   const parents: {scope: Scope; next: Node | null}[] = [];
   let scope = PAGE_SCOPE;
   let node: Node | null = body;
-  for (;;) {
+  while (reading.writer.leastLength <= maxLength) {
     if (!node) {
       const parent = parents.pop();
       if (!parent) {
@@ -104,18 +105,21 @@ const walk = (body: Element, reading: Reading) => {
   }
 };
 
-/**
- * The lines of any HTML, none if it has no text, and what could not be kept as
- * it was.
- */
-export const readForeignHtml = (
+/** The lines of any HTML, none if it has no text, and what had to be simplified. */
+const read = (
   html: string,
+  rules: readonly Rule[],
+  maxLength: number,
 ): {lines: Line[]; simplified: Simplified[]} => {
   const body = parseInert(html);
   const writer = new LineWriter();
   const simplified = new Set<Simplified>();
   const sheet = new StyleSheet(body);
-  walk(body, {writer, sheet, simplified, wordLists: new Map()});
+  walk(
+    body,
+    {rules, writer, sheet, simplified, wordLists: new Map()},
+    maxLength,
+  );
   writer.end();
   return {
     lines: finishLines(writer.drafts, writer.hasBlocks),
@@ -124,3 +128,13 @@ export const readForeignHtml = (
     ),
   };
 };
+
+/** Keeps hidden text too, as a stored page has no other copy of it. */
+export const readForeignHtml = (html: string) => read(html, RULES, Infinity);
+
+/**
+ * Keeps what the person who copied it could see. It stops as soon as the lines
+ * are more than a page can hold, so that their refusal is quick.
+ */
+export const readPastedHtml = (html: string) =>
+  read(html, [readHidden, ...RULES], MAX_PAGE_LENGTH);

@@ -44,6 +44,7 @@ export interface Scope {
 
 /** What all the rules share while one document is read. */
 export interface Reading {
+  rules: readonly Rule[];
   writer: LineWriter;
   sheet: StyleSheet;
   simplified: Set<Simplified>;

@@ -3,6 +3,7 @@ import type {EditorProps, EditorView} from 'prosemirror-view';
 import type {ControlToApp} from '../../common/controlMessages';
 import {linesToHtml} from '../../common/pageHtml';
 import {MAX_PAGE_LENGTH, normaliseLines} from '../../common/pageLines';
+import type {Line} from '../../common/pageLines';
 import {linesToText} from '../../common/pageText';
 import {inOneUndoStep} from '../commands/commandTable';
 import {copiedLines} from '../commands/copy';
@@ -11,9 +12,10 @@ import {
   insertLines,
   insertText,
   LINE_ENDING,
+  textToLines,
 } from '../commands/insert';
 import {linesToClipboardHtml} from '../paste/clipboardHtml';
-import {readForeignHtml} from '../paste/readForeignHtml';
+import {readPastedHtml} from '../paste/readForeignHtml';
 
 type Report = (message: ControlToApp) => void;
 
@@ -24,8 +26,11 @@ const cannotFit = (text: string) =>
   text.length > MAX_PAGE_LENGTH ||
   text.split(LINE_ENDING, MOST_LINES).length === MOST_LINES;
 
+const isOverLimit = (lines: readonly Line[]) =>
+  linesToHtml(normaliseLines(lines)).length > MAX_PAGE_LENGTH;
+
 export const pasteText = (view: EditorView, text: string, report: Report) => {
-  if (cannotFit(text)) {
+  if (cannotFit(text) || isOverLimit(textToLines(text))) {
     report({type: 'tooLarge'});
   } else if (text) {
     inOneUndoStep(insertText(text))(view.state, view.dispatch);
@@ -38,12 +43,12 @@ const paste = (view: EditorView, data: DataTransfer, report: Report) => {
     return report({type: 'tooLarge'});
   }
   const html = data.getData('text/html');
-  const {lines, simplified} = readForeignHtml(html);
+  const {lines, simplified} = readPastedHtml(html);
   const {doc} = view.state;
 
   if (lines.length === 0) {
     pasteText(view, text, report);
-  } else if (linesToHtml(normaliseLines(lines)).length > MAX_PAGE_LENGTH) {
+  } else if (isOverLimit(lines)) {
     report({type: 'tooLarge'});
   } else {
     inOneUndoStep(insertLines(lines))(view.state, view.dispatch);

@@ -20,15 +20,14 @@ const isUnseen = (style: Style) =>
     style.width === '1px' &&
     style.height === '1px');
 
-/** Drops what a reader of the source would not have seen. */
-export const readHidden: Rule = ({element, name, classes, style}) => {
-  if (
-    NOT_TEXT.has(name) ||
-    isUnseen(style) ||
-    NOT_TEXT_CLASS.test(classes) ||
-    // `until-found` only folds a section away.
-    element.getAttribute('hidden')?.match(/^(?!until-found)/)
-  ) {
-    return '';
-  }
-};
+/** Drops code, and the markup that only stands beside the text. */
+export const readNonText: Rule = ({name, classes}) =>
+  NOT_TEXT.has(name) || NOT_TEXT_CLASS.test(classes) ? '' : undefined;
+
+/** Drops text that a reader of the source would not have seen. */
+export const readHidden: Rule = ({element, style}) =>
+  isUnseen(style) ||
+  // `until-found` only folds a section away.
+  element.getAttribute('hidden')?.match(/^(?!until-found)/)
+    ? ''
+    : undefined;

@@ -1,8 +1,8 @@
 import {linesToText} from '../../../common/pageText';
-import {readForeignHtml} from '../readForeignHtml';
+import {readPastedHtml} from '../readForeignHtml';
 
 const expectOutline = (_, html, expected) =>
-  expect(linesToText(readForeignHtml(html).lines)).toBe(expected);
+  expect(linesToText(readPastedHtml(html).lines)).toBe(expected);
 
 const wordItem = (marker, text, level = 1, font = 'Calibri') =>
   `<p style='mso-list:l0 level${level} lfo1'><![if !supportLists]><span style='font-family:${font}'>` +
@@ -102,7 +102,7 @@ describe('checklists', () => {
   ])('%s', (name, html) => expectOutline(name, html, '- [x] a\n- [ ] b'));
 
   test('a tick’s strike is dropped, and a writer’s is kept', () => {
-    const {lines} = readForeignHtml(
+    const {lines} = readPastedHtml(
       '<ul data-checked="true"><li><s>a</s><li><s>b</s> c</ul>',
     );
     expect(lines.map(line => line.html)).toEqual(['a', '<s>b</s> c']);
@@ -152,6 +152,6 @@ describe('Word’s list paragraphs', () => {
 
   test('a numbered heading stays a heading', () => {
     const html = wordItem('2.1', 'a', 2).replace(/(<\/?)p\b/g, '$1h2');
-    expect(readForeignHtml(html).lines).toEqual([{kind: 'h2', html: '2.1 a'}]);
+    expect(readPastedHtml(html).lines).toEqual([{kind: 'h2', html: '2.1 a'}]);
   });
 });

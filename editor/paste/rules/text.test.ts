@@ -1,8 +1,8 @@
 import {linesToHtml} from '../../../common/pageHtml';
-import {readForeignHtml} from '../readForeignHtml';
+import {readPastedHtml} from '../readForeignHtml';
 
 const expectStored = (_, html, expected) =>
-  expect(linesToHtml(readForeignHtml(html).lines)).toBe(expected);
+  expect(linesToHtml(readPastedHtml(html).lines)).toBe(expected);
 
 describe('formats', () => {
   test.each([
