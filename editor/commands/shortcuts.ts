@@ -25,7 +25,7 @@ const LINE_SHORTCUTS = new Map<string, LineFormat>([
 
 // The fences hug their text and don't open mid-word, so arithmetic stays as is.
 const MARK_SHORTCUT =
-  /(?:^|[^\w*~])(\*{1,3}|~~)([^\s*~](?:[^*~\n]*[^\s*~])?)\1$/;
+  /(?:^|[^\p{Cased}\d_*~])(\*{1,3}|~~)([^\s*~](?:[^*~\n]*[^\s*~])?)\1$/u;
 const FENCE_MARKS: Record<string, MarkTag[]> = {
   '*': ['em'],
   '**': ['strong'],

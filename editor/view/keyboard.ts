@@ -82,6 +82,32 @@ const spansLines = ({state: {selection}}: EditorView) =>
   !selection.$from.sameParent(selection.$to) ||
   !selection.$from.parent.isTextblock;
 
+const IS_ANDROID = /Android/.test(navigator.userAgent);
+
+/**
+ * The browser announces a moved caret late, and a soft key can overtake the
+ * news. ProseMirror catches up by itself only for hardware keys.
+ */
+const catchUpWithCaret = () =>
+  document.dispatchEvent(new Event('selectionchange'));
+
+/**
+ * ProseMirror lets Android act on Enter and guesses from the result, which
+ * works only for a plain Enter at a caret.
+ */
+const handleAndroidEnter = (view: EditorView, event: KeyboardEvent) => {
+  if (view.editable && !view.composing) {
+    catchUpWithCaret();
+    const isChord = event.shiftKey || event.ctrlKey || event.metaKey;
+    if (
+      (isChord || !view.state.selection.empty) &&
+      handleKeyDown(view, event)
+    ) {
+      event.preventDefault();
+    }
+  }
+};
+
 /** Hardware keys, and the input events that soft keyboards send in their place. */
 export const keyboardProps = (): EditorProps => {
   let isEnterDown = false;
@@ -108,10 +134,16 @@ export const keyboardProps = (): EditorProps => {
       key !== 'Enter' &&
       insertText(key)(view.state, view.dispatch),
     handleDOMEvents: {
-      keydown: (_, event) => {
+      keydown: (view, event) => {
         isEnterDown = event.keyCode === 13;
+        if (isEnterDown && IS_ANDROID) {
+          handleAndroidEnter(view, event);
+        }
       },
       beforeinput: (view, event) => {
+        if (!view.composing) {
+          catchUpWithCaret();
+        }
         const command = event.cancelable && commandFor(view, event);
         isEnterDown = false;
         if (command && view.editable && command(view.state, view.dispatch)) {
@@ -119,6 +151,7 @@ export const keyboardProps = (): EditorProps => {
         }
       },
       compositionstart: view => {
+        catchUpWithCaret();
         if (spansLines(view)) {
           deleteSelection(view.state, view.dispatch);
         }
