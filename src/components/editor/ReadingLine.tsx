@@ -1,11 +1,11 @@
 import {memo} from 'react';
-import {Text, View} from 'react-native';
+import {Platform, Text, View} from 'react-native';
 import {htmlToRuns} from '../../../common/inlineHtml';
 import type {MarkTag} from '../../../common/inlineHtml';
 import type {Line} from '../../../common/pageLines';
 import Icon from '../Icon';
 
-const INDENT = 20;
+const INDENT = 16;
 
 const SIZES = {
   p: 'text-[18px] leading-[26px]',
@@ -20,6 +20,12 @@ const faceOf = (isBold: boolean, isItalic: boolean) => {
   }
   return isItalic ? 'font-italic' : 'font-regular';
 };
+
+// No bundled face is both. Android slants the bold one, but iOS would pick the
+// light italic, so there the system's face stands in.
+const BOLD_ITALIC = Platform.select({
+  ios: {fontFamily: 'System', fontWeight: '700'} as const,
+});
 
 const decorationOf = (marks: readonly MarkTag[]) => {
   if (marks.includes('u')) {
@@ -69,18 +75,22 @@ const ReadingLine = ({line, number}: ReadingLineProps) => {
       <Text
         selectable
         role={kind === 'p' ? undefined : 'heading'}
-        className={`min-h-[26px] flex-1 ${type}`}>
-        {htmlToRuns(html).map(({text, marks}, index) => (
-          <Text
-            key={index}
-            className={faceOf(
-              kind !== 'p' || marks.includes('strong'),
-              marks.includes('em'),
-            )}
-            style={{textDecorationLine: decorationOf(marks)}}>
-            {text}
-          </Text>
-        ))}
+        className={`min-h-[26px] min-w-0 flex-1 ${type}`}>
+        {htmlToRuns(html).map(({text, marks}, index) => {
+          const isBold = kind !== 'p' || marks.includes('strong');
+          const isItalic = marks.includes('em');
+          return (
+            <Text
+              key={index}
+              className={faceOf(isBold, isItalic)}
+              style={{
+                textDecorationLine: decorationOf(marks),
+                ...(isBold && isItalic && BOLD_ITALIC),
+              }}>
+              {text}
+            </Text>
+          );
+        })}
       </Text>
     </View>
   );

@@ -100,6 +100,19 @@ test('going inactive writes with no timer and no word from the page', async () =
   expect(stored()).toBe('<p>milk</p>');
 });
 
+test('a page that is slow to open says so until it has', async () => {
+  const {view} = await openEditor();
+  const note = () => screen.queryByText('Opening the page…');
+  act(() => view.props.onRenderProcessGone({}));
+  await pass(300);
+  expect(note()).toBeNull();
+  await pass(700);
+  expect(note()).toBeOnTheScreen();
+  await startPage();
+  await pass(500);
+  expect(note()).toBeNull();
+});
+
 test('a key renders nothing, and a toolbar change leaves the screen alone', async () => {
   const {write, report, view, onRender} = await openEditor();
   write('m');

@@ -8,6 +8,7 @@ import FindBar from '../../components/editor/FindBar';
 import type {FindRequest} from '../../components/editor/FindBar';
 import PageStepper from '../../components/editor/PageStepper';
 import SaveStatusLabel from '../../components/editor/SaveStatusLabel';
+import SlowLoadNote from '../../components/editor/SlowLoadNote';
 import TitleField from '../../components/editor/TitleField';
 import Toolbar from '../../components/editor/Toolbar';
 import EmptyState from '../../components/EmptyState';
@@ -87,7 +88,10 @@ const PageEditorScreen = ({navigation, route}: ScreenProps<'PageEditor'>) => {
             isNew={isNew}
             onSubmit={remote.focusText}
           />
-          <EditorCanvas key={viewKey} session={session} remote={remote} />
+          <View className="flex-1">
+            <EditorCanvas key={viewKey} session={session} remote={remote} />
+            {phase === 'loading' && <SlowLoadNote />}
+          </View>
           {isReadOnly ? (
             <Typography
               variant="caption"
