@@ -32,8 +32,8 @@ const ItemRow = ({item, isReadOnly}: ItemRowProps) => {
   return (
     <SwipeToDelete
       isEnabled={!isReadOnly}
-      onSwipeStart={() => {
-        isSwiped.current = true;
+      onSwiping={isSwiping => {
+        isSwiped.current = isSwiping;
       }}
       onDelete={handleDelete}>
       {/* Not a Tappable, which would fade the text in read-only mode. */}
@@ -43,9 +43,6 @@ const ItemRow = ({item, isReadOnly}: ItemRowProps) => {
         aria-checked={done}
         disabled={isReadOnly}
         className={`flex-row gap-3 border-b border-line bg-surface px-4 py-3.5 ${isReadOnly ? '' : 'active:opacity-60'}`}
-        onPressIn={() => {
-          isSwiped.current = false;
-        }}
         onPress={handlePress}
         {...(!isReadOnly && deleteAction(handleDelete))}>
         <Icon

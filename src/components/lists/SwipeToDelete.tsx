@@ -17,8 +17,8 @@ const SLIDE = {duration: 150};
 
 interface SwipeToDeleteProps {
   isEnabled: boolean;
-  /** Called as a touch turns into a swipe. */
-  onSwipeStart(): void;
+  /** False as each touch begins, then true if it turns into a swipe. */
+  onSwiping(isSwiping: boolean): void;
   /** Resolves with false if nothing was deleted, and the row slides back. */
   onDelete(): Promise<boolean>;
   children: ReactNode;
@@ -26,7 +26,7 @@ interface SwipeToDeleteProps {
 
 const SwipeToDelete = ({
   isEnabled,
-  onSwipeStart,
+  onSwiping,
   onDelete,
   children,
 }: SwipeToDeleteProps) => {
@@ -49,7 +49,8 @@ const SwipeToDelete = ({
     .activeOffsetX(-SLOP)
     .failOffsetX(SLOP)
     .failOffsetY([-SLOP, SLOP])
-    .onStart(() => scheduleOnRN(onSwipeStart))
+    .onBegin(() => scheduleOnRN(onSwiping, false))
+    .onStart(() => scheduleOnRN(onSwiping, true))
     .onUpdate(({translationX}) => {
       offset.value = Math.min(0, translationX);
     })

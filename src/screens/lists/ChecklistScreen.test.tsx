@@ -1,0 +1,165 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {trigger} from 'react-native-haptic-feedback';
+import {renderWithStore} from '../../../test/renderWithStore';
+import {openTestDatabase} from '../../../test/testDatabase';
+import SwipeToDelete from '../../components/lists/SwipeToDelete';
+import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {createChecklist} from '../../services/ChecklistService';
+import ChecklistScreen from './ChecklistScreen';
+
+// Every render of a row renders this, which lets a test count them.
+jest.mock('../../components/lists/SwipeToDelete', () => ({
+  __esModule: true,
+  default: jest.fn(
+    jest.requireActual('../../components/lists/SwipeToDelete').default,
+  ),
+}));
+jest.mock('../../hooks/useIsReadOnly');
+jest.useFakeTimers();
+
+const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+const field = () => screen.getByLabelText('Add item');
+const row = name => screen.getByRole('checkbox', {name});
+const shown = () =>
+  screen.queryAllByRole('checkbox').map(({props}) => props.accessibilityLabel);
+
+const press = async (name, role = 'button') => {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await settle();
+};
+const submit = text => {
+  fireEvent.changeText(field(), text);
+  fireEvent(field(), 'submitEditing');
+};
+const deleteByScreenReader = async name => {
+  fireEvent(row(name), 'accessibilityAction', {
+    nativeEvent: {actionName: 'delete'},
+  });
+  await settle();
+};
+
+const show = async (count, isReadOnly = false) => {
+  useIsReadOnly.mockReturnValue(isReadOnly);
+  const database = await openTestDatabase();
+  const checklistId = await createChecklist(database.context, 'Shopping');
+  const insert = database.sqlite.prepare(
+    'INSERT INTO checklist_items (id, checklist_id, text, position) VALUES (?, ?, ?, ?)',
+  );
+  for (let at = 0; at < count; at += 1) {
+    insert.run(`id-${at}`, checklistId, `Item ${at}`, at);
+  }
+  await renderWithStore(
+    <NavigationContainer>
+      <ChecklistScreen navigation={{}} route={{params: {checklistId}}} />
+    </NavigationContainer>,
+    database,
+  );
+  await settle();
+  return database;
+};
+
+beforeEach(() => trigger.mockClear());
+
+test('a tick sinks its item with a haptic, and the menu undoes or clears it', async () => {
+  await show(3);
+  await press('Item 0', 'checkbox');
+  expect(trigger.mock.calls).toEqual([['impactLight']]);
+  expect(shown()).toEqual(['Item 1', 'Item 2', 'Item 0']);
+  await press('List menu');
+  await press('Uncheck all');
+  expect(shown()).toEqual(['Item 0', 'Item 1', 'Item 2']);
+
+  await press('Item 0', 'checkbox');
+  await press('Item 2', 'checkbox');
+  await press('List menu');
+  await press('Clear done');
+  expect(shown()).toEqual(['Item 1']);
+  await press('Undo');
+  expect(shown()).toEqual(['Item 1', 'Item 0', 'Item 2']);
+  expect(row('Item 2')).toBeChecked();
+});
+
+test('a screen reader deletes, and Undo lasts 5 seconds', async () => {
+  await show(2);
+  await deleteByScreenReader('Item 0');
+  expect(screen.getByText('0/1')).toBeOnTheScreen();
+  await settle(4800);
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+  await settle(300);
+  expect(screen.queryByText('Undo')).toBeNull();
+  expect(shown()).toEqual(['Item 1']);
+});
+
+test('items typed ahead of their saves are each added once', async () => {
+  await show(0);
+  for (const text of ['Milk', 'Eggs', 'Milk']) {
+    submit(text);
+    fireEvent.press(screen.getByRole('button', {name: 'Add'}));
+  }
+  fireEvent.changeText(field(), 'Te');
+  await settle();
+  expect(shown()).toEqual(['Milk', 'Eggs', 'Milk']);
+  expect(field()).toHaveDisplayValue('Te');
+});
+
+test.each([
+  ['  ', "Item can't be blank."],
+  ['x'.repeat(203), 'Item is 3 characters over the limit of 200.'],
+])('refused text %# stays in the field', async (text, message) => {
+  await show(0);
+  submit(text);
+  await settle();
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(field().props.value).toBe(text);
+  expect(shown()).toEqual([]);
+});
+
+test('items that fail to save are all kept for another try', async () => {
+  const {sqlite} = await show(0);
+  sqlite.pragma('query_only = 1');
+  submit('Milk');
+  submit('Eggs');
+  await settle();
+  expect(field()).toHaveDisplayValue('Milk');
+  expect(screen.getByText('Not saved: Eggs')).toBeOnTheScreen();
+
+  sqlite.pragma('query_only = 0');
+  await press('Add');
+  await press('Retry');
+  expect(shown()).toEqual(['Eggs', 'Milk']);
+});
+
+test('edits to 2,000 items render no other row and read no list again', async () => {
+  const {context} = await show(2000);
+  const query = jest.spyOn(context.db, 'query');
+  const renderedAgainBy = async edit => {
+    const before = shown();
+    SwipeToDelete.mockClear();
+    await edit();
+    await settle();
+    return SwipeToDelete.mock.calls
+      .map(([{children}]) => children.props['aria-label'])
+      .filter(text => before.includes(text));
+  };
+
+  expect(await renderedAgainBy(() => press('Item 1', 'checkbox'))).toEqual([]);
+  expect(await renderedAgainBy(() => submit('New'))).toEqual([]);
+  expect(SwipeToDelete).toHaveBeenCalled();
+  expect(await renderedAgainBy(() => deleteByScreenReader('Item 2'))).toEqual(
+    [],
+  );
+  expect(shown().slice(0, 3)).toEqual(['New', 'Item 0', 'Item 3']);
+  expect(screen.getByText('1/2000')).toBeOnTheScreen();
+  const reads = await Promise.all(query.mock.results.map(({value}) => value));
+  expect(Math.max(...reads.map(rows => rows.length))).toBe(1);
+});
+
+test('read-only shows the items and no way to change them', async () => {
+  await show(1, true);
+  expect(row('Item 0')).toBeDisabled();
+  expect(row('Item 0').props.accessibilityActions).toBeUndefined();
+  expect(SwipeToDelete.mock.lastCall[0].isEnabled).toBe(false);
+  expect(screen.queryByLabelText('Add item')).toBeNull();
+  expect(screen.queryByLabelText('List menu')).toBeNull();
+});
