@@ -3,6 +3,7 @@ import Sqlite from 'better-sqlite3';
 import {connectionOver} from '../src/database/Connection';
 import {prepareDatabase} from '../src/database/prepareDatabase';
 import {beginTrial} from '../src/services/AccessService';
+import {createLocalBilling} from '../src/services/localBilling';
 import {createServiceContext} from '../src/services/ServiceContext';
 
 export const executeOn =
@@ -18,9 +19,12 @@ export const executeOn =
 export const openTestDatabase = async (file = ':memory:') => {
   const sqlite = new Sqlite(file);
   const clock = {time: Date.parse('2027-03-01T09:00:00Z')};
+  const db = connectionOver(executeOn(sqlite));
+  const now = () => clock.time;
   const context = createServiceContext({
-    db: connectionOver(executeOn(sqlite)),
-    now: () => clock.time,
+    db,
+    billing: createLocalBilling({db, now}),
+    now,
     newId: randomUUID,
   });
   await prepareDatabase(context.db);

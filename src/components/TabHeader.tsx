@@ -1,8 +1,7 @@
-import {View} from 'react-native';
 import {useIsReadOnly} from '../hooks/useIsReadOnly';
 import HeaderBar from './HeaderBar';
-import Icon from './Icon';
 import IconButton from './IconButton';
+import ReadOnlyBanner from './ReadOnlyBanner';
 import Typography from './Typography';
 
 interface TabHeaderProps {
@@ -32,14 +31,7 @@ const TabHeader = ({title, add}: TabHeaderProps) => {
           />
         )}
       </HeaderBar>
-      {isReadOnly && (
-        <View className="flex-row items-center gap-2 bg-highlight px-4 py-2">
-          <Icon name="lock-outline" size={18} tone="ink" />
-          <Typography variant="caption" className="flex-1">
-            Read-only. Everything you made is still here.
-          </Typography>
-        </View>
-      )}
+      {isReadOnly && <ReadOnlyBanner />}
     </>
   );
 };

@@ -1,32 +1,35 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
-import {refreshAccess} from '../store/accessSlice';
+import {watchAppActivity} from '../native/appActivity';
+import {
+  refreshAccess,
+  verifyAccess,
+  verifyAccessIfDue,
+} from '../store/accessSlice';
 import {useStoreDispatch} from './useStore';
 
-/** Recomputes access on each return to the foreground and as it lapses. */
+/** Checks access at launch, on each return to the foreground and as it lapses. */
 export const useAccessWatch = () => {
   const dispatch = useStoreDispatch();
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isWatching = true;
-    const check = async () => {
+    const check = async (verify: typeof verifyAccessIfDue) => {
+      dispatch(verify());
       const waitMs = await dispatch(refreshAccess());
       clearTimeout(timer);
       if (isWatching) {
-        timer = setTimeout(check, waitMs);
+        timer = setTimeout(() => check(verifyAccessIfDue), waitMs);
       }
     };
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        check();
-      }
-    });
-    check();
+    const stopWatching = watchAppActivity(
+      isActive => isActive && check(verifyAccess),
+    );
+    check(verifyAccess);
     return () => {
       isWatching = false;
       clearTimeout(timer);
-      subscription.remove();
+      stopWatching();
     };
   }, [dispatch]);
 };

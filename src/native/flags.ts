@@ -3,14 +3,14 @@ import {themePreferenceSchema} from '../types/theme';
 import type {ThemePreference} from '../types/theme';
 
 // The only two things kept outside the database. Neither is worth failing for:
-// the theme falls back to the system's, and the database decides the trial.
+// the theme falls back to the database's, which also decides the trial.
 const THEME = 'theme';
 const HAS_LAUNCHED = 'hasLaunched';
 
-export const readThemeFlag = (): Promise<ThemePreference> =>
+export const readThemeFlag = (): Promise<ThemePreference | null> =>
   AsyncStorage.getItem(THEME)
     .then(flag => themePreferenceSchema.parse(flag))
-    .catch(() => 'system');
+    .catch(() => null);
 
 export const writeThemeFlag = (preference: ThemePreference) =>
   AsyncStorage.setItem(THEME, preference);

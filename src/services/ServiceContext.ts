@@ -1,8 +1,10 @@
 import type {Connection} from '../database/Connection';
+import type {BillingService} from './BillingService';
 
 /** All that a service may use, so that tests can supply their own. */
 export interface ServiceContext {
   db: Connection;
+  billing: BillingService;
   /** Milliseconds since 1970. */
   now(): number;
   newId(): string;

@@ -2,12 +2,18 @@ import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {readAccess} from '../services/AccessService';
 import type {Access} from '../services/AccessService';
+import {verifySubscription} from '../services/SubscriptionService';
 import type {Thunk} from './createStore';
 
 // Timers ignore changes to the device's clock, so none is trusted for long.
 const LONGEST_WAIT_MS = 60_000;
 
-const initialState: Access = {status: 'trial', endsAt: null};
+const initialState: Access = {
+  status: 'trial',
+  endsAt: null,
+  daysLeft: 0,
+  productId: null,
+};
 
 export const accessSlice = createSlice({
   name: 'access',
@@ -32,3 +38,25 @@ export const refreshAccess =
       return LONGEST_WAIT_MS;
     }
   };
+
+/** Asks the store. It may never answer, so nothing should wait for this. */
+export const verifyAccess =
+  (): Thunk<Promise<void>> => async (dispatch, _getState, context) => {
+    try {
+      await verifySubscription(context);
+      await dispatch(refreshAccess());
+    } catch {
+      // The last verified status holds, until its grace runs out.
+    }
+  };
+
+/** Once a subscription is past its date, only the store knows if it was renewed. */
+export const verifyAccessIfDue = (): Thunk => (dispatch, getState, context) => {
+  const {status, endsAt} = getState().access;
+  if (
+    status === 'grace' ||
+    (status === 'active' && context.now() >= Number(endsAt))
+  ) {
+    dispatch(verifyAccess());
+  }
+};

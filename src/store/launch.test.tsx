@@ -52,6 +52,12 @@ test.each([
   expect((await launch()).store.getState().theme).toBe(theme);
 });
 
+test('without its flag, the theme comes from the database', async () => {
+  await launch();
+  await (await openDatabase()).query("UPDATE settings SET theme = 'dark'");
+  expect((await launch()).store.getState().theme).toBe('dark');
+});
+
 test('a file that is no database is reported and left as it is', async () => {
   const damaged = 'not a database '.repeat(500);
   mkdirSync(FOLDER, {recursive: true});

@@ -1,9 +1,13 @@
 import {prepareDatabase} from '../database/prepareDatabase';
+import {setSystemAppearance} from '../native/appearance';
 import {openDatabase} from '../native/database';
 import {markLaunched, readThemeFlag} from '../native/flags';
 import {newId} from '../native/ids';
+import {removeSharedFiles} from '../native/share';
 import {beginTrial, readAccess} from '../services/AccessService';
+import {createLocalBilling} from '../services/localBilling';
 import {createServiceContext} from '../services/ServiceContext';
+import {readTheme} from '../services/ThemeService';
 import type {ThemePreference} from '../types/theme';
 import {messageOf} from '../utils/messageOf';
 import {createStore} from './createStore';
@@ -14,16 +18,22 @@ export type LaunchOutcome =
 
 /** Opens the database and builds the store, or says why it can't. Safe to repeat. */
 export const launch = async (): Promise<LaunchOutcome> => {
-  const theme = await readThemeFlag();
+  const flag = await readThemeFlag();
+  // Until the database has opened, the bare window is all that shows.
+  setSystemAppearance(flag ?? 'system');
   try {
     const db = await openDatabase();
     await prepareDatabase(db);
-    const context = createServiceContext({db, now: () => Date.now(), newId});
+    const now = () => Date.now();
+    const billing = createLocalBilling({db, now});
+    const context = createServiceContext({db, billing, now, newId});
     await beginTrial(context);
     const access = await readAccess(context);
+    const theme = flag ?? (await readTheme(context));
     markLaunched();
+    removeSharedFiles();
     return {store: createStore(context, {access, theme})};
   } catch (error) {
-    return {theme, reason: messageOf(error)};
+    return {theme: flag ?? 'system', reason: messageOf(error)};
   }
 };

@@ -1,15 +1,71 @@
-import EmptyState from '../../components/EmptyState';
+import {useNavigation} from '@react-navigation/native';
+import {ScrollView} from 'react-native';
+import {version} from '../../../package.json';
+import {describeAccess} from '../../components/settings/describeAccess';
+import GroupedRow from '../../components/settings/GroupedRow';
+import RowGroup from '../../components/settings/RowGroup';
+import ThemePicker from '../../components/settings/ThemePicker';
 import TabHeader from '../../components/TabHeader';
+import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {useStoreSelector} from '../../hooks/useStore';
+import {
+  useExportAllMutation,
+  useRestorePurchasesMutation,
+} from '../../store/settingsApi';
 
-const SettingsScreen = () => (
-  <>
-    <TabHeader title="Settings" />
-    <EmptyState
-      icon="cog-outline"
-      title="Nothing to set up"
-      message="The app needs no account, and what you write stays on this device."
-    />
-  </>
-);
+const SettingsScreen = () => {
+  const navigation = useNavigation();
+  const access = useStoreSelector(state => state.access);
+  const [restore, {isLoading: isRestoring}] = useRestorePurchasesMutation();
+  const [exportAll, {isLoading: isExporting}] = useExportAllMutation();
+  const handleExport = useSingleFlight(exportAll);
+
+  return (
+    <>
+      <TabHeader title="Settings" />
+      <ScrollView contentContainerClassName="pb-6">
+        <RowGroup title="Theme">
+          <ThemePicker />
+        </RowGroup>
+        <RowGroup title="Access">
+          <GroupedRow
+            icon="star-outline"
+            title="Subscription"
+            detail={describeAccess(access).summary}
+            onPress={() => navigation.navigate('Subscription')}
+          />
+          <GroupedRow
+            icon="restore"
+            title="Restore purchases"
+            detail={isRestoring ? 'Asking the store…' : undefined}
+            isDisabled={isRestoring}
+            onPress={restore}
+          />
+        </RowGroup>
+        <RowGroup title="Data">
+          <GroupedRow
+            icon="export-variant"
+            title="Export all data"
+            detail={isExporting ? 'Exporting…' : 'Everything, as one JSON file'}
+            isDisabled={isExporting}
+            onPress={handleExport}
+          />
+        </RowGroup>
+        <RowGroup title="About">
+          <GroupedRow
+            icon="information-outline"
+            title="Kanban Task Focus"
+            detail={`Version ${version}`}
+          />
+          <GroupedRow
+            icon="shield-check-outline"
+            title="Your content stays on this device"
+            detail="The developer can't see it, and cloud backups and phone transfers leave it out. Export it to keep a copy."
+          />
+        </RowGroup>
+      </ScrollView>
+    </>
+  );
+};
 
 export default SettingsScreen;

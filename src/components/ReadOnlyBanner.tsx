@@ -1,0 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import Icon from './Icon';
+import Tappable from './Tappable';
+import Typography from './Typography';
+
+const ReadOnlyBanner = () => {
+  const navigation = useNavigation();
+  return (
+    <Tappable
+      accessibilityHint="Opens Subscription"
+      className="flex-row items-center gap-2 bg-highlight py-2 pl-4 pr-3"
+      onPress={() => navigation.navigate('Subscription')}>
+      <Icon name="lock-outline" size={18} tone="ink" />
+      <Typography variant="caption" className="flex-1">
+        Read-only. Subscribe to make changes.
+      </Typography>
+      <Icon name="chevron-right" tone="ink" />
+    </Tappable>
+  );
+};
+
+export default ReadOnlyBanner;

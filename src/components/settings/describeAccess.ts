@@ -1,0 +1,41 @@
+import moment from 'moment';
+import type {Access} from '../../services/AccessService';
+import {countOf} from '../../utils/countOf';
+import type {IconName} from '../Icon';
+
+interface AccessWording {
+  icon: IconName;
+  summary: string;
+  explanation: string;
+}
+
+export const describeAccess = (access: Access): AccessWording => {
+  const left = `${countOf(access.daysLeft, 'day')} left`;
+  const end = moment(access.endsAt).format('ll');
+  switch (access.status) {
+    case 'trial':
+      return {
+        icon: 'clock-outline',
+        summary: `Free trial · ${left}`,
+        explanation: `Every feature is yours until ${end}.`,
+      };
+    case 'active':
+      return {
+        icon: 'check-circle-outline',
+        summary: `Active · ${left}`,
+        explanation: `Your subscription runs until ${end}.`,
+      };
+    case 'grace':
+      return {
+        icon: 'cloud-off-outline',
+        summary: `Not confirmed · ${left}`,
+        explanation: `The store hasn't confirmed your renewal. You can keep editing until ${end}.`,
+      };
+    case 'expired':
+      return {
+        icon: 'lock-outline',
+        summary: 'Expired',
+        explanation: 'The app is read-only until you subscribe.',
+      };
+  }
+};
