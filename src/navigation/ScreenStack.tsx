@@ -8,6 +8,7 @@ import DeletedPagesScreen from '../screens/notebooks/DeletedPagesScreen';
 import NotebookScreen from '../screens/notebooks/NotebookScreen';
 import PageEditorScreen from '../screens/notebooks/PageEditorScreen';
 import PageVersionScreen from '../screens/notebooks/PageVersionScreen';
+import SubscriptionScreen from '../screens/settings/SubscriptionScreen';
 import HomeTabs from './HomeTabs';
 import type {StackRoutes} from './routes';
 
@@ -41,6 +42,7 @@ const ScreenStack = () => {
         <Stack.Screen name="DeletedPages" component={DeletedPagesScreen} />
         <Stack.Screen name="PageEditor" component={PageEditorScreen} />
         <Stack.Screen name="PageVersion" component={PageVersionScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
