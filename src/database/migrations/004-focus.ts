@@ -18,4 +18,17 @@ export const focus = [
     completed INTEGER NOT NULL CHECK (completed IN (0, 1))
   )`,
   'CREATE INDEX sessions_by_end ON focus_sessions (ended_at)',
+  `CREATE TABLE timer_state (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    phase TEXT NOT NULL DEFAULT 'focus' CHECK (phase IN ('focus', 'short_break', 'long_break')),
+    status TEXT NOT NULL DEFAULT 'idle' CHECK (status IN ('idle', 'running', 'paused')),
+    started_at TEXT,
+    planned_minutes INTEGER,
+    ends_at TEXT,
+    remaining_sec INTEGER NOT NULL DEFAULT 0,
+    focus_count_in_cycle INTEGER NOT NULL DEFAULT 0
+  )`,
+  'INSERT INTO timer_state (id) VALUES (1)',
+  // What has been said about alerts, so that each thing is said once.
+  'CREATE TABLE alert_notices (name TEXT PRIMARY KEY)',
 ];

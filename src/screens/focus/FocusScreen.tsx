@@ -1,15 +1,72 @@
-import EmptyState from '../../components/EmptyState';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import Button from '../../components/Button';
+import AlertHint from '../../components/focus/AlertHint';
+import TimerPanel from '../../components/focus/TimerPanel';
+import TimerSettingsModal from '../../components/focus/TimerSettingsModal';
+import TodaySessions from '../../components/focus/TodaySessions';
+import IconButton from '../../components/IconButton';
+import ReadState from '../../components/ReadState';
 import TabHeader from '../../components/TabHeader';
+import {useStoreDispatch} from '../../hooks/useStore';
+import {useGetTimerSettingsQuery, useTimerQuery} from '../../store/focusApi';
+import {prepareAlerts} from '../../store/watchTimer';
+import type {AlertLimit} from '../../types/focus';
 
-const FocusScreen = () => (
-  <>
-    <TabHeader title="Focus" />
-    <EmptyState
-      icon="timer-outline"
-      title="No focus sessions yet"
-      message="A session is a timed block of work, followed by a short break."
-    />
-  </>
-);
+const FocusScreen = () => {
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const timerQuery = useTimerQuery();
+  const settingsQuery = useGetTimerSettingsQuery();
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const [hint, setHint] = useState<AlertLimit>();
+
+  const handleStarted = async () => {
+    const limit = await dispatch(prepareAlerts());
+    if (limit) {
+      setHint(limit);
+    }
+  };
+
+  return (
+    <>
+      <TabHeader title="Focus" />
+      <ScrollView contentContainerClassName="gap-2 p-4">
+        <View>
+          <ReadState query={settingsQuery}>
+            {settings => (
+              <ReadState query={timerQuery}>
+                {timer => (
+                  <TimerPanel
+                    timer={timer}
+                    settings={settings}
+                    onStarted={handleStarted}
+                  />
+                )}
+              </ReadState>
+            )}
+          </ReadState>
+          <IconButton
+            icon="tune-variant"
+            label="Timer settings"
+            className="absolute right-2 top-2"
+            onPress={() => setIsAdjusting(true)}
+          />
+        </View>
+        {hint && <AlertHint limit={hint} onClose={() => setHint(undefined)} />}
+        <TodaySessions />
+        <Button
+          label="History"
+          kind="plain"
+          onPress={() => navigation.navigate('History')}
+        />
+      </ScrollView>
+      {isAdjusting && (
+        <TimerSettingsModal onClose={() => setIsAdjusting(false)} />
+      )}
+    </>
+  );
+};
 
 export default FocusScreen;

@@ -1,0 +1,32 @@
+import {Switch, View} from 'react-native';
+import {usePalette} from '../../hooks/usePalette';
+import Typography from '../Typography';
+
+interface ChimeSwitchProps {
+  isOn: boolean;
+  isDisabled: boolean;
+  onChange(isOn: boolean): void;
+}
+
+const ChimeSwitch = ({isOn, isDisabled, onChange}: ChimeSwitchProps) => {
+  const {palette, isDark} = usePalette();
+  const thumb = isDark ? palette.ink : palette.ground;
+  // A browser's switch takes the colour for "on" from a prop of its own.
+  const thumbColors = {thumbColor: thumb, activeThumbColor: thumb};
+  return (
+    <View className="min-h-11 flex-row items-center justify-between">
+      <Typography aria-hidden>Chime</Typography>
+      <Switch
+        aria-label="Chime"
+        value={isOn}
+        disabled={isDisabled}
+        hitSlop={12}
+        trackColor={{false: palette.line, true: palette.accent}}
+        {...thumbColors}
+        onValueChange={onChange}
+      />
+    </View>
+  );
+};
+
+export default ChimeSwitch;

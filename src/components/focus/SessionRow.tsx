@@ -1,0 +1,44 @@
+import moment from 'moment';
+import {memo} from 'react';
+import {View} from 'react-native';
+import {PHASE_LABELS} from '../../types/focus';
+import type {CompletedSession} from '../../types/focus';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Typography from '../Typography';
+
+interface SessionRowProps {
+  session: CompletedSession;
+  onDelete?(session: CompletedSession): void;
+}
+
+const SessionRow = ({session, onDelete}: SessionRowProps) => {
+  const isFocus = session.phase === 'focus';
+  const label = PHASE_LABELS[session.phase];
+  const start = moment(session.startedAt).format('LT');
+  return (
+    <View className="mb-2 flex-row items-center gap-3 rounded-xl bg-surface py-2 pl-4 pr-1">
+      <Icon
+        name={isFocus ? 'timer-outline' : 'coffee-outline'}
+        tone={isFocus ? 'accent' : 'softInk'}
+      />
+      <View accessible className="flex-1">
+        <Typography variant={isFocus ? 'label' : 'body'}>
+          {`${label} · ${session.plannedMinutes} min`}
+        </Typography>
+        <Typography variant="caption" tone="softInk">
+          {`${start} – ${moment(session.endedAt).format('LT')}`}
+        </Typography>
+      </View>
+      {onDelete && (
+        <IconButton
+          icon="trash-can-outline"
+          label={`Delete ${label.toLowerCase()} session from ${start}`}
+          onPress={() => onDelete(session)}
+        />
+      )}
+    </View>
+  );
+};
+
+export default memo(SessionRow);
