@@ -29,7 +29,7 @@ const phone = platform => ({
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.js'],
   moduleNameMapper: {'\\.css$': '<rootDir>/test/fakes/stylesheet.js'},
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@reduxjs|nativewind|react-redux|immer|standard-navigation|uuid)',
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|@reduxjs|nativewind|react-redux|immer|standard-navigation|uuid)',
   ],
 });
 

@@ -6,6 +6,14 @@ import {closeSqlite} from './fakes/quickSqlite';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakes/documents'));
 jest.mock('react-native-quick-sqlite', () => require('./fakes/quickSqlite'));
+jest.mock('@notifee/react-native', () => {
+  require('./fakes/notifee');
+  return jest.requireActual('@notifee/react-native');
+});
+jest.mock('react-native-sound', () => {
+  require('./fakes/sound');
+  return jest.requireActual('react-native-sound');
+});
 jest.mock('react-native-haptic-feedback', () => require('./fakes/haptics'));
 jest.mock('react-native-share', () => require('./fakes/share'));
 jest.mock('@react-native-async-storage/async-storage', () =>

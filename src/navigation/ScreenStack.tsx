@@ -2,8 +2,10 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useDraftWatch} from '../hooks/editor/useDrafts';
+import {useTimerWatch} from '../hooks/focus/useTimerWatch';
 import {usePalette} from '../hooks/usePalette';
 import ChecklistScreen from '../screens/lists/ChecklistScreen';
+import HistoryScreen from '../screens/focus/HistoryScreen';
 import DeletedPagesScreen from '../screens/notebooks/DeletedPagesScreen';
 import NotebookScreen from '../screens/notebooks/NotebookScreen';
 import PageEditorScreen from '../screens/notebooks/PageEditorScreen';
@@ -16,6 +18,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const ScreenStack = () => {
   useDraftWatch();
+  useTimerWatch();
   const {palette, isDark} = usePalette();
   const theme = useMemo(
     () => ({
@@ -43,6 +46,7 @@ const ScreenStack = () => {
         <Stack.Screen name="PageEditor" component={PageEditorScreen} />
         <Stack.Screen name="PageVersion" component={PageVersionScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
