@@ -21,6 +21,10 @@ export const holdTouchesForDragging = () => {
       control && touches.length === 1
         ? {control, x: touches[0].clientX, y: touches[0].clientY, since}
         : undefined;
+    // A touch stays with its first target, even once a list has unmounted that row.
+    (target as HTMLElement).addEventListener('touchmove', handleMove, {
+      passive: false,
+    });
   };
 
   const handleMove = (event: TouchEvent) => {

@@ -4,6 +4,8 @@ import {useMemo} from 'react';
 import {useDraftWatch} from '../hooks/editor/useDrafts';
 import {useTimerWatch} from '../hooks/focus/useTimerWatch';
 import {usePalette} from '../hooks/usePalette';
+import BoardScreen from '../screens/boards/BoardScreen';
+import CardScreen from '../screens/boards/CardScreen';
 import ChecklistScreen from '../screens/lists/ChecklistScreen';
 import HistoryScreen from '../screens/focus/HistoryScreen';
 import DeletedPagesScreen from '../screens/notebooks/DeletedPagesScreen';
@@ -40,6 +42,8 @@ const ScreenStack = () => {
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Board" component={BoardScreen} />
+        <Stack.Screen name="Card" component={CardScreen} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="Notebook" component={NotebookScreen} />
         <Stack.Screen name="DeletedPages" component={DeletedPagesScreen} />

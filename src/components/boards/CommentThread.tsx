@@ -1,0 +1,109 @@
+import {useState} from 'react';
+import type {Dispatch, SetStateAction} from 'react';
+import {View} from 'react-native';
+import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {
+  useAddCommentMutation,
+  useDeleteCommentMutation,
+} from '../../store/boardsApi';
+import {commentSchema} from '../../types/boards';
+import type {Card, Comment} from '../../types/boards';
+import {formatWhen} from '../../utils/formatWhen';
+import ConfirmModal from '../ConfirmModal';
+import IconButton from '../IconButton';
+import Tappable from '../Tappable';
+import TextField from '../TextField';
+import Typography from '../Typography';
+import FormSection from './FormSection';
+
+const ACTIONS = [{name: 'delete', label: 'Delete comment'}];
+
+interface CommentThreadProps {
+  card: Card;
+  draft: string;
+  onDraftChange: Dispatch<SetStateAction<string>>;
+}
+
+const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
+  const isReadOnly = useIsReadOnly();
+  const [add] = useAddCommentMutation();
+  const [remove] = useDeleteCommentMutation();
+  const [doomed, setDoomed] = useState<Comment>();
+  const checked = commentSchema.safeParse(draft);
+
+  const handleAdd = useSingleFlight(async () => {
+    if (!(await add([card.id, draft])).error) {
+      // Keeps whatever was typed while the write was under way.
+      onDraftChange(now =>
+        now.startsWith(draft) ? now.slice(draft.length) : now,
+      );
+    }
+  });
+
+  const renderComment = (comment: Comment) => {
+    const content = (
+      <View key={comment.id} className="border-b border-line py-2">
+        <Typography selectable={isReadOnly}>{comment.body}</Typography>
+        <Typography variant="caption" tone="softInk">
+          {formatWhen(comment.createdAt)}
+        </Typography>
+      </View>
+    );
+    const handleDelete = () => setDoomed(comment);
+    return isReadOnly ? (
+      content
+    ) : (
+      <Tappable
+        key={comment.id}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={handleDelete}
+        onLongPress={handleDelete}>
+        {content}
+      </Tappable>
+    );
+  };
+
+  return (
+    <FormSection
+      label="Comments"
+      problem={draft.trim() && checked.error?.issues[0].message}>
+      {card.comments.map(renderComment)}
+      {isReadOnly && card.comments.length === 0 && (
+        <Typography>None</Typography>
+      )}
+      {(!isReadOnly || draft !== '') && (
+        <View className="flex-row items-end gap-1">
+          <TextField
+            label="Comment"
+            placeholder="Add a comment"
+            value={draft}
+            readOnly={isReadOnly}
+            multiline
+            textAlignVertical="top"
+            className="flex-1"
+            onChangeText={onDraftChange}
+          />
+          <IconButton
+            icon="send"
+            tone="accent"
+            label="Add comment"
+            disabled={isReadOnly || !checked.success}
+            onPress={handleAdd}
+          />
+        </View>
+      )}
+      {doomed && (
+        <ConfirmModal
+          title="Delete this comment?"
+          message={doomed.body}
+          actionLabel="Delete"
+          onConfirm={() => remove([card.id, doomed.id])}
+          onClose={() => setDoomed(undefined)}
+        />
+      )}
+    </FormSection>
+  );
+};
+
+export default CommentThread;

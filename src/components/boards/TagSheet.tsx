@@ -1,0 +1,90 @@
+import BottomSheet, {BottomSheetFlatList} from '@gorhom/bottom-sheet';
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePalette} from '../../hooks/usePalette';
+import {dismissKeyboard} from '../../native/keyboard';
+import {useSetCardTagMutation} from '../../store/boardsApi';
+import type {Card, Tag} from '../../types/boards';
+import Backdrop from '../Backdrop';
+import Button from '../Button';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Overlay from '../Overlay';
+import Tappable from '../Tappable';
+import Typography from '../Typography';
+import TagChip from './TagChip';
+
+const SNAP_POINTS = ['55%'];
+const RADIUS = 20;
+
+interface TagSheetProps {
+  card: Card;
+  onCreate(): void;
+  onClose(): void;
+}
+
+const TagSheet = ({card, onCreate, onClose}: TagSheetProps) => {
+  const {palette} = usePalette();
+  const {bottom} = useSafeAreaInsets();
+  const [setCardTag] = useSetCardTagMutation();
+
+  useEffect(dismissKeyboard, []);
+
+  const renderTag = ({item: tag}: {item: Tag}) => {
+    const isChosen = card.tagIds.includes(tag.id);
+    return (
+      <Tappable
+        role="checkbox"
+        aria-checked={isChosen}
+        className="flex-row items-center gap-4 px-5 py-3"
+        onPress={() => setCardTag([card.id, tag.id, !isChosen])}>
+        <Icon
+          name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          tone={isChosen ? 'accent' : 'softInk'}
+        />
+        <TagChip tag={tag} />
+      </Tappable>
+    );
+  };
+
+  return (
+    <Overlay>
+      <Backdrop title="Tags" onClose={onClose} onPress={onClose}>
+        <BottomSheet
+          accessible={false}
+          snapPoints={SNAP_POINTS}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          backgroundStyle={{
+            backgroundColor: palette.surface,
+            borderRadius: RADIUS,
+          }}
+          handleIndicatorStyle={{backgroundColor: palette.line}}
+          onClose={onClose}>
+          <View role="dialog" aria-label="Tags" className="flex-1">
+            <View className="flex-row items-center border-b border-line pb-2 pl-5 pr-2">
+              <Typography role="heading" variant="name" className="flex-1">
+                Tags
+              </Typography>
+              <Button label="New tag" kind="plain" onPress={onCreate} />
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            <BottomSheetFlatList
+              data={card.boardTags}
+              renderItem={renderTag}
+              contentContainerStyle={{paddingBottom: bottom}}
+              ListEmptyComponent={
+                <Typography tone="softInk" className="p-5">
+                  This board has no tags yet. Choose New tag to make one.
+                </Typography>
+              }
+            />
+          </View>
+        </BottomSheet>
+      </Backdrop>
+    </Overlay>
+  );
+};
+
+export default TagSheet;
