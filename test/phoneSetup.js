@@ -6,6 +6,9 @@ import {closeSqlite} from './fakes/quickSqlite';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakes/documents'));
 jest.mock('react-native-quick-sqlite', () => require('./fakes/quickSqlite'));
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('./fakes/datePicker'),
+);
 jest.mock('@notifee/react-native', () => {
   require('./fakes/notifee');
   return jest.requireActual('@notifee/react-native');
