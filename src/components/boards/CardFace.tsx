@@ -34,7 +34,7 @@ const CardFace = ({card, columnName, today, isLifted}: CardFaceProps) => {
       : 'softInk';
   return (
     <View
-      className="gap-2 rounded-xl bg-surface p-3"
+      className={`gap-2 rounded-xl bg-surface p-3 ${isLifted ? 'border border-accent' : ''}`}
       style={isLifted ? SHADOWS.raised : SHADOWS.resting}>
       <Typography>{title}</Typography>
       {tags.length > 0 && (

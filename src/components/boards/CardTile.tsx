@@ -1,5 +1,6 @@
 import {memo, useMemo} from 'react';
 import {View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import type {BoardGeometry} from '../../hooks/boards/BoardGeometry';
 import {CARD_STEPS} from '../../utils/cardSteps';
 import type {CardStep} from '../../utils/cardSteps';
@@ -45,4 +46,9 @@ const CardTile = ({
   );
 };
 
-export default memo(CardTile);
+// A move or a fresh read makes new objects of cards that have not changed.
+export default memo(
+  CardTile,
+  ({card: before, ...was}, {card: after, ...is}) =>
+    shallowEqual(was, is) && JSON.stringify(before) === JSON.stringify(after),
+);

@@ -7,12 +7,15 @@ import type {
 import type {Column} from '../../types/boards';
 import type {Frame} from '../../utils/cardDrop';
 
+// A row added far below the mounted ones changes no size, so the wait must end.
+const LAYOUT_WAIT_MS = 1000;
+
 /** One scrolling axis that a drag can push along. */
 export class Scroller {
   private offset = 0;
   private content = 0;
   private viewport = 0;
-  private isEndWanted = false;
+  private endWantedUntil = 0;
 
   constructor(
     private readonly axis: 'x' | 'y',
@@ -29,8 +32,8 @@ export class Scroller {
     },
     onContentSizeChange: (width: number, height: number) => {
       this.content = this.axis === 'x' ? width : height;
-      if (this.isEndWanted) {
-        this.isEndWanted = false;
+      if (Date.now() < this.endWantedUntil) {
+        this.endWantedUntil = 0;
         this.push(Infinity);
       }
     },
@@ -48,7 +51,7 @@ export class Scroller {
 
   /** Scrolls to the end once what was just added has been laid out. */
   showAddition() {
-    this.isEndWanted = true;
+    this.endWantedUntil = Date.now() + LAYOUT_WAIT_MS;
   }
 }
 

@@ -106,9 +106,21 @@ export const useCardDrag = (
       }
     };
 
-    const follow = ({x, y}: Point) => {
-      at = {x, y};
-      finger.set(at);
+    // Babel would make worklets of plain callbacks, each with a copy of `state`.
+    const touch = {
+      follow: ({x, y}: Point) => {
+        at = {x, y};
+        finger.set(at);
+      },
+      start: (point: Point) => {
+        state = 'held';
+        touch.follow(point);
+        lift();
+      },
+      end: (_point: Point, isReleased: boolean) => {
+        state = isReleased ? 'dropped' : 'cancelled';
+        endedAt = Date.now();
+      },
     };
 
     return {
@@ -117,16 +129,9 @@ export const useCardDrag = (
         .runOnJS(true)
         .maxPointers(1)
         .activateAfterLongPress(HOLD_MS)
-        .onStart(event => {
-          state = 'held';
-          follow(event);
-          lift();
-        })
-        .onUpdate(follow)
-        .onEnd((_event, isReleased) => {
-          state = isReleased ? 'dropped' : 'cancelled';
-          endedAt = Date.now();
-        }),
+        .onStart(touch.start)
+        .onUpdate(touch.follow)
+        .onEnd(touch.end),
       cancel: () => {
         state = 'cancelled';
       },

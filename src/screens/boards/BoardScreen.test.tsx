@@ -1,0 +1,113 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {changeAppState} from '../../../test/fakes/appState';
+import {DateTimePickerAndroid} from '../../../test/fakes/datePicker';
+import {renderWithStore} from '../../../test/renderWithStore';
+import {openTestDatabase} from '../../../test/testDatabase';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {createBoard, readBoard} from '../../services/BoardService';
+import {addCard, readCard} from '../../services/CardService';
+import * as dueDates from '../../utils/dueDates';
+import BoardScreen from './BoardScreen';
+import CardScreen from './CardScreen';
+
+const Stack = createNativeStackNavigator();
+const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+const openBoard = async (prepare = async _database => {}) => {
+  const database = await openTestDatabase();
+  const {context} = database;
+  const boardId = await createBoard(context, 'Home');
+  const {columns} = await readBoard(context, boardId);
+  const cardId = await addCard(context, columns[0].id, 'Paint');
+  await addCard(context, columns[0].id, 'Sand');
+  await prepare(database);
+  await renderWithStore(
+    <NavigationContainer>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen
+          name="Board"
+          component={BoardScreen}
+          initialParams={{boardId}}
+        />
+        <Stack.Screen name="Card" component={CardScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    database,
+  );
+  await settle();
+  return {...database, cardId};
+};
+
+const step = actionName => {
+  fireEvent(screen.getByLabelText('Paint'), 'accessibilityAction', {
+    nativeEvent: {actionName},
+  });
+  return settle();
+};
+const titles = () =>
+  screen.getAllByText(/^(Paint|Sand)$/).map(text => text.props.children);
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a screen reader moves a card, and a failed write puts it back', async () => {
+  const {context, cardId} = await openBoard();
+  await step('down');
+  expect(titles()).toEqual(['Sand', 'Paint']);
+
+  jest.spyOn(context.db, 'transact').mockRejectedValueOnce(new Error('full'));
+  await step('up');
+  expect(titles()).toEqual(['Sand', 'Paint']);
+  expect(screen.getByText(/Couldn't save/)).toBeTruthy();
+
+  await step('right');
+  expect((await readCard(context, cardId)).columnName).toBe('In Progress');
+});
+
+test('going to the background saves a card at once', async () => {
+  const {context, cardId} = await openBoard();
+  fireEvent.press(screen.getByLabelText('Paint'));
+  await settle();
+  fireEvent.changeText(screen.getByLabelText('Description'), 'Two coats');
+  await act(async () => changeAppState('background'));
+  await settle(0);
+  expect((await readCard(context, cardId)).description).toBe('Two coats');
+});
+
+test("the phone's picker sets a local day, and Clear removes it", async () => {
+  const {context, cardId} = await openBoard();
+  fireEvent.press(screen.getByLabelText('Paint'));
+  await settle();
+  fireEvent.press(screen.getByLabelText('Due date: None'));
+  await settle();
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.getByTestId('calendar').props;
+  await act(async () =>
+    picker.onValueChange({}, new Date(2027, 11, 11, 23, 30)),
+  );
+  await settle();
+  expect((await readCard(context, cardId)).dueDate).toBe('2027-12-11');
+
+  fireEvent.press(screen.getByText('Clear'));
+  await settle();
+  expect((await readCard(context, cardId)).dueDate).toBeNull();
+});
+
+test('a move draws no other tile again', async () => {
+  // Only Sand has a date, so each drawing of its tile formats one.
+  const format = jest.spyOn(dueDates, 'formatDueDate');
+  await openBoard(async ({sqlite}) =>
+    sqlite.exec(
+      "UPDATE cards SET due_date = '2027-03-09' WHERE title = 'Sand'",
+    ),
+  );
+  expect(format).toHaveBeenCalled();
+  format.mockClear();
+  await step('down');
+  await step('right');
+  expect(titles()).toEqual(['Sand', 'Paint']);
+  expect(format).not.toHaveBeenCalled();
+});
