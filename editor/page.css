@@ -95,8 +95,8 @@ li {
   margin-inline-start: 1.6em;
 }
 
-li li li li {
-  margin-inline-start: min(1.6em, 6vw);
+li li li {
+  margin-inline-start: min(1.6em, 5vw);
 }
 
 li::marker {
