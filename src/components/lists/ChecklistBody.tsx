@@ -8,6 +8,7 @@ import {addChecklistItem} from '../../store/checklistEdits';
 import type {ChecklistItem} from '../../types/checklists';
 import {percentOf, progressOf} from '../../utils/progress';
 import EmptyState from '../EmptyState';
+import {LIST_WINDOW} from '../listWindow';
 import Typography from '../Typography';
 import AddItemField from './AddItemField';
 import ItemRow from './ItemRow';
@@ -77,7 +78,7 @@ const ChecklistBody = ({checklistId, items}: ChecklistBodyProps) => {
           data={openThenDone}
           renderItem={renderRow}
           initialNumToRender={15}
-          windowSize={5}
+          windowSize={LIST_WINDOW}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{paddingBottom: FOOT + bottom}}
         />

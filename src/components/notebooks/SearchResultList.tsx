@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {FlatList} from 'react-native';
 import {useSearchPagesQuery} from '../../store/pagesApi';
 import EmptyState from '../EmptyState';
+import {LIST_WINDOW} from '../listWindow';
 import ReadState from '../ReadState';
 import Typography from '../Typography';
 import SearchResultRow from './SearchResultRow';
@@ -34,6 +35,7 @@ const SearchResultList = ({typed}: SearchResultListProps) => {
         ) : (
           <FlatList
             data={results}
+            windowSize={LIST_WINDOW}
             keyExtractor={result => result.pageId}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="px-4 py-3"

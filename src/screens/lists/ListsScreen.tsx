@@ -5,6 +5,7 @@ import EmptyState from '../../components/EmptyState';
 import ChecklistMenu from '../../components/lists/ChecklistMenu';
 import type {ChecklistStep} from '../../components/lists/ChecklistMenu';
 import ChecklistRow from '../../components/lists/ChecklistRow';
+import {LIST_WINDOW} from '../../components/listWindow';
 import NameModal from '../../components/NameModal';
 import ReadState from '../../components/ReadState';
 import TabHeader from '../../components/TabHeader';
@@ -50,6 +51,7 @@ const ListsScreen = () => {
     ) : (
       <FlatList
         data={checklists}
+        windowSize={LIST_WINDOW}
         contentContainerClassName="p-4"
         renderItem={({item}) => (
           <ChecklistRow

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import BackHeader from '../../components/BackHeader';
 import ConfirmModal from '../../components/ConfirmModal';
 import EmptyState from '../../components/EmptyState';
+import {LIST_WINDOW} from '../../components/listWindow';
 import MenuModal from '../../components/MenuModal';
 import PageRow from '../../components/notebooks/PageRow';
 import ReadState from '../../components/ReadState';
@@ -40,6 +41,7 @@ const DeletedPagesScreen = ({route}: ScreenProps<'DeletedPages'>) => {
         {pages =>
           pages.length > 0 ? (
             <FlatList
+              windowSize={LIST_WINDOW}
               data={pages}
               renderItem={renderRow}
               contentContainerClassName="p-4"

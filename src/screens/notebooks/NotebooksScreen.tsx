@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import EmptyState from '../../components/EmptyState';
+import {LIST_WINDOW} from '../../components/listWindow';
 import NameModal from '../../components/NameModal';
 import NotebookMenu from '../../components/notebooks/NotebookMenu';
 import type {NotebookDialog} from '../../components/notebooks/NotebookMenu';
@@ -58,6 +59,7 @@ const NotebooksScreen = () => {
     ) : (
       <FlatList
         data={notebooks}
+        windowSize={LIST_WINDOW}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-4 py-3"
         renderItem={({item}) => (
