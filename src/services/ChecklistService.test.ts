@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {openTestDatabase} from '../../test/testDatabase';
-import {percentOf} from '../utils/progress';
+import {percentOf, progressOf} from '../utils/progress';
 import {
   addItem,
   clearDone,
@@ -150,4 +150,34 @@ test('any run of adds, deletions and undos keeps the items in their order', () =
       },
     ),
     {seed: 5, numRuns: 40},
+  ));
+
+test("a list's counts agree with its items after any change", () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(fc.nat(5), fc.nat()), {minLength: 10, maxLength: 30}),
+      async steps => {
+        const {context, id, items, read} = await openList('A', 'B', 'C');
+        await createChecklist(context, 'Other');
+        let gone = items;
+        for (const [kind, pick] of steps) {
+          const before = await read();
+          const item = before[pick % before.length];
+          const changes = [
+            () => addItem(context, id, 'New'),
+            () => setItemDone(context, item.id, pick % 3 > 0),
+            async () => (gone = await deleteItem(context, item.id)),
+            () => restoreItems(context, gone),
+            () => uncheckAll(context, id),
+            () => clearDone(context, id),
+          ];
+          await changes[item ? kind : 0]();
+          expect(await listChecklists(context)).toMatchObject([
+            progressOf(await read()),
+            {done: 0, total: 0},
+          ]);
+        }
+      },
+    ),
+    {seed: 7, numRuns: 25},
   ));

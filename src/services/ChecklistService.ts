@@ -7,9 +7,7 @@ import {Refusal, write} from './write';
 
 export const listChecklists = (context: ServiceContext) =>
   context.db.query<Checklist>(
-    `SELECT checklists.id, name, coalesce(sum(done), 0) AS done, count(done) AS total
-     FROM checklists LEFT JOIN checklist_items ON checklist_id = checklists.id
-     GROUP BY checklists.rowid ORDER BY checklists.rowid`,
+    'SELECT id, name, done_count AS done, item_count AS total FROM checklists ORDER BY rowid',
   );
 
 export const requireChecklist = async (context: ServiceContext, id: string) => {
