@@ -5,6 +5,7 @@ import {useAddCardMutation} from '../../store/boardsApi';
 import {cardTitleSchema} from '../../types/boards';
 import type {CardSummary, Column} from '../../types/boards';
 import {countOf} from '../../utils/countOf';
+import {LIST_WINDOW} from '../listWindow';
 import NameModal from '../NameModal';
 import OptionsButton from '../notebooks/OptionsButton';
 import Typography from '../Typography';
@@ -85,7 +86,7 @@ const BoardColumn = ({
         <FlatList
           ref={list}
           data={cards}
-          windowSize={5}
+          windowSize={LIST_WINDOW}
           renderItem={({item}) => (
             <CardTile
               card={item}

@@ -1,20 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {FlatList} from 'react-native';
 import BoardMenu from '../../components/boards/BoardMenu';
 import type {BoardDialog} from '../../components/boards/BoardMenu';
+import BoardRow from '../../components/boards/BoardRow';
 import EmptyState from '../../components/EmptyState';
-import ListRow from '../../components/ListRow';
+import {LIST_WINDOW} from '../../components/listWindow';
 import NameModal from '../../components/NameModal';
-import OptionsButton from '../../components/notebooks/OptionsButton';
 import ReadState from '../../components/ReadState';
 import TabHeader from '../../components/TabHeader';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useBoardsQuery, useCreateBoardMutation} from '../../store/boardsApi';
 import {boardNameSchema} from '../../types/boards';
 import type {BoardSummary} from '../../types/boards';
-import {countOf} from '../../utils/countOf';
-import {formatWhen} from '../../utils/formatWhen';
 
 const BoardsScreen = () => {
   const navigation = useNavigation();
@@ -33,25 +31,13 @@ const BoardsScreen = () => {
     return outcome;
   };
 
-  const renderRow = ({item: board}: {item: BoardSummary}) => {
-    const handleOptions = isReadOnly
-      ? undefined
-      : () => setDialog({board, step: 'menu'});
-    return (
-      <ListRow
-        title={board.name}
-        facts={[countOf(board.cardCount, 'card'), formatWhen(board.updatedAt)]}
-        icon="view-column-outline"
-        trailing={
-          handleOptions && (
-            <OptionsButton subject={board.name} onPress={handleOptions} />
-          )
-        }
-        onPress={() => navigation.navigate('Board', {boardId: board.id})}
-        onLongPress={handleOptions}
-      />
-    );
-  };
+  const handleOptions = useCallback(
+    (board: BoardSummary) => setDialog({board, step: 'menu'}),
+    [],
+  );
+  const renderRow = ({item}: {item: BoardSummary}) => (
+    <BoardRow board={item} onOptions={isReadOnly ? undefined : handleOptions} />
+  );
 
   return (
     <>
@@ -64,6 +50,7 @@ const BoardsScreen = () => {
           boards.length > 0 ? (
             <FlatList
               data={boards}
+              windowSize={LIST_WINDOW}
               contentContainerClassName="p-4"
               renderItem={renderRow}
             />
