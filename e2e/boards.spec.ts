@@ -88,6 +88,36 @@ test('a mouse reorders a column without opening the card', async ({
   await expect(field(page, 'Description')).toBeHidden();
 });
 
+test('a double tap adds one card, and a long column scrolls to it', async ({
+  app,
+  page,
+}) => {
+  await createBoard(app, 'Paint');
+  await app.sql(
+    `WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 119)
+     INSERT INTO cards (id, column_id, title, position, created_at, updated_at)
+     SELECT i, column_id, i, i, created_at, updated_at FROM n, cards`,
+  );
+  await app.relaunch();
+  await app.button(/^Home/).tap();
+  await app.button('+ Card').first().tap();
+  await field(page, 'Title').fill('Last');
+  await app.button('Add').dblclick();
+  await expect(app.button('Last')).toBeInViewport();
+  expect(await storedCards(app)).toHaveLength(121);
+});
+
+test('a long word leaves the menu inside its column', async ({app, page}) => {
+  const name = 'W'.repeat(40);
+  await createBoard(app);
+  await app.button('Options for To Do').tap();
+  await app.button('Rename').tap();
+  await submit(app, name, 'Rename');
+  const frame = await column(page, name).boundingBox();
+  const menu = await app.button(`Options for ${name}`).boundingBox();
+  expect(menu.x + menu.width).toBeLessThanOrEqual(frame.x + frame.width);
+});
+
 test('acceptance 3: a column is added at the far right, and the last one stays', async ({
   app,
   page,

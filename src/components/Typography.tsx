@@ -33,7 +33,8 @@ const Typography = ({
   ...props
 }: TypographyProps) => (
   <Text
-    className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+    // Without min-w-0, a browser lets one long word push its row off screen.
+    className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
     {...props}
   />
 );

@@ -49,10 +49,24 @@ const BoardColumn = ({
     };
   }, [geometry, id, scroller]);
 
+  // A long list grows a batch at a time, so its end is followed until a touch.
+  const isFollowingEnd = useRef(false);
+  const stopFollowing = () => {
+    isFollowingEnd.current = false;
+  };
+  useEffect(stopFollowing, [heldId]);
+  const handleContentSize = (contentWidth: number, height: number) => {
+    scroller.props.onContentSizeChange(contentWidth, height);
+    if (isFollowingEnd.current) {
+      scroller.push(Infinity);
+    }
+  };
+
   const handleAdd = async (title: string) => {
     const outcome = await addCard([id, title]);
     if (outcome.data) {
-      scroller.showAddition();
+      isFollowingEnd.current = true;
+      scroller.push(Infinity);
     }
     return outcome;
   };
@@ -96,6 +110,8 @@ const BoardColumn = ({
             />
           )}
           {...scroller.props}
+          onContentSizeChange={handleContentSize}
+          onTouchStart={stopFollowing}
         />
       </View>
       {onOptions && (

@@ -2,7 +2,6 @@ import BottomSheet, {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {usePalette} from '../../hooks/usePalette';
 import {dismissKeyboard} from '../../native/keyboard';
 import {useSetCardTagMutation} from '../../store/boardsApi';
 import type {Card, Tag} from '../../types/boards';
@@ -16,7 +15,6 @@ import Typography from '../Typography';
 import TagChip from './TagChip';
 
 const SNAP_POINTS = ['55%'];
-const RADIUS = 20;
 
 interface TagSheetProps {
   card: Card;
@@ -25,7 +23,6 @@ interface TagSheetProps {
 }
 
 const TagSheet = ({card, onCreate, onClose}: TagSheetProps) => {
-  const {palette} = usePalette();
   const {bottom} = useSafeAreaInsets();
   const [setCardTag] = useSetCardTagMutation();
 
@@ -56,13 +53,17 @@ const TagSheet = ({card, onCreate, onClose}: TagSheetProps) => {
           snapPoints={SNAP_POINTS}
           enableDynamicSizing={false}
           enablePanDownToClose
-          backgroundStyle={{
-            backgroundColor: palette.surface,
-            borderRadius: RADIUS,
-          }}
-          handleIndicatorStyle={{backgroundColor: palette.line}}
+          enableOverDrag={false}
+          // The library's own parts announce themselves as sliders.
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={null}
           onClose={onClose}>
-          <View role="dialog" aria-label="Tags" className="flex-1">
+          <View
+            role="dialog"
+            aria-label="Tags"
+            className="flex-1 rounded-t-[20px] bg-surface pt-2">
             <View className="flex-row items-center border-b border-line pb-2 pl-5 pr-2">
               <Typography role="heading" variant="name" className="flex-1">
                 Tags
