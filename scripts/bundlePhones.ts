@@ -1,6 +1,7 @@
+import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, statSync} from 'node:fs';
-import {join} from 'node:path';
+import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {join, relative, sep} from 'node:path';
 
 const HERMESC_BY_SYSTEM: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -10,6 +11,19 @@ const hermesc = join(
   'node_modules/hermes-compiler/hermesc',
   HERMESC_BY_SYSTEM[process.platform] ?? 'linux64-bin/hermesc',
 );
+
+const BROWSER_ONLY =
+  /^src\/.*\.web\.|^(web|editor)\/|node_modules\/(react-dom|react-native-web|@sqlite\.org|prosemirror-view)\//;
+
+const refuseBrowserCode = (sourceMap: string) => {
+  const {sources}: {sources: string[]} = JSON.parse(
+    readFileSync(sourceMap, 'utf8'),
+  );
+  const paths = sources.map(path => relative('.', path).replaceAll(sep, '/'));
+  assert(paths.includes('App.tsx'), `${sourceMap} does not list the app`);
+  const found = paths.filter(path => BROWSER_ONLY.test(path));
+  assert.deepEqual(found, [], `Browser-only code in ${sourceMap}`);
+};
 
 const run = (program: string, ...args: string[]) =>
   execFileSync(program, args, {stdio: 'inherit'});
@@ -25,7 +39,9 @@ for (const platform of ['android', 'ios']) {
     ...['node_modules/react-native/cli.js', 'bundle', '--platform', platform],
     ...['--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'],
     ...['--bundle-output', bundle, '--assets-dest', folder],
+    ...['--sourcemap-output', `${bundle}.map`],
   );
+  refuseBrowserCode(`${bundle}.map`);
   run(hermesc, '-emit-binary', '-O', '-w', '-out', bytecode, bundle);
   const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
   console.log(`${bytecode}: ${megabytes} MB of Hermes bytecode`);

@@ -51,6 +51,7 @@ const verify = async () => {
   await runTogether([
     {name: 'Phone bundles', command: 'npm run -s bundle'},
     {name: 'Jest', command: 'npx jest --maxWorkers 2'},
+    {name: 'Phone projects', command: 'npx tsx scripts/checkPhoneProjects.ts'},
     {name: 'Types', command: 'npm run -s typecheck'},
     {name: 'ESLint', command: 'npm run -s lint'},
     {name: 'Prettier', command: 'npx prettier --check .'},
