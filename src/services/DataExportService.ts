@@ -20,7 +20,7 @@ const SELECTS = {
     FROM cards ORDER BY position`,
   cardTags: 'card_id AS cardId, tag_id AS tagId FROM card_tags ORDER BY rowid',
   comments: `id, card_id AS cardId, body, created_at AS createdAt
-    FROM comments ORDER BY created_at, rowid`,
+    FROM comments ORDER BY rowid`,
   checklists: `id, name, created_at AS createdAt, updated_at AS updatedAt
     FROM checklists ORDER BY rowid`,
   items: `id, checklist_id AS checklistId, text, done, position, done_at AS doneAt

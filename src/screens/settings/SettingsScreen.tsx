@@ -5,6 +5,7 @@ import {describeAccess} from '../../components/settings/describeAccess';
 import GroupedRow from '../../components/settings/GroupedRow';
 import RowGroup from '../../components/settings/RowGroup';
 import ThemePicker from '../../components/settings/ThemePicker';
+import TimerDefaultsRow from '../../components/settings/TimerDefaultsRow';
 import TabHeader from '../../components/TabHeader';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useStoreSelector} from '../../hooks/useStore';
@@ -26,6 +27,9 @@ const SettingsScreen = () => {
       <ScrollView contentContainerClassName="pb-6">
         <RowGroup title="Theme">
           <ThemePicker />
+        </RowGroup>
+        <RowGroup title="Timer">
+          <TimerDefaultsRow />
         </RowGroup>
         <RowGroup title="Access">
           <GroupedRow

@@ -1,0 +1,78 @@
+import {copyFileSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {version} from '../../package.json';
+import {readAccess} from '../../src/services/AccessService';
+import {buildExport} from '../../src/services/DataExportService';
+import {listDeletedPages} from '../../src/services/PageService';
+import {listVersions, readVersion} from '../../src/services/PageVersionService';
+import {searchPages} from '../../src/services/SearchService';
+import {readTimer} from '../../src/services/TimerService';
+import {addEveryRecord} from '../everyRecord';
+import {openTestDatabase} from '../testDatabase';
+
+const releases = readdirSync(__dirname)
+  .filter(file => file.endsWith('.sqlite'))
+  .map(file => file.replace('.sqlite', ''));
+
+const schemaOf = ({sqlite}) =>
+  sqlite.prepare('SELECT name, sql FROM sqlite_schema ORDER BY name').all();
+
+test('this release has its database', () => {
+  expect(releases).toContain(version);
+});
+
+describe.each(releases)('a database written by %s', release => {
+  const written = require(`./${release}.json`);
+  let folder, opened;
+
+  beforeEach(async () => {
+    folder = mkdtempSync(join(tmpdir(), 'release-'));
+    const copy = join(folder, 'content.sqlite');
+    copyFileSync(join(__dirname, `${release}.sqlite`), copy);
+    opened = await openTestDatabase(copy);
+    opened.clock.time = Date.parse(written.exportedAt);
+  });
+
+  afterEach(() => {
+    opened.sqlite.close();
+    rmSync(folder, {recursive: true});
+  });
+
+  test('opens whole', async () => {
+    const {context} = opened;
+    const {json} = await buildExport(context, {readUnsaved: () => []});
+    expect(JSON.parse(json)).toMatchObject(written);
+
+    // What an export leaves out.
+    const [notebook] = written.notebooks;
+    const pageId = notebook.pages[0].id;
+    const [{id: versionId}] = await listVersions(context, pageId);
+    expect(await readVersion(context, pageId, versionId)).toMatchObject({
+      title: 'Draft',
+      lines: [{html: 'Earlier'}],
+    });
+    expect(await listDeletedPages(context, notebook.id)).toMatchObject([
+      {title: 'Weeds', preview: 'Thrown out'},
+    ]);
+    expect((await searchPages(context, 'cafe')).results).toMatchObject([
+      {pageId},
+    ]);
+    expect(await readTimer(context)).toMatchObject({
+      status: 'paused',
+      remainingSec: 1199,
+      focusCountInCycle: 1,
+    });
+    expect(await readAccess(context)).toMatchObject({
+      status: 'active',
+      productId: 'yearly',
+    });
+  });
+
+  test("has a new install's tables, and takes new records", async () => {
+    expect(schemaOf(opened)).toEqual(schemaOf(await openTestDatabase()));
+    await addEveryRecord(opened);
+    expect(opened.sqlite.pragma('integrity_check', {simple: true})).toBe('ok');
+    expect(opened.sqlite.pragma('foreign_key_check')).toEqual([]);
+  });
+});

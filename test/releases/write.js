@@ -1,0 +1,26 @@
+// Run once for each release: npx tsx test/releases/write.js
+import {existsSync, writeFileSync} from 'node:fs';
+import {format, resolveConfig} from 'prettier';
+import {version} from '../../package.json';
+import {buildExport} from '../../src/services/DataExportService';
+import {subscribe} from '../../src/services/SubscriptionService';
+import {saveTheme} from '../../src/services/ThemeService';
+import {addEveryRecord} from '../everyRecord';
+import {openTestDatabase} from '../testDatabase';
+
+const writeRelease = async stem => {
+  if (existsSync(`${stem}.sqlite`)) {
+    throw new Error(`${stem}.sqlite exists. A released file never changes.`);
+  }
+  const {context, clock, sqlite} = await openTestDatabase(`${stem}.sqlite`);
+  await addEveryRecord({context, clock});
+  await saveTheme(context, 'dark');
+  await subscribe(context, 'yearly');
+  const {json} = await buildExport(context, {readUnsaved: () => []});
+  sqlite.close();
+  const filepath = `${stem}.json`;
+  const options = {...(await resolveConfig(filepath)), filepath};
+  writeFileSync(filepath, await format(json, options));
+};
+
+writeRelease(`${__dirname}/${version}`);
