@@ -9,6 +9,7 @@ import TodaySessions from '../../components/focus/TodaySessions';
 import IconButton from '../../components/IconButton';
 import ReadState from '../../components/ReadState';
 import TabHeader from '../../components/TabHeader';
+import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useStoreDispatch} from '../../hooks/useStore';
 import {useGetTimerSettingsQuery, useTimerQuery} from '../../store/focusApi';
 import {prepareAlerts} from '../../store/watchTimer';
@@ -17,6 +18,7 @@ import type {AlertLimit} from '../../types/focus';
 const FocusScreen = () => {
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
+  const isReadOnly = useIsReadOnly();
   const timerQuery = useTimerQuery();
   const settingsQuery = useGetTimerSettingsQuery();
   const [isAdjusting, setIsAdjusting] = useState(false);
@@ -50,6 +52,7 @@ const FocusScreen = () => {
           <IconButton
             icon="tune-variant"
             label="Timer settings"
+            disabled={isReadOnly}
             className="absolute right-2 top-2"
             onPress={() => setIsAdjusting(true)}
           />
