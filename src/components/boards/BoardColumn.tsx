@@ -89,7 +89,7 @@ const BoardColumn = ({
           aria-label={countOf(cards.length, 'card')}
           variant="caption"
           tone="softInk"
-          className="grow pr-2">
+          className="shrink-0 grow pr-2">
           {cards.length}
         </Typography>
         {onOptions && (
