@@ -23,6 +23,7 @@ const stroke = (keys: string[]) => [
 export class WebKitWindow {
   private driver?: ChildProcess;
   private address = '';
+  private visits = 0;
 
   readonly keyboard = {
     type: (text: string) =>
@@ -54,8 +55,17 @@ export class WebKitWindow {
     return this;
   }
 
-  goto(url: string) {
-    return this.call('POST', '/url', {url});
+  /** The driver can answer before the new page has replaced the old one. */
+  async goto(url: string) {
+    this.visits += 1;
+    const address = new URL(`/${this.visits}`, url).href;
+    await this.call('POST', '/url', {url: address});
+    await expect(async () => {
+      const loaded = await this.evaluate(
+        () => document.readyState === 'complete' && location.href,
+      );
+      expect(loaded).toBe(address);
+    }).toPass({timeout: 60_000});
   }
 
   evaluate<Result, Argument>(
