@@ -1,12 +1,37 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {readFileSync} from 'node:fs';
 import App from '../App';
 import {openDatabase} from '../src/native/database';
+import {shareSheet} from './fakes/share';
 
 // No page is opened here; the web view has tests of its own.
 jest.mock('react-native-webview', () => ({}));
 jest.useFakeTimers();
 
-test('the app explains a database that it cannot open, and starts on Retry', async () => {
+const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
+const press = async name => {
+  fireEvent.press(screen.getAllByRole('button', {name})[0]);
+  await settle();
+};
+const create = async (opener, name) => {
+  await press(opener);
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  await settle();
+};
+const openTab = async name => {
+  fireEvent.press(screen.getByLabelText(name));
+  await settle();
+};
+
+// One test, as the app keeps one store for as long as its process lives.
+test('the app starts on Retry after a database it cannot open, and each tab does its job', async () => {
   const db = await openDatabase();
   await db.query('PRAGMA user_version = 999');
   render(<App />);
@@ -23,4 +48,33 @@ test('the app explains a database that it cannot open, and starts on Retry', asy
   expect(await db.query('SELECT id, name FROM notebooks')).toEqual([
     {id: expect.stringMatching(/^[0-9a-f-]{36}$/), name: 'Garden'},
   ]);
+  await settle();
+  await press('Back');
+
+  await openTab('Boards');
+  await create('New board', 'Kitchen');
+  expect(screen.getByText('In Progress')).toBeOnTheScreen();
+  await press('Back');
+
+  await openTab('Lists');
+  await create('New list', 'Shopping');
+  fireEvent.changeText(screen.getByLabelText('Add item'), 'Milk');
+  await press('Add');
+  fireEvent.press(screen.getByRole('checkbox', {name: 'Milk'}));
+  await settle();
+  expect(screen.getByRole('checkbox', {name: 'Milk'})).toBeChecked();
+  await press('Back');
+
+  await openTab('Focus');
+  await press('Start');
+  await settle(25 * 60_000);
+  expect(await db.query('SELECT id FROM focus_sessions')).toHaveLength(1);
+
+  await openTab('Settings');
+  await press(/Export all data/);
+  await waitFor(() => expect(shareSheet.offers).toHaveLength(1));
+  const exported = readFileSync(shareSheet.offers[0].path, 'utf8');
+  for (const name of ['Garden', 'Kitchen', 'Milk']) {
+    expect(exported).toContain(name);
+  }
 });
