@@ -7,7 +7,7 @@ import type {CardSummary, Column} from '../../types/boards';
 import {countOf} from '../../utils/countOf';
 import {LIST_WINDOW} from '../listWindow';
 import NameModal from '../NameModal';
-import OptionsButton from '../notebooks/OptionsButton';
+import OptionsButton from '../OptionsButton';
 import Typography from '../Typography';
 import AddButton from './AddButton';
 import CardTile from './CardTile';

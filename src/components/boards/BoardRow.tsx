@@ -4,7 +4,7 @@ import type {BoardSummary} from '../../types/boards';
 import {countOf} from '../../utils/countOf';
 import {formatWhen} from '../../utils/formatWhen';
 import ListRow from '../ListRow';
-import OptionsButton from '../notebooks/OptionsButton';
+import OptionsButton from '../OptionsButton';
 
 interface BoardRowProps {
   board: BoardSummary;

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import type {Checklist} from '../../types/checklists';
 import {percentOf} from '../../utils/progress';
 import ListRow from '../ListRow';
-import OptionsButton from '../notebooks/OptionsButton';
+import OptionsButton from '../OptionsButton';
 import Typography from '../Typography';
 
 interface ChecklistRowProps {

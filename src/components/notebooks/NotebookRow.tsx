@@ -3,7 +3,7 @@ import {memo} from 'react';
 import type {Notebook} from '../../types/notebooks';
 import {countOf} from '../../utils/countOf';
 import ListRow from '../ListRow';
-import OptionsButton from './OptionsButton';
+import OptionsButton from '../OptionsButton';
 
 interface NotebookRowProps {
   notebook: Notebook;

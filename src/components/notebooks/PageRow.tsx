@@ -4,7 +4,7 @@ import type {PageSummary} from '../../types/notebooks';
 import {formatWhen} from '../../utils/formatWhen';
 import ListRow from '../ListRow';
 import Typography from '../Typography';
-import OptionsButton from './OptionsButton';
+import OptionsButton from '../OptionsButton';
 
 const HOLD_TO_DRAG_MS = 300;
 

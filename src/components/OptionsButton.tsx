@@ -1,4 +1,4 @@
-import IconButton from '../IconButton';
+import IconButton from './IconButton';
 
 interface OptionsButtonProps {
   /** The name of the row that the menu is for. */
