@@ -92,6 +92,10 @@ test('a paste of only an image leaves the selection alone', async ({
 for (const [kind, data] of Object.entries({
   text: {'text/plain': 'a'.repeat(2_000_001)},
   'blank lines': {'text/plain': '\n'.repeat(280_000)},
+  'tiny items': {
+    'text/html': ol(li('ab').repeat(150_000)),
+    'text/plain': 'ab\n'.repeat(150_000),
+  },
   HTML: {'text/html': p('word '.repeat(100)).repeat(4000)},
 })) {
   test(`too much ${kind} is refused whole`, async ({editor}) => {

@@ -26,6 +26,15 @@ const cannotFit = (text: string) =>
   text.length > MAX_PAGE_LENGTH ||
   text.split(LINE_ENDING, MOST_LINES).length === MOST_LINES;
 
+/**
+ * The least that a rich paste would store, without reading its markup. Only
+ * letters count, as its plain text also holds list markers and indents.
+ */
+const leastStoredLength = (text: string, html: string) =>
+  text.replace(/\P{L}+/gu, '').length +
+  (text.match(/\p{L}.*/gu)?.length ?? 0) * '<br />'.length +
+  (html.match(/<li[\s>]/gi)?.length ?? 0) * '<li></li>'.length;
+
 const isOverLimit = (lines: readonly Line[]) =>
   linesToHtml(normaliseLines(lines)).length > MAX_PAGE_LENGTH;
 
@@ -39,10 +48,10 @@ export const pasteText = (view: EditorView, text: string, report: Report) => {
 
 const paste = (view: EditorView, data: DataTransfer, report: Report) => {
   const text = data.getData('text/plain') || data.getData('text/uri-list');
-  if (cannotFit(text)) {
+  const html = data.getData('text/html');
+  if (cannotFit(text) || leastStoredLength(text, html) > MAX_PAGE_LENGTH) {
     return report({type: 'tooLarge'});
   }
-  const html = data.getData('text/html');
   const {lines, simplified} = readPastedHtml(html);
   const {doc} = view.state;
 
