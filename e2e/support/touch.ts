@@ -20,7 +20,14 @@ const stroke = async (target: Locator, {dx = 0, dy = 0}, holdMs: number) => {
     cdp.send('Input.dispatchTouchEvent', {type, touchPoints});
 
   await touch('touchStart', {x, y});
-  await sleep(holdMs);
+  if (holdMs) {
+    // On the page's own timers, so a busy page still sees its long press first.
+    await page.evaluate(async ms => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(resolve => setTimeout(resolve, ms));
+      await new Promise(requestAnimationFrame);
+    }, holdMs);
+  }
   if (dx || dy) {
     for (let step = 1; step <= STEPS; step += 1) {
       const part = step / STEPS;
