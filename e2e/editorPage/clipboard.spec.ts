@@ -89,6 +89,17 @@ test('a paste of only an image leaves the selection alone', async ({
   await editor.expectStored(p('a'));
 });
 
+test('a rich paste is not refused for the spaces in its plain text', async ({
+  editor,
+}) => {
+  await editor.edit();
+  await editor.paste({
+    'text/html': p('<b>a</b>'),
+    'text/plain': `a${' '.repeat(2_000_000)}`,
+  });
+  await editor.expectStored(p('<strong>a</strong>'));
+});
+
 for (const [kind, data] of Object.entries({
   text: {'text/plain': 'a'.repeat(2_000_001)},
   'blank lines': {'text/plain': '\n'.repeat(280_000)},

@@ -1,5 +1,5 @@
 import {Fragment} from 'prosemirror-model';
-import type {Command} from 'prosemirror-state';
+import type {Command, EditorState} from 'prosemirror-state';
 import {runsToHtml} from '../../common/inlineHtml';
 import type {MarkTag} from '../../common/inlineHtml';
 import {EMPTY_LINE} from '../../common/pageLines';
@@ -79,22 +79,18 @@ export const deleteSelection = lineCommand(
 
 export const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
-/** Plain text as lines, with any line ending, blank lines and tabs kept. */
-export const textToLines = (
-  text: string,
-  marks: readonly MarkTag[] = [],
-): Line[] =>
-  text
+/** Plain text as lines in the format at the caret, with blank lines and tabs kept. */
+export const textToLines = (text: string, state: EditorState): Line[] => {
+  const marks = caretMarks(state).map(mark => mark.type.name as MarkTag);
+  return text
     .split(LINE_ENDING)
     .map(row => ({kind: 'p', html: runsToHtml([{text: row, marks}])}));
+};
 
-/** Inserts plain text, in the format at the caret. */
 export const insertText =
   (text: string): Command =>
-  (state, dispatch) => {
-    const marks = caretMarks(state).map(mark => mark.type.name as MarkTag);
-    return insertLines(textToLines(text, marks))(state, dispatch);
-  };
+  (state, dispatch) =>
+    insertLines(textToLines(text, state))(state, dispatch);
 
 /** Breaks the line without starting a new paragraph or item. */
 export const insertLineBreak: Command = (state, dispatch) =>

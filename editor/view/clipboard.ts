@@ -1,55 +1,41 @@
 import {TextSelection} from 'prosemirror-state';
 import type {EditorProps, EditorView} from 'prosemirror-view';
 import type {ControlToApp} from '../../common/controlMessages';
-import {linesToHtml} from '../../common/pageHtml';
-import {MAX_PAGE_LENGTH, normaliseLines} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
 import {linesToText} from '../../common/pageText';
 import {inOneUndoStep} from '../commands/commandTable';
 import {copiedLines} from '../commands/copy';
-import {
-  deleteSelection,
-  insertLines,
-  insertText,
-  LINE_ENDING,
-  textToLines,
-} from '../commands/insert';
+import {deleteSelection, insertLines, textToLines} from '../commands/insert';
 import {linesToClipboardHtml} from '../paste/clipboardHtml';
+import {
+  areTooManyLines,
+  isTooMuchMarkup,
+  isTooMuchText,
+} from '../paste/pasteSize';
 import {readPastedHtml} from '../paste/readForeignHtml';
 
 type Report = (message: ControlToApp) => void;
 
-const MOST_LINES = Math.ceil(MAX_PAGE_LENGTH / '<p></p>'.length);
-
-/** Spots text that no page could hold, before any time is spent on it. */
-const cannotFit = (text: string) =>
-  text.length > MAX_PAGE_LENGTH ||
-  text.split(LINE_ENDING, MOST_LINES).length === MOST_LINES;
-
-/**
- * The least that a rich paste would store, without reading its markup. Only
- * letters count, as its plain text also holds list markers and indents.
- */
-const leastStoredLength = (text: string, html: string) =>
-  text.replace(/\P{L}+/gu, '').length +
-  (text.match(/\p{L}.*/gu)?.length ?? 0) * '<br />'.length +
-  (html.match(/<li[\s>]/gi)?.length ?? 0) * '<li></li>'.length;
-
-const isOverLimit = (lines: readonly Line[]) =>
-  linesToHtml(normaliseLines(lines)).length > MAX_PAGE_LENGTH;
+const pasteLines = (view: EditorView, lines: Line[], report: Report) => {
+  if (areTooManyLines(lines)) {
+    report({type: 'tooLarge'});
+  } else {
+    inOneUndoStep(insertLines(lines))(view.state, view.dispatch);
+  }
+};
 
 export const pasteText = (view: EditorView, text: string, report: Report) => {
-  if (cannotFit(text) || isOverLimit(textToLines(text))) {
+  if (isTooMuchText(text)) {
     report({type: 'tooLarge'});
   } else if (text) {
-    inOneUndoStep(insertText(text))(view.state, view.dispatch);
+    pasteLines(view, textToLines(text, view.state), report);
   }
 };
 
 const paste = (view: EditorView, data: DataTransfer, report: Report) => {
   const text = data.getData('text/plain') || data.getData('text/uri-list');
   const html = data.getData('text/html');
-  if (cannotFit(text) || leastStoredLength(text, html) > MAX_PAGE_LENGTH) {
+  if (html && isTooMuchMarkup(html, text)) {
     return report({type: 'tooLarge'});
   }
   const {lines, simplified} = readPastedHtml(html);
@@ -57,10 +43,8 @@ const paste = (view: EditorView, data: DataTransfer, report: Report) => {
 
   if (lines.length === 0) {
     pasteText(view, text, report);
-  } else if (isOverLimit(lines)) {
-    report({type: 'tooLarge'});
   } else {
-    inOneUndoStep(insertLines(lines))(view.state, view.dispatch);
+    pasteLines(view, lines, report);
   }
 
   const isRefused = lines.length > 0 && view.state.doc === doc;
