@@ -6,6 +6,7 @@ import type {
   LineShape,
   Splice,
 } from '../../common/pageLines';
+import {sharedEnds} from '../../common/sharedEnds';
 import {nodeToHtml} from './lineNodes';
 import {schema} from './schema';
 
@@ -92,18 +93,7 @@ const trimShared = <T>(
   after: readonly T[],
   isSame: (a: T, b: T) => boolean,
 ) => {
-  const most = Math.min(before.length, after.length);
-  let head = 0;
-  while (head < most && isSame(before[head], after[head])) {
-    head += 1;
-  }
-  let tail = 0;
-  while (
-    head + tail < most &&
-    isSame(before[before.length - 1 - tail], after[after.length - 1 - tail])
-  ) {
-    tail += 1;
-  }
+  const {head, tail} = sharedEnds(before, after, isSame);
   return {
     head,
     before: before.slice(head, before.length - tail),

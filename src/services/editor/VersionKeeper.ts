@@ -1,5 +1,6 @@
 import {htmlToText} from '../../../common/inlineHtml';
 import type {Line, Splice} from '../../../common/pageLines';
+import {sharedEnds} from '../../../common/sharedEnds';
 import {MAX_VERSIONS} from '../PageVersionService';
 import type {PageText} from '../PageVersionService';
 import {textLength, toPreviews} from '../storedText';
@@ -13,17 +14,8 @@ const textOf = (lines: readonly Line[]) =>
 
 /** The characters between what two texts share at their starts and ends. */
 const countReplaced = (before: string, after: string): number => {
-  const most = Math.min(before.length, after.length);
-  let shared = before === after ? most : 0;
-  while (shared < most && before[shared] === after[shared]) {
-    shared += 1;
-  }
-  for (let back = 1; shared < most; back += 1, shared += 1) {
-    if (before[before.length - back] !== after[after.length - back]) {
-      break;
-    }
-  }
-  return before.length - shared;
+  const {head, tail} = sharedEnds(before, after, Object.is);
+  return before.length - head - tail;
 };
 
 /** Decides which of a page's earlier states are kept, until they are written. */
