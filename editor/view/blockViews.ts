@@ -1,9 +1,7 @@
 import type {Node} from 'prosemirror-model';
 import type {EditorView, NodeView, NodeViewConstructor} from 'prosemirror-view';
+import {isRightToLeft} from '../../common/textDirection';
 import {asOwnUndoStep} from '../commands/lineCommand';
-
-const RIGHT_TO_LEFT =
-  /^\P{L}*(?=\p{L})[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufeff]/u;
 
 const firstLineText = (node: Node): string =>
   node.isTextblock ? node.textContent : firstLineText(node.child(0));
@@ -19,7 +17,7 @@ const followText = (element: HTMLElement, node: Node) =>
   setAttribute(
     element,
     'dir',
-    RIGHT_TO_LEFT.test(firstLineText(node)) ? 'rtl' : 'ltr',
+    isRightToLeft(firstLineText(node)) ? 'rtl' : 'ltr',
   );
 
 const isBoxItem = (node: Node) => typeof node.attrs.isChecked === 'boolean';

@@ -1,23 +1,9 @@
 import {useMemo} from 'react';
 import {FlatList} from 'react-native';
-import {nestLines} from '../../../common/pageLines';
 import type {Line} from '../../../common/pageLines';
+import {numberLines} from '../../utils/numberLines';
 import Typography from '../Typography';
 import ReadingLine from './ReadingLine';
-
-type Row = {line: Line; number?: number};
-
-const numberLines = (lines: readonly Line[]) =>
-  nestLines<Line, Row[]>(lines, {
-    line: line => [{line}],
-    item: (_item, children) => children.flat(),
-    list: ({start = 1}, items) =>
-      items.flatMap(([first, ...nested], index) => [
-        {...first, number: start + index},
-        ...nested,
-      ]),
-    quote: children => children.flat(),
-  }).flat();
 
 interface PageReaderProps {
   title: string;
@@ -29,6 +15,8 @@ const PageReader = ({title, lines}: PageReaderProps) => {
   return (
     <FlatList
       data={rows}
+      // It holds no control, so a keyboard needs this to scroll it.
+      tabIndex={0}
       initialNumToRender={30}
       contentContainerClassName="px-5 py-4"
       ListHeaderComponent={

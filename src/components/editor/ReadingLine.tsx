@@ -1,8 +1,9 @@
 import {memo} from 'react';
 import {Platform, Text, View} from 'react-native';
-import {htmlToRuns} from '../../../common/inlineHtml';
+import {htmlToRuns, htmlToText} from '../../../common/inlineHtml';
 import type {MarkTag} from '../../../common/inlineHtml';
 import type {Line} from '../../../common/pageLines';
+import {isRightToLeft} from '../../../common/textDirection';
 import Icon from '../Icon';
 
 const INDENT = 16;
@@ -12,6 +13,22 @@ const SIZES = {
   h1: 'text-[27px] leading-[33px]',
   h2: 'text-[23px] leading-[29px]',
   h3: 'text-[20px] leading-[26px]',
+};
+
+// A line's marker and a quote's rule stand on the side that its text starts.
+const FROM_LEFT = {
+  row: 'flex-row',
+  rule: 'border-l-[3px] border-accent pl-3',
+  marker: 'pr-1',
+  indent: 'marginLeft',
+  text: '',
+};
+const FROM_RIGHT = {
+  row: 'flex-row-reverse',
+  rule: 'border-r-[3px] border-accent pr-3',
+  marker: 'items-end pl-1',
+  indent: 'marginRight',
+  text: 'text-right',
 };
 
 const faceOf = (isBold: boolean, isItalic: boolean) => {
@@ -36,8 +53,8 @@ const decorationOf = (marks: readonly MarkTag[]) => {
 
 interface ReadingLineProps {
   line: Line;
-  /** Its number, if it is in a numbered list. */
-  number?: number;
+  /** Its number or letter, if it is in a numbered list. */
+  number?: string;
 }
 
 /** A line of a page with its formats, to read and copy but not to edit. */
@@ -45,14 +62,17 @@ const ReadingLine = ({line, number}: ReadingLineProps) => {
   const {kind, html, item, isQuoted} = line;
   const type = `font-regular ${isQuoted ? 'text-soft-ink' : 'text-ink'} ${SIZES[kind]}`;
   const isChecked = item?.kind === 'checked';
+  const isFromRight = isRightToLeft(htmlToText(html));
+  const side = isFromRight ? FROM_RIGHT : FROM_LEFT;
+  const numbered = isFromRight ? `.${number}` : `${number}.`;
 
   return (
     <View
-      className={`flex-row pb-1 ${kind === 'p' ? 'pt-1' : 'pt-3'} ${isQuoted ? 'border-l-[3px] border-accent pl-3' : ''}`}>
+      className={`${side.row} pb-1 ${kind === 'p' ? 'pt-1' : 'pt-3'} ${isQuoted ? side.rule : ''}`}>
       {item && (
         <View
-          className="min-w-7 pr-1"
-          style={{marginStart: (item.depth - 1) * INDENT}}>
+          className={`min-w-7 ${side.marker}`}
+          style={{[side.indent]: (item.depth - 1) * INDENT}}>
           {isChecked || item.kind === 'unchecked' ? (
             <View
               accessible
@@ -67,7 +87,7 @@ const ReadingLine = ({line, number}: ReadingLineProps) => {
             </View>
           ) : (
             <Text className={type}>
-              {item.kind === 'number' ? `${number}.` : '•'}
+              {item.kind === 'number' ? numbered : '•'}
             </Text>
           )}
         </View>
@@ -75,7 +95,7 @@ const ReadingLine = ({line, number}: ReadingLineProps) => {
       <Text
         selectable
         role={kind === 'p' ? undefined : 'heading'}
-        className={`min-h-[26px] min-w-0 flex-1 ${type}`}>
+        className={`min-h-[26px] min-w-0 flex-1 ${side.text} ${type}`}>
         {htmlToRuns(html).map(({text, marks}, index) => {
           const isBold = kind !== 'p' || marks.includes('strong');
           const isItalic = marks.includes('em');
