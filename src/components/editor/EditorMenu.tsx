@@ -77,7 +77,7 @@ const EditorMenu = ({session, remote, onFind}: EditorMenuProps) => {
   return (
     <>
       <IconButton
-        icon="dots-horizontal"
+        icon="dots-vertical"
         label="Page menu"
         disabled={!isReady}
         onPress={handleOpen}

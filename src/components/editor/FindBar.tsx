@@ -68,7 +68,11 @@ const FindBar = ({session, remote, request, onClose}: FindBarProps) => {
           onSubmitEditing={() => step(1)}
           {...focusProps}
         />
-        <Typography aria-live="polite" variant="caption" tone="softInk">
+        <Typography
+          aria-live="polite"
+          variant="caption"
+          tone="softInk"
+          maxFontSizeMultiplier={1.2}>
           {!!query &&
             found &&
             (hasMatches ? `${found.current}/${found.count}` : 'No matches')}

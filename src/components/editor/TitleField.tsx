@@ -6,11 +6,12 @@ import type {EditorSession} from '../../services/editor/EditorSession';
 import TextField from '../TextField';
 import Typography from '../Typography';
 
-// The title stays in view, so a long one must leave room for the text.
+// The title stays in view, so a long one must leave room for the text. It shows
+// three whole lines: padding would let part of a fourth through.
 const typeFor = (title: string) =>
   title.length > 36
-    ? 'text-[20px] leading-[25px]'
-    : 'text-[27px] leading-[33px]';
+    ? 'my-2.5 max-h-[75px] py-0 text-[20px] leading-[25px]'
+    : 'max-h-[95px] py-2.5 text-[27px] leading-[33px]';
 
 const onOneLine = (text: string) =>
   text.replace(/[ \t]*[\r\n\u2028\u2029]\s*/g, ' ');
@@ -47,7 +48,7 @@ const TitleField = ({session, isNew, onSubmit}: TitleFieldProps) => {
         submitBehavior="submit"
         blurOnSubmit
         maxFontSizeMultiplier={1.6}
-        className={`max-h-[95px] px-0 py-2.5 font-bold web:[field-sizing:content] ${typeFor(title)}`}
+        className={`px-0 font-bold web:[field-sizing:content] ${typeFor(title)}`}
         onChangeText={text => session.setTitle(onOneLine(text))}
         onSubmitEditing={onSubmit}
         {...focusProps}

@@ -43,7 +43,7 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
           />
         )}
         <IconButton
-          icon="dots-horizontal"
+          icon="dots-vertical"
           label="Notebook menu"
           onPress={() => notebook && setDialog({notebook, step: 'menu'})}
         />
