@@ -1,20 +1,25 @@
 import {
-  act,
   fireEvent,
   render,
   screen,
   waitFor,
 } from '@testing-library/react-native';
 import {readFileSync} from 'node:fs';
+import {
+  ReanimatedLogLevel,
+  configureReanimatedLogger,
+} from 'react-native-reanimated';
 import App from '../App';
 import {openDatabase} from '../src/native/database';
 import {shareSheet} from './fakes/share';
+import {pass, startPage} from './playEditorPage';
 
-// No page is opened here; the web view has tests of its own.
-jest.mock('react-native-webview', () => ({}));
+jest.mock('react-native-webview', () => require('./fakes/webView'));
 jest.useFakeTimers();
+// draggable-flatlist passes dependency lists, of which reanimated warns.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
-const settle = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
+const settle = () => pass(500);
 const press = async name => {
   fireEvent.press(screen.getAllByRole('button', {name})[0]);
   await settle();
@@ -49,6 +54,15 @@ test('the app starts on Retry after a database it cannot open, and each tab does
     {id: expect.stringMatching(/^[0-9a-f-]{36}$/), name: 'Garden'},
   ]);
   await settle();
+  await press('Add page');
+  const page = await startPage();
+  fireEvent.changeText(screen.getByLabelText('Page title'), 'Beds');
+  page.write('Sow <strong>beans</strong>');
+  await press('Back');
+  expect(await db.query('SELECT content_html FROM page_contents')).toEqual([
+    {content_html: '<p>Sow <strong>beans</strong></p>'},
+  ]);
+  expect(await screen.findByText('Sow beans')).toBeOnTheScreen();
   await press('Back');
 
   await openTab('Boards');
@@ -67,14 +81,14 @@ test('the app starts on Retry after a database it cannot open, and each tab does
 
   await openTab('Focus');
   await press('Start');
-  await settle(25 * 60_000);
+  await pass(25 * 60_000);
   expect(await db.query('SELECT id FROM focus_sessions')).toHaveLength(1);
 
   await openTab('Settings');
   await press(/Export all data/);
   await waitFor(() => expect(shareSheet.offers).toHaveLength(1));
   const exported = readFileSync(shareSheet.offers[0].path, 'utf8');
-  for (const name of ['Garden', 'Kitchen', 'Milk']) {
+  for (const name of ['Garden', 'Beds', 'beans', 'Kitchen', 'Milk']) {
     expect(exported).toContain(name);
   }
 });

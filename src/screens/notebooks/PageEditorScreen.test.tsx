@@ -7,9 +7,8 @@ import {
   configureReanimatedLogger,
 } from 'react-native-reanimated';
 import {PAGE_TOO_LARGE_MESSAGE} from '../../../common/pageLines';
-import {createPageSync} from '../../../editor/sync/pageSync';
 import {changeAppState} from '../../../test/fakes/appState';
-import {webViews} from '../../../test/fakes/webView';
+import {pass, startPage} from '../../../test/playEditorPage';
 import {renderWithStore} from '../../../test/renderWithStore';
 import {openTestDatabase} from '../../../test/testDatabase';
 import ScreenStack from '../../navigation/ScreenStack';
@@ -21,42 +20,10 @@ jest.useFakeTimers();
 // draggable-flatlist passes dependency lists, of which reanimated warns.
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
-const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 const button = name => screen.getByRole('button', {name});
 const press = async name => {
   fireEvent.press(await screen.findByRole('button', {name}));
   await pass(100);
-};
-
-/** Plays the editor page in the newest web view, over a bridge that takes 20 ms. */
-const startPage = async () => {
-  const view = webViews.at(-1);
-  const opened = [];
-  const post = message =>
-    setTimeout(() => view.postFromPage(JSON.stringify(message)), 20);
-  const sync = createPageSync(
-    {open: ({html}) => opened.push(html) && undefined, settle: () => {}},
-    post,
-  );
-  view.onPageMessage = json => {
-    const message = JSON.parse(json);
-    if ('loadId' in message) {
-      sync.receive(message);
-    }
-  };
-  await pass(100);
-  return {
-    view,
-    opened,
-    report: message => post(message) && pass(20),
-    write: html =>
-      sync.reportChange(
-        {from: 0, removed: 1, lines: [{kind: 'p', html}]},
-        {line: 0, offset: html.length},
-      ),
-    received: type =>
-      view.received.map(JSON.parse).filter(message => message.type === type),
-  };
 };
 
 const openEditor = async () => {
