@@ -16,6 +16,11 @@ export const openDatabase = async (): Promise<Connection> => {
   });
   // Opening it again would leak the first handle.
   const opened = (sqlite ??= open({name: 'content.sqlite', location: FOLDER}));
+  // Android 12 and older give SQLite no folder for temporary files, and it needs
+  // one to replace a page of a few thousand words.
+  opened.execute('PRAGMA temp_store = MEMORY');
+  // On iOS a plain fsync stops at the drive's cache, which a power cut empties.
+  opened.execute('PRAGMA fullfsync = ON');
 
   // Only the synchronous call: a write must end before the app is suspended,
   // and executeBatch reports success when its COMMIT fails.
