@@ -27,6 +27,7 @@ const DateDialog = ({value, onChange, onClose}: DatePickerProps) => {
         onChange(toDueDate(date));
       },
       onDismiss: onClose,
+      onError: onClose,
     }),
   );
   useEffect(() => open(), []);
