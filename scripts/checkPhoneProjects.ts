@@ -2,7 +2,7 @@ import {parse} from '@bacons/xcode/json';
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {existsSync, readFileSync, readdirSync, rmSync} from 'node:fs';
-import {basename, join} from 'node:path';
+import {basename, dirname, extname, join} from 'node:path';
 
 interface XcodeObject {
   isa: string;
@@ -12,11 +12,18 @@ interface XcodeObject {
 }
 
 const CODEGEN_FOLDER = 'dist/codegen';
+const INFO_PLIST = 'ios/KanbanTaskFocus/Info.plist';
 
 const read = (path: string) => readFileSync(path, 'utf8');
 const node = (...args: string[]) =>
   execFileSync(process.execPath, args, {encoding: 'utf8'});
 const folderOf = (name: string) => join('node_modules', name);
+const filesIn = (folder: string) =>
+  readdirSync(folder, {recursive: true, encoding: 'utf8'})
+    .filter(path => extname(path))
+    .map(path => join(folder, path));
+const captures = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map(match => match[1]);
 
 const nativeLibraries = Object.keys(
   JSON.parse(read('package.json')).dependencies,
@@ -36,21 +43,72 @@ const checkAutolinking = () => {
   }
 };
 
-const checkCodegen = () => {
-  rmSync(CODEGEN_FOLDER, {recursive: true, force: true});
+const checkCodegen = (platform: 'android' | 'ios') => {
+  const folder = join(CODEGEN_FOLDER, platform);
+  rmSync(folder, {recursive: true, force: true});
   node(
     'node_modules/react-native/scripts/generate-codegen-artifacts.js',
-    ...['-p', '.', '-t', 'ios', '-o', CODEGEN_FOLDER, '-f'],
+    ...['-p', '.', '-t', platform, '-o', folder, '-f'],
   );
-  const written = readdirSync(CODEGEN_FOLDER, {recursive: true}).join('\n');
+  const written = filesIn(folder);
   for (const name of nativeLibraries) {
     const {codegenConfig: config} = JSON.parse(
       read(join(folderOf(name), 'package.json')),
     );
     if (config && !config.includesGeneratedCode) {
-      assert(written.includes(config.name), `Codegen left out ${name}`);
+      // A library whose specs are not found still gets its files, but empty.
+      const declares = (path: string) =>
+        path.includes(config.name) &&
+        path.endsWith('.h') &&
+        /^(@protocol|class .*(SpecJSI|Props)\b)/m.test(read(path));
+      assert(written.some(declares), `${platform} codegen left out ${name}`);
     }
   }
+};
+
+/** Each as `type/name`. A value that only the night has would be missing by day. */
+const androidResources = () =>
+  filesIn('android/app/src/main/res').flatMap(path => {
+    const folder = basename(dirname(path));
+    return folder === 'values'
+      ? [...read(path).matchAll(/<(\w+) name="(\w+)"/g)].map(
+          ([, type, name]) => `${type}/${name}`,
+        )
+      : `${folder.split('-')[0]}/${basename(path, extname(path))}`;
+  });
+
+const checkAndroidResources = () => {
+  const namedInXml = filesIn('android/app/src')
+    .filter(path => path.endsWith('.xml'))
+    // Those that start with abc_ are AppCompat's.
+    .flatMap(path => captures(read(path), /[">]@(\w+\/(?!abc_)\w+)/g));
+  const namedInCode = (file: string, type: string, pattern: RegExp) => {
+    const names = captures(read(join('src/native', file)), pattern);
+    assert(names.length > 0, `${file} names no ${type} resource`);
+    return names.map(name => `${type}/${name}`);
+  };
+  const existing = androidResources();
+  for (const resource of [
+    ...namedInXml,
+    ...namedInCode('alerts.ts', 'drawable', /smallIcon: '(\w+)/g),
+    ...namedInCode('alerts.ts', 'raw', /sound: '(\w+)/g),
+    ...namedInCode('chime.ts', 'raw', /new Sound\('(\w+)/g),
+  ]) {
+    assert(existing.includes(resource), `Android lacks @${resource}`);
+  }
+};
+
+const checkAndroidPrivacy = () => {
+  assert.match(
+    read('android/app/src/release/AndroidManifest.xml'),
+    /permission\.INTERNET" tools:node="remove"/,
+    'An Android release could use the network',
+  );
+  assert.match(
+    read('android/app/src/main/AndroidManifest.xml'),
+    /allowBackup="false"\s+android:dataExtractionRules=/,
+    'Android could back up or transfer content',
+  );
 };
 
 const checkXcodeProject = () => {
@@ -69,9 +127,17 @@ const checkXcodeProject = () => {
       `Xcode does not copy ${name}`,
     );
   }
-  const listed = read('ios/KanbanTaskFocus/Info.plist').match(
-    /(?<=fonts\/).*\.ttf/g,
+  const [sceneDelegate] = captures(
+    read(INFO_PLIST),
+    /UISceneDelegateClassName<\/key>\s*<string>.*\.(\w+)</g,
   );
+  assert(
+    paths
+      .filter(path => path.endsWith('.swift'))
+      .some(path => read(path).includes(`class ${sceneDelegate}:`)),
+    'Info.plist names no scene delegate that Xcode builds',
+  );
+  const listed = read(INFO_PLIST).match(/(?<=fonts\/).*\.ttf/g);
   const fonts = readdirSync('assets/fonts').filter(name =>
     name.endsWith('.ttf'),
   );
@@ -79,6 +145,9 @@ const checkXcodeProject = () => {
 };
 
 checkAutolinking();
-checkCodegen();
+checkCodegen('android');
+checkCodegen('ios');
+checkAndroidResources();
+checkAndroidPrivacy();
 checkXcodeProject();
 console.log(`${nativeLibraries.length} native libraries are linked.`);
