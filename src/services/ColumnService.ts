@@ -8,7 +8,7 @@ import type {ServiceContext} from './ServiceContext';
 import {Refusal} from './write';
 
 export const LAST_COLUMN_MESSAGE = 'A board needs at least one column';
-export const TOO_MANY_COLUMNS_MESSAGE = `A board can have at most ${MAX_COLUMNS} columns`;
+const TOO_MANY_COLUMNS_MESSAGE = `A board can have at most ${MAX_COLUMNS} columns`;
 
 export const insertColumn = (
   id: string,

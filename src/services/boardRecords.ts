@@ -40,7 +40,7 @@ export const locate = async (
   return location;
 };
 
-export interface BoardChange<Value> {
+interface BoardChange<Value> {
   schema: ZodType<Value>;
   input: unknown;
   isAllowedReadOnly?: boolean;

@@ -50,7 +50,7 @@ const removing =
       const what =
         gone.length === 1 ? `“${gone[0].text}”` : countOf(gone.length, 'item');
       const onPress = () =>
-        dispatch(showing(endpoints.restoreItems.initiate(gone, UNTRACKED)));
+        dispatch(showing(endpoints.restoreItems.initiate([gone], UNTRACKED)));
       dispatch(
         showToast({
           message: `Deleted ${what}`,
@@ -62,16 +62,16 @@ const removing =
   };
 
 export const addChecklistItem = (checklistId: string, text: string) =>
-  showing(endpoints.addItem.initiate({checklistId, text}, UNTRACKED));
+  showing(endpoints.addItem.initiate([checklistId, text], UNTRACKED));
 
 export const toggleItem = ({id, done}: ChecklistItem) =>
-  showing(endpoints.setItemDone.initiate({id, done: !done}, UNTRACKED));
+  showing(endpoints.setItemDone.initiate([id, !done], UNTRACKED));
 
 export const uncheckAllItems = (checklistId: string) =>
-  showing(endpoints.uncheckAll.initiate(checklistId, UNTRACKED));
+  showing(endpoints.uncheckAll.initiate([checklistId], UNTRACKED));
 
 export const deleteItemWithUndo = (id: string) =>
-  removing(endpoints.deleteItem.initiate(id, UNTRACKED));
+  removing(endpoints.deleteItem.initiate([id], UNTRACKED));
 
 export const clearDoneWithUndo = (checklistId: string) =>
-  removing(endpoints.clearDone.initiate(checklistId, UNTRACKED));
+  removing(endpoints.clearDone.initiate([checklistId], UNTRACKED));

@@ -15,49 +15,34 @@ import {
 } from '../services/ChecklistService';
 import type {Checklist, ChecklistItem} from '../types/checklists';
 import {api} from './api';
-import {reading, writing} from './serviceCalls';
+import {mutationsOf} from './mutationsOf';
+import {reading} from './serviceCalls';
+
+const TAGS = ['Checklists'] as const;
+const changing = mutationsOf(TAGS);
 
 /** Items are read once and then patched: change them through checklistEdits. */
 export const checklistsApi = api
-  .enhanceEndpoints({addTagTypes: ['Checklists']})
+  .enhanceEndpoints({addTagTypes: TAGS})
   .injectEndpoints({
-    endpoints: build => {
-      const change = <Arg, Result>(
-        call: Parameters<typeof writing<Arg, Result>>[0],
-      ) =>
-        build.mutation<Result, Arg>({
-          queryFn: writing(call),
-          invalidatesTags: ['Checklists'],
-        });
-
-      return {
-        checklists: build.query<Checklist[], void>({
-          queryFn: reading(listChecklists),
-          providesTags: ['Checklists'],
-        }),
-        checklistItems: build.query<ChecklistItem[], string>({
-          queryFn: reading(listItems),
-        }),
-        createChecklist: change(createChecklist),
-        renameChecklist: change(
-          (context, {id, name}: {id: string; name: string}) =>
-            renameChecklist(context, id, name),
-        ),
-        deleteChecklist: change(deleteChecklist),
-        addItem: change(
-          (context, {checklistId, text}: {checklistId: string; text: string}) =>
-            addItem(context, checklistId, text),
-        ),
-        setItemDone: change(
-          (context, {id, done}: {id: string; done: boolean}) =>
-            setItemDone(context, id, done),
-        ),
-        deleteItem: change(deleteItem),
-        restoreItems: change(restoreItems),
-        uncheckAll: change(uncheckAll),
-        clearDone: change(clearDone),
-      };
-    },
+    endpoints: build => ({
+      checklists: build.query<Checklist[], void>({
+        queryFn: reading(listChecklists),
+        providesTags: TAGS,
+      }),
+      checklistItems: build.query<ChecklistItem[], string>({
+        queryFn: reading(listItems),
+      }),
+      createChecklist: build.mutation(changing(createChecklist)),
+      renameChecklist: build.mutation(changing(renameChecklist)),
+      deleteChecklist: build.mutation(changing(deleteChecklist)),
+      addItem: build.mutation(changing(addItem)),
+      setItemDone: build.mutation(changing(setItemDone)),
+      deleteItem: build.mutation(changing(deleteItem)),
+      restoreItems: build.mutation(changing(restoreItems)),
+      uncheckAll: build.mutation(changing(uncheckAll)),
+      clearDone: build.mutation(changing(clearDone)),
+    }),
   });
 
 export const {

@@ -1,16 +1,17 @@
 import {z} from 'zod';
 import {colorSchema} from './colors';
 import type {ColorName} from './colors';
+import {requiredLine} from './line';
 import {boundedText, requiredText} from './text';
 
 export const MAX_COLUMNS = 20;
 
-export const boardNameSchema = requiredText('Name', 60);
-export const columnNameSchema = requiredText('Name', 40);
-export const cardTitleSchema = requiredText('Title', 120);
+export const boardNameSchema = requiredLine('Name', 60);
+export const columnNameSchema = requiredLine('Name', 40);
+export const cardTitleSchema = requiredLine('Title', 120);
 export const descriptionSchema = boundedText('Description', 5000);
 export const dueDateSchema = z.iso.date('Choose a date.').nullable();
-export const tagNameSchema = requiredText('Name', 24);
+export const tagNameSchema = requiredLine('Name', 24);
 export const tagSchema = z.object({name: tagNameSchema, color: colorSchema});
 export const commentSchema = requiredText('Comment', 1000);
 

@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {requiredText} from './text';
+import {requiredLine} from './line';
 
-export const checklistNameSchema = requiredText('Name', 60);
-export const itemTextSchema = requiredText('Item', 200);
+export const checklistNameSchema = requiredLine('Name', 60);
+export const itemTextSchema = requiredLine('Item', 200);
 
 export const checklistItemSchema = z.object({
   id: z.string(),

@@ -1,6 +1,6 @@
-import {memo, useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useMemo, useRef, useState} from 'react';
 import {FlatList, View} from 'react-native';
-import {Scroller} from '../../hooks/boards/BoardGeometry';
+import {useScroller} from '../../hooks/boards/useScroller';
 import {useAddCardMutation} from '../../store/boardsApi';
 import {cardTitleSchema} from '../../types/boards';
 import type {CardSummary, Column} from '../../types/boards';
@@ -35,38 +35,14 @@ const BoardColumn = ({
   const [isAdding, setIsAdding] = useState(false);
   const list = useRef<FlatList<CardSummary>>(null);
   const frameRef = useMemo(() => geometry.track(id), [geometry, id]);
-  const [scroller] = useState(
-    () =>
-      new Scroller('y', offset =>
-        list.current?.scrollToOffset({offset, animated: false}),
-      ),
+  const scroller = useScroller(geometry, id, 'y', offset =>
+    list.current?.scrollToOffset({offset, animated: false}),
   );
-
-  useEffect(() => {
-    geometry.scrollers.set(id, scroller);
-    return () => {
-      geometry.scrollers.delete(id);
-    };
-  }, [geometry, id, scroller]);
-
-  // A long list grows a batch at a time, so its end is followed until a touch.
-  const isFollowingEnd = useRef(false);
-  const stopFollowing = () => {
-    isFollowingEnd.current = false;
-  };
-  useEffect(stopFollowing, [heldId]);
-  const handleContentSize = (contentWidth: number, height: number) => {
-    scroller.props.onContentSizeChange(contentWidth, height);
-    if (isFollowingEnd.current) {
-      scroller.push(Infinity);
-    }
-  };
 
   const handleAdd = async (title: string) => {
     const outcome = await addCard([id, title]);
     if (outcome.data) {
-      isFollowingEnd.current = true;
-      scroller.push(Infinity);
+      scroller.followEnd();
     }
     return outcome;
   };
@@ -82,7 +58,7 @@ const BoardColumn = ({
           role="heading"
           variant="label"
           numberOfLines={2}
-          className="shrink">
+          className="my-2 shrink">
           {name}
         </Typography>
         <Typography
@@ -110,8 +86,6 @@ const BoardColumn = ({
             />
           )}
           {...scroller.props}
-          onContentSizeChange={handleContentSize}
-          onTouchStart={stopFollowing}
         />
       </View>
       {onOptions && (

@@ -1,24 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {ScrollView, View, useWindowDimensions} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {BoardGeometry, Scroller} from '../../hooks/boards/BoardGeometry';
+import {BoardGeometry} from '../../hooks/boards/BoardGeometry';
 import {useCardDrag} from '../../hooks/boards/useCardDrag';
-import {useToday} from '../../hooks/boards/useToday';
+import {useCardSteps} from '../../hooks/boards/useCardSteps';
+import {useScroller} from '../../hooks/boards/useScroller';
+import {useToday} from '../../hooks/focus/useToday';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {announce} from '../../native/announce';
 import {useAddColumnMutation, useMoveCardMutation} from '../../store/boardsApi';
 import {MAX_COLUMNS, columnNameSchema} from '../../types/boards';
 import type {Board, CardPlace} from '../../types/boards';
-import {stepCard} from '../../utils/cardSteps';
-import type {CardStep} from '../../utils/cardSteps';
-import {hasFailed} from '../../utils/hasFailed';
 import NameModal from '../NameModal';
+import type {MenuStep} from '../RecordMenu';
 import Typography from '../Typography';
 import AddButton from './AddButton';
 import BoardColumn from './BoardColumn';
 import ColumnMenu from './ColumnMenu';
-import type {ColumnDialog} from './ColumnMenu';
 import DragLayer from './DragLayer';
 
 const WIDEST_COLUMN = 280;
@@ -41,20 +39,15 @@ const BoardColumns = ({board}: BoardColumnsProps) => {
   const [addColumn] = useAddColumnMutation();
   const [moveCard] = useMoveCardMutation();
   const [isAdding, setIsAdding] = useState(false);
-  const [dialog, setDialog] = useState<ColumnDialog>();
+  const [chosenId, setChosenId] = useState<string>();
+  const [step, setStep] = useState<MenuStep>();
+  const chosen = columns.find(({id}) => id === chosenId);
   const strip = useRef<ScrollView>(null);
-  const [scroller] = useState(
-    () => new Scroller('x', x => strip.current?.scrollTo({x, animated: false})),
-  );
   const [geometry] = useState(() => new BoardGeometry());
   const frameRef = useMemo(() => geometry.track(boardId), [geometry, boardId]);
-
-  // Read through a ref, so that a move gives no tile a new handler.
-  const latestColumns = useRef(columns);
-  useEffect(() => {
-    latestColumns.current = columns;
-    geometry.scrollers.set(boardId, scroller);
-  });
+  const scroller = useScroller(geometry, boardId, 'x', x =>
+    strip.current?.scrollTo({x, animated: false}),
+  );
 
   const handleMove = useCallback(
     (cardId: string, place: CardPlace) => moveCard({boardId, cardId, place}),
@@ -75,29 +68,15 @@ const BoardColumns = ({board}: BoardColumnsProps) => {
     },
     [isJustDropped, navigation],
   );
-  const handleStep = useCallback(
-    async (cardId: string, step: CardStep) => {
-      const to = stepCard(latestColumns.current, cardId, step);
-      if (!to) {
-        announce("The card can't move further that way.");
-      } else if (
-        !hasFailed(
-          await handleMove(cardId, {columnId: to.column.id, index: to.index}),
-        )
-      ) {
-        announce(`Moved to ${to.column.name}, position ${to.index + 1}`);
-      }
-    },
-    [handleMove],
-  );
-  const handleOptions = useCallback(
-    (columnId: string) => setDialog({columnId, step: 'menu'}),
-    [],
-  );
+  const handleStep = useCardSteps(columns, handleMove);
+  const handleOptions = useCallback((columnId: string) => {
+    setChosenId(columnId);
+    setStep('menu');
+  }, []);
   const handleAdd = async (name: string) => {
     const outcome = await addColumn([boardId, name]);
     if (outcome.data) {
-      scroller.showAddition();
+      scroller.followEnd();
     }
     return outcome;
   };
@@ -156,8 +135,13 @@ const BoardColumns = ({board}: BoardColumnsProps) => {
           onClose={() => setIsAdding(false)}
         />
       )}
-      {dialog && (
-        <ColumnMenu dialog={dialog} columns={columns} onChange={setDialog} />
+      {chosen && step && (
+        <ColumnMenu
+          column={chosen}
+          columns={columns}
+          step={step}
+          onStep={setStep}
+        />
       )}
     </View>
   );

@@ -47,9 +47,9 @@ const CardFace = ({card, columnName, today, isLifted}: CardFaceProps) => {
       {(!!dueDate || commentCount > 0) && (
         <View className="flex-row flex-wrap gap-x-4">
           {!!dueDate && (
-            <View className="flex-row items-center gap-1">
+            <View className="max-w-full flex-row items-center gap-1">
               <Icon name="calendar-blank-outline" size={16} tone={dueTone} />
-              <Typography variant="caption" tone={dueTone}>
+              <Typography variant="caption" tone={dueTone} className="shrink">
                 {formatDueDate(dueDate, today)}
               </Typography>
             </View>

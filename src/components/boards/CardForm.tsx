@@ -1,6 +1,4 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import type {NavigationAction} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSavedText} from '../../hooks/boards/useSavedText';
@@ -13,10 +11,12 @@ import {
 } from '../../store/boardsApi';
 import {cardTitleSchema, descriptionSchema} from '../../types/boards';
 import type {Card} from '../../types/boards';
+import {onOneLine} from '../../types/line';
 import ConfirmModal from '../ConfirmModal';
+import LeaveGuard from '../LeaveGuard';
 import Tappable from '../Tappable';
-import TextField from '../TextField';
 import Typography from '../Typography';
+import CardTextField from './CardTextField';
 import CommentThread from './CommentThread';
 import DueDateField from './DueDateField';
 import FormSection from './FormSection';
@@ -32,7 +32,6 @@ interface CardFormProps {
 }
 
 const CardForm = ({card}: CardFormProps) => {
-  const navigation = useNavigation();
   const {bottom} = useSafeAreaInsets();
   const isReadOnly = useIsReadOnly();
   const [setTitle] = useSetCardTitleMutation();
@@ -46,38 +45,6 @@ const CardForm = ({card}: CardFormProps) => {
   );
   const [comment, setComment] = useState('');
   const [isDeleting, setIsDeleting] = useState(false);
-  const [isDeleted, setIsDeleted] = useState(false);
-  const [exit, setExit] = useState<{
-    action: NavigationAction;
-    unsaved: string[];
-  }>();
-  const hasComment = comment.trim() !== '';
-
-  usePreventRemove(
-    !isDeleted && (!title.isSaved || !description.isSaved || hasComment),
-    async ({data: {action}}) => {
-      const [isTitleSaved, isDescriptionSaved] = await Promise.all([
-        title.flush(),
-        description.flush(),
-      ]);
-      const unsaved = [
-        ...(isTitleSaved ? [] : ["The title isn't saved."]),
-        ...(isDescriptionSaved ? [] : ["The description isn't saved."]),
-        ...(hasComment ? ["Your comment hasn't been added."] : []),
-      ];
-      if (unsaved.length > 0) {
-        setExit({action, unsaved});
-      } else {
-        navigation.dispatch(action);
-      }
-    },
-  );
-
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
 
   const discardTyping = () => {
     title.discard();
@@ -87,7 +54,6 @@ const CardForm = ({card}: CardFormProps) => {
     const outcome = await remove([card.id]);
     if (!outcome.error) {
       discardTyping();
-      setIsDeleted(true);
     }
     return outcome;
   };
@@ -98,24 +64,21 @@ const CardForm = ({card}: CardFormProps) => {
       keyboardShouldPersistTaps="handled">
       <View className="gap-5 p-4" style={{marginBottom: bottom}}>
         <FormSection label="Title" problem={title.problem}>
-          <TextField
+          {/* react-native-web submits a multiline field only by blurOnSubmit. */}
+          <CardTextField
             label="Title"
             value={title.text}
-            readOnly={isReadOnly}
-            multiline
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
-            textAlignVertical="top"
-            onChangeText={text => title.change(text.replace(/\r?\n/g, ' '))}
+            blurOnSubmit
+            onChangeText={text => title.change(onOneLine(text))}
+            onSubmitEditing={title.flush}
           />
         </FormSection>
         <FormSection label="Description" problem={description.problem}>
-          <TextField
+          <CardTextField
             label="Description"
             value={description.text}
-            readOnly={isReadOnly}
-            multiline
-            textAlignVertical="top"
             className="min-h-32"
             onChangeText={description.change}
           />
@@ -125,7 +88,7 @@ const CardForm = ({card}: CardFormProps) => {
         <CommentThread card={card} draft={comment} onDraftChange={setComment} />
         {!isReadOnly && (
           <Tappable
-            className="items-center justify-center rounded-lg border border-line"
+            className="items-center justify-center rounded-lg border border-line py-2"
             onPress={() => setIsDeleting(true)}>
             <Typography variant="label" tone="danger">
               Delete card
@@ -142,18 +105,15 @@ const CardForm = ({card}: CardFormProps) => {
           onClose={() => setIsDeleting(false)}
         />
       )}
-      {exit && (
-        <ConfirmModal
-          title="Discard what you typed?"
-          message={exit.unsaved.join(' ')}
-          actionLabel="Discard"
-          onConfirm={() => {
-            discardTyping();
-            navigation.dispatch(exit.action);
-          }}
-          onClose={() => setExit(undefined)}
-        />
-      )}
+      <LeaveGuard
+        losses={[
+          !title.isSaved && "The title isn't saved.",
+          !description.isSaved && "The description isn't saved.",
+          comment.trim() !== '' && "Your comment hasn't been added.",
+        ]}
+        onLeaving={() => Promise.all([title.flush(), description.flush()])}
+        onDiscard={discardTyping}
+      />
     </FormScrollView>
   );
 };

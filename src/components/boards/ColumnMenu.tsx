@@ -1,3 +1,4 @@
+import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {
   useDeleteColumnMutation,
   useMoveColumnMutation,
@@ -6,94 +7,53 @@ import {
 import {columnNameSchema} from '../../types/boards';
 import type {Column} from '../../types/boards';
 import {countOf} from '../../utils/countOf';
-import ConfirmModal from '../ConfirmModal';
-import MenuModal from '../MenuModal';
-import NameModal from '../NameModal';
+import RecordMenu from '../RecordMenu';
+import type {MenuSteps} from '../RecordMenu';
 
-export interface ColumnDialog {
-  columnId: string;
-  step: 'menu' | 'rename' | 'delete';
-}
+// An empty column goes without a question, and the service refuses the last one.
+const describeMove = ({cards}: Column, heir?: Column) =>
+  heir && cards.length > 0
+    ? `Its ${cards.length === 1 ? 'card' : countOf(cards.length, 'card')} will move to “${heir.name}”.`
+    : undefined;
 
-interface ColumnMenuProps {
-  dialog: ColumnDialog;
+interface ColumnMenuProps extends MenuSteps {
+  column: Column;
+  /** All of the board's, in order. */
   columns: Column[];
-  onChange(dialog: ColumnDialog | undefined): void;
 }
 
-const ColumnMenu = ({dialog, columns, onChange}: ColumnMenuProps) => {
-  const {columnId, step} = dialog;
+const ColumnMenu = ({column, columns, ...steps}: ColumnMenuProps) => {
+  const {id} = column;
+  const isReadOnly = useIsReadOnly();
   const [rename] = useRenameColumnMutation();
   const [move] = useMoveColumnMutation();
   const [remove] = useDeleteColumnMutation();
-  const index = columns.findIndex(({id}) => id === columnId);
-  if (index < 0) {
-    return null;
-  }
-  const {name, cards} = columns[index];
-  const heir = columns.find(({id}) => id !== columnId);
-  const handleClose = () => onChange(undefined);
-  const handleDelete = () => remove([columnId]);
-
-  switch (step) {
-    case 'rename':
-      return (
-        <NameModal
-          title="Rename column"
-          actionLabel="Rename"
-          schema={columnNameSchema}
-          initialName={name}
-          onSubmit={next => rename([columnId, next])}
-          onClose={handleClose}
-        />
-      );
-    case 'delete':
-      return (
-        <ConfirmModal
-          title={`Delete “${name}”?`}
-          message={`Its ${countOf(cards.length, 'card')} will move to “${heir?.name}”.`}
-          actionLabel="Delete"
-          onConfirm={handleDelete}
-          onClose={handleClose}
-        />
-      );
-    case 'menu':
-      return (
-        <MenuModal
-          title={name}
-          onClose={handleClose}
-          actions={[
-            {
-              label: 'Rename',
-              icon: 'pencil-outline',
-              onPress: () => onChange({columnId, step: 'rename'}),
-            },
-            {
-              label: 'Move left',
-              icon: 'arrow-left',
-              isDisabled: index === 0,
-              onPress: () => move([columnId, index - 1]),
-            },
-            {
-              label: 'Move right',
-              icon: 'arrow-right',
-              isDisabled: index === columns.length - 1,
-              onPress: () => move([columnId, index + 1]),
-            },
-            {
-              label: 'Delete',
-              icon: 'trash-can-outline',
-              isDestructive: true,
-              // The service refuses the last column, so there is nothing to confirm.
-              onPress:
-                heir && cards.length > 0
-                  ? () => onChange({columnId, step: 'delete'})
-                  : handleDelete,
-            },
-          ]}
-        />
-      );
-  }
+  const index = columns.indexOf(column);
+  return (
+    <RecordMenu
+      {...steps}
+      noun="column"
+      name={column.name}
+      schema={columnNameSchema}
+      actions={[
+        {
+          label: 'Move left',
+          icon: 'arrow-left',
+          isDisabled: isReadOnly || index === 0,
+          onPress: () => move([id, index - 1]),
+        },
+        {
+          label: 'Move right',
+          icon: 'arrow-right',
+          isDisabled: isReadOnly || index === columns.length - 1,
+          onPress: () => move([id, index + 1]),
+        },
+      ]}
+      warning={describeMove(column, columns[index === 0 ? 1 : 0])}
+      onRename={name => rename([id, name])}
+      onDelete={() => remove([id])}
+    />
+  );
 };
 
 export default ColumnMenu;

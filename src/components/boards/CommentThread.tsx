@@ -3,6 +3,7 @@ import type {Dispatch, SetStateAction} from 'react';
 import {View} from 'react-native';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {deleteAction} from '../../native/deleteAction';
 import {
   useAddCommentMutation,
   useDeleteCommentMutation,
@@ -13,11 +14,9 @@ import {formatWhen} from '../../utils/formatWhen';
 import ConfirmModal from '../ConfirmModal';
 import IconButton from '../IconButton';
 import Tappable from '../Tappable';
-import TextField from '../TextField';
 import Typography from '../Typography';
+import CardTextField from './CardTextField';
 import FormSection from './FormSection';
-
-const ACTIONS = [{name: 'delete', label: 'Delete comment'}];
 
 interface CommentThreadProps {
   card: Card;
@@ -56,9 +55,8 @@ const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
     ) : (
       <Tappable
         key={comment.id}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={handleDelete}
-        onLongPress={handleDelete}>
+        onLongPress={handleDelete}
+        {...deleteAction(handleDelete)}>
         {content}
       </Tappable>
     );
@@ -74,14 +72,11 @@ const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
       )}
       {(!isReadOnly || draft !== '') && (
         <View className="flex-row items-end gap-1">
-          <TextField
+          <CardTextField
             label="Comment"
             placeholder="Add a comment"
             value={draft}
-            readOnly={isReadOnly}
-            multiline
-            textAlignVertical="top"
-            className="flex-1"
+            className="min-w-0 flex-1"
             onChangeText={onDraftChange}
           />
           <IconButton

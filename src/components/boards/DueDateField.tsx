@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useToday} from '../../hooks/boards/useToday';
+import {useToday} from '../../hooks/focus/useToday';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {usePalette} from '../../hooks/usePalette';
 import DatePicker, {IS_DATE_DIALOG} from '../../native/DatePicker';
@@ -43,7 +43,7 @@ const DueDateField = ({card: {id, dueDate, columnName}}: DueDateFieldProps) => {
   };
 
   const value = (
-    <View className="min-h-11 flex-row items-center gap-2 rounded-lg bg-ground px-3">
+    <View className="min-h-11 flex-row items-center gap-2 rounded-lg bg-ground px-3 py-2">
       <Icon
         name="calendar-blank-outline"
         size={20}
@@ -60,7 +60,7 @@ const DueDateField = ({card: {id, dueDate, columnName}}: DueDateFieldProps) => {
       {isReadOnly ? (
         value
       ) : (
-        <View className="flex-row">
+        <View className="flex-row items-center">
           <Tappable
             aria-label={`Due date: ${shown}`}
             className="flex-1"

@@ -11,7 +11,7 @@ const TagChip = ({tag}: TagChipProps) => {
   const {ink, tint} = usePalette().palette.swatches[tag.color];
   return (
     <View
-      className="max-w-full rounded-md px-2 py-0.5"
+      className="max-w-full shrink rounded-md px-2 py-0.5"
       style={{backgroundColor: tint}}>
       <Typography variant="caption" numberOfLines={1} style={{color: ink}}>
         {tag.name}

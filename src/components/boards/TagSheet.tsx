@@ -65,7 +65,11 @@ const TagSheet = ({card, onCreate, onClose}: TagSheetProps) => {
             aria-label="Tags"
             className="flex-1 rounded-t-[20px] bg-surface pt-2">
             <View className="flex-row items-center border-b border-line pb-2 pl-5 pr-2">
-              <Typography role="heading" variant="name" className="flex-1">
+              <Typography
+                role="heading"
+                variant="name"
+                numberOfLines={1}
+                className="flex-1">
                 Tags
               </Typography>
               <Button label="New tag" kind="plain" onPress={onCreate} />

@@ -1,10 +1,12 @@
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
+import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {announce} from '../../native/announce';
 import {KEEPS_FOCUS} from '../../native/browserProps';
 import {itemTextSchema} from '../../types/checklists';
 import Button from '../Button';
 import IconButton from '../IconButton';
+import LeaveGuard from '../LeaveGuard';
 import TextField from '../TextField';
 import Typography from '../Typography';
 
@@ -14,12 +16,17 @@ interface AddItemFieldProps {
 }
 
 const AddItemField = ({onAdd}: AddItemFieldProps) => {
+  const isReadOnly = useIsReadOnly();
   const [text, setText] = useState('');
   const [isTried, setIsTried] = useState(false);
   // Items that failed to save once the field had moved on to the next.
   const [unsaved, setUnsaved] = useState<string[]>([]);
+  const [savingCount, setSavingCount] = useState(0);
+  // Writes take turns, so the last to start is the last to end.
+  const lastSave = useRef<Promise<void>>(Promise.resolve());
   // Ahead of `text` until the next render, so a second submit finds it empty.
   const latest = useRef('');
+  const waiting = (text.trim() ? 1 : 0) + unsaved.length + savingCount;
   const problem = itemTextSchema.safeParse(text).error?.issues[0].message;
 
   const handleChange = (typed: string) => {
@@ -28,15 +35,22 @@ const AddItemField = ({onAdd}: AddItemFieldProps) => {
     setIsTried(false);
   };
 
-  const save = async (item: string) => {
-    if (await onAdd(item)) {
-      return;
-    }
+  const keep = (item: string) => {
     if (latest.current === '') {
       handleChange(item);
     } else {
       setUnsaved(items => [...items, item]);
     }
+  };
+
+  const save = (item: string) => {
+    setSavingCount(count => count + 1);
+    lastSave.current = onAdd(item).then(isSaved => {
+      if (!isSaved) {
+        keep(item);
+      }
+      setSavingCount(count => count - 1);
+    });
   };
 
   const handleSubmit = () => {
@@ -55,6 +69,10 @@ const AddItemField = ({onAdd}: AddItemFieldProps) => {
     unsaved.forEach(save);
   };
 
+  // What was typed before access lapsed stays, to be added once it returns.
+  if (isReadOnly && waiting === 0) {
+    return null;
+  }
   return (
     <View className="gap-1.5 pb-3 pl-4 pr-1.5">
       <View className="flex-row items-center gap-1">
@@ -62,6 +80,7 @@ const AddItemField = ({onAdd}: AddItemFieldProps) => {
           label="Add item"
           placeholder="Add item"
           value={text}
+          readOnly={isReadOnly}
           className="min-w-0 flex-1"
           returnKeyType="next"
           submitBehavior="submit"
@@ -74,6 +93,7 @@ const AddItemField = ({onAdd}: AddItemFieldProps) => {
           icon="plus"
           tone="accent"
           label="Add"
+          disabled={isReadOnly}
           onPress={handleSubmit}
           {...KEEPS_FOCUS}
         />
@@ -92,9 +112,21 @@ const AddItemField = ({onAdd}: AddItemFieldProps) => {
             className="flex-1">
             {`Not saved: ${unsaved.join(', ')}`}
           </Typography>
-          <Button label="Retry" kind="plain" onPress={handleRetry} />
+          <Button
+            label="Retry"
+            kind="plain"
+            disabled={isReadOnly}
+            onPress={handleRetry}
+          />
         </View>
       )}
+      <LeaveGuard
+        losses={[
+          waiting === 1 && "Your item hasn't been added.",
+          waiting > 1 && `${waiting} items haven't been added.`,
+        ]}
+        onLeaving={() => lastSave.current}
+      />
     </View>
   );
 };

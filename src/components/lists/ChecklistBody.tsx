@@ -4,6 +4,7 @@ import type {ListRenderItemInfo} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useStoreDispatch} from '../../hooks/useStore';
+import {dismissKeyboard} from '../../native/keyboard';
 import {addChecklistItem} from '../../store/checklistEdits';
 import type {ChecklistItem} from '../../types/checklists';
 import {percentOf, progressOf} from '../../utils/progress';
@@ -53,14 +54,14 @@ const ChecklistBody = ({checklistId, items}: ChecklistBodyProps) => {
       <View className="border-b border-line bg-surface">
         <View className="flex-row items-center gap-4 px-4 py-3">
           <ProgressRing percent={percentOf(progress)} />
-          <View className="flex-1 flex-row items-baseline gap-1.5">
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
             <Typography variant="name">
               {`${progress.done}/${progress.total}`}
             </Typography>
             <Typography tone="softInk">done</Typography>
           </View>
         </View>
-        {!isReadOnly && <AddItemField onAdd={handleAdd} />}
+        <AddItemField onAdd={handleAdd} />
       </View>
       {items.length === 0 ? (
         <EmptyState
@@ -80,6 +81,8 @@ const ChecklistBody = ({checklistId, items}: ChecklistBodyProps) => {
           initialNumToRender={15}
           windowSize={LIST_WINDOW}
           keyboardShouldPersistTaps="handled"
+          // Return and taps both keep the keyboard, and an iPhone has no key to close it.
+          onScrollBeginDrag={dismissKeyboard}
           contentContainerStyle={{paddingBottom: FOOT + bottom}}
         />
       )}

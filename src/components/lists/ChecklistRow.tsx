@@ -1,46 +1,30 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
 import type {Checklist} from '../../types/checklists';
 import {percentOf} from '../../utils/progress';
-import ListRow from '../ListRow';
-import OptionsButton from '../OptionsButton';
+import RecordRow from '../RecordRow';
+import type {RowProps} from '../RecordRow';
 import Typography from '../Typography';
 
-interface ChecklistRowProps {
-  checklist: Checklist;
-  /** Absent in read-only mode. */
-  onOptions?(id: string): void;
-}
-
-const ChecklistRow = ({checklist, onOptions}: ChecklistRowProps) => {
-  const {id, name, done, total} = checklist;
-  const navigation = useNavigation();
-  const handleOptions = onOptions && (() => onOptions(id));
+const ChecklistRow = (props: RowProps<Checklist>) => {
+  const {name, done, total} = props.item;
   return (
-    <ListRow
-      title={name}
+    <RecordRow
+      {...props}
       aria-label={`${name}, ${done} of ${total} done`}
-      icon="format-list-checks"
-      trailing={
-        handleOptions && (
-          <OptionsButton subject={name} onPress={handleOptions} />
-        )
-      }
-      onPress={() => navigation.navigate('Checklist', {checklistId: id})}
-      onLongPress={handleOptions}>
+      icon="format-list-checks">
       <View className="flex-row items-center gap-3">
         <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-line">
           <View
             className="h-full bg-accent"
-            style={{width: `${percentOf(checklist)}%`}}
+            style={{width: `${percentOf({done, total})}%`}}
           />
         </View>
         <Typography variant="caption" tone="softInk">
           {`${done}/${total}`}
         </Typography>
       </View>
-    </ListRow>
+    </RecordRow>
   );
 };
 

@@ -1,59 +1,7 @@
-import type {
-  LayoutChangeEvent,
-  NativeScrollEvent,
-  NativeSyntheticEvent,
-  View,
-} from 'react-native';
+import type {View} from 'react-native';
 import type {Column} from '../../types/boards';
 import type {Frame} from '../../utils/cardDrop';
-
-// A row added far below the mounted ones changes no size, so the wait must end.
-const LAYOUT_WAIT_MS = 1000;
-
-/** One scrolling axis that a drag can push along. */
-export class Scroller {
-  private offset = 0;
-  private content = 0;
-  private viewport = 0;
-  private endWantedUntil = 0;
-
-  constructor(
-    private readonly axis: 'x' | 'y',
-    private readonly scrollTo: (offset: number) => void,
-  ) {}
-
-  readonly props = {
-    scrollEventThrottle: 16,
-    onScroll: ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) => {
-      this.offset = nativeEvent.contentOffset[this.axis];
-    },
-    onLayout: ({nativeEvent: {layout}}: LayoutChangeEvent) => {
-      this.viewport = this.axis === 'x' ? layout.width : layout.height;
-    },
-    onContentSizeChange: (width: number, height: number) => {
-      this.content = this.axis === 'x' ? width : height;
-      if (Date.now() < this.endWantedUntil) {
-        this.endWantedUntil = 0;
-        this.push(Infinity);
-      }
-    },
-  };
-
-  push(distance: number) {
-    if (distance !== 0) {
-      this.offset = Math.max(
-        0,
-        Math.min(this.offset + distance, this.content - this.viewport),
-      );
-      this.scrollTo(this.offset);
-    }
-  }
-
-  /** Scrolls to the end once what was just added has been laid out. */
-  showAddition() {
-    this.endWantedUntil = Date.now() + LAYOUT_WAIT_MS;
-  }
-}
+import type {Scroller} from './Scroller';
 
 /** The mounted views of a board, by the id of the board, column or card. */
 export class BoardGeometry {

@@ -15,6 +15,9 @@ const HOLD_MS = 300;
 const SLOP = 12;
 const LONGEST_FRAME_MS = 50;
 const CLICK_AFTER_DROP_MS = 250;
+// The bands at the board's head and foot that hold its buttons, and never a card.
+// On a phone, a hold that began there would cancel a slow press.
+const BUTTON_BANDS = {top: -62, bottom: -62};
 
 export interface HeldCard {
   card: CardSummary;
@@ -128,6 +131,7 @@ export const useCardDrag = (
         .enabled(isEnabled)
         .runOnJS(true)
         .maxPointers(1)
+        .hitSlop(BUTTON_BANDS)
         .activateAfterLongPress(HOLD_MS)
         .onStart(touch.start)
         .onUpdate(touch.follow)

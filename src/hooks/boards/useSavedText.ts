@@ -25,7 +25,7 @@ export const useSavedText = (
     let typed = initial;
     let saved = initial;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    let last = Promise.resolve(true);
+    let last = Promise.resolve();
 
     const saveTyped = async () => {
       const sent = typed;
@@ -37,9 +37,7 @@ export const useSavedText = (
         saved = sent;
         setSavedText(sent);
       }
-      return sent === saved;
     };
-    /** Resolves to whether the text is stored. */
     const flush = () => {
       clearTimeout(timer);
       last = last.then(saveTyped);

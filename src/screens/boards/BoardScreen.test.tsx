@@ -1,11 +1,11 @@
 import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {changeAppState} from '../../../test/fakes/appState';
 import {DateTimePickerAndroid} from '../../../test/fakes/datePicker';
 import {renderWithStore} from '../../../test/renderWithStore';
 import {openTestDatabase} from '../../../test/testDatabase';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {createBoard, readBoard} from '../../services/BoardService';
 import {addCard, readCard} from '../../services/CardService';
 import * as dueDates from '../../utils/dueDates';
@@ -46,6 +46,10 @@ const step = actionName => {
   });
   return settle();
 };
+const press = name => {
+  fireEvent.press(screen.getByRole('button', {name}));
+  return settle();
+};
 const titles = () =>
   screen.getAllByText(/^(Paint|Sand)$/).map(text => text.props.children);
 
@@ -67,8 +71,7 @@ test('a screen reader moves a card, and a failed write puts it back', async () =
 
 test('going to the background saves a card at once', async () => {
   const {context, cardId} = await openBoard();
-  fireEvent.press(screen.getByLabelText('Paint'));
-  await settle();
+  await press('Paint');
   fireEvent.changeText(screen.getByLabelText('Description'), 'Two coats');
   await act(async () => changeAppState('background'));
   await settle(0);
@@ -77,8 +80,7 @@ test('going to the background saves a card at once', async () => {
 
 test("the phone's picker sets a local day, and Clear removes it", async () => {
   const {context, cardId} = await openBoard();
-  fireEvent.press(screen.getByLabelText('Paint'));
-  await settle();
+  await press('Paint');
   fireEvent.press(screen.getByLabelText('Due date: None'));
   await settle();
   const picker =
@@ -110,4 +112,55 @@ test('a move draws no other tile again', async () => {
   await step('right');
   expect(titles()).toEqual(['Sand', 'Paint']);
   expect(format).not.toHaveBeenCalled();
+});
+
+test('deleting a card returns to its board, however soon it is read as gone', async () => {
+  await openBoard();
+  await press('Paint');
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'Unsent');
+  await press('Delete card');
+  await press('Delete');
+  expect(titles()).toEqual(['Sand']);
+});
+
+test('leaving a card names what would be lost, and saves the rest', async () => {
+  const {context, cardId} = await openBoard();
+  await press('Paint');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Paint \r\n\r\ngate');
+  fireEvent.changeText(screen.getByLabelText('Description'), 'x'.repeat(5001));
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'Unsent');
+  await press('Back');
+  expect(
+    screen.getByText(
+      "The description isn't saved. Your comment hasn't been added.",
+    ),
+  ).toBeOnTheScreen();
+  await press('Discard');
+  expect(screen.getByLabelText('Paint gate')).toBeOnTheScreen();
+  expect(await readCard(context, cardId)).toMatchObject({
+    description: '',
+    comments: [],
+  });
+});
+
+test("in read-only mode a card's text can be selected", async () => {
+  await openBoard(async ({sqlite}) =>
+    sqlite.exec(`UPDATE cards SET description = 'Two coats';
+      UPDATE entitlement SET trial_started_at = '2020-01-01T00:00:00.000Z'`),
+  );
+  await act(async () => changeAppState('active'));
+  await press('Paint');
+  expect(screen.getByText('Paint')).toHaveProp('selectable', true);
+  expect(screen.getByText('Two coats')).toHaveProp('selectable', true);
+});
+
+test('deleting a column says where its cards go', async () => {
+  await openBoard();
+  await step('right');
+  await press('Options for In Progress');
+  await press('Delete');
+  expect(screen.getByText('Its card will move to “To Do”.')).toBeOnTheScreen();
+  await press('Delete');
+  expect(screen.queryByText('In Progress')).toBeNull();
+  expect(titles()).toEqual(['Sand', 'Paint']);
 });

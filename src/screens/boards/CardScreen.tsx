@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import BackHeader from '../../components/BackHeader';
 import CardForm from '../../components/boards/CardForm';
@@ -5,9 +6,17 @@ import ReadState from '../../components/ReadState';
 import type {ScreenProps} from '../../navigation/routes';
 import {useCardQuery} from '../../store/boardsApi';
 
-const CardScreen = ({route}: ScreenProps<'Card'>) => {
+const CardScreen = ({navigation, route}: ScreenProps<'Card'>) => {
   const query = useCardQuery(route.params.cardId);
   const card = query.data;
+
+  // Deleting the card unmounts its form, so it is the screen that leaves.
+  useEffect(() => {
+    if (card === null) {
+      navigation.goBack();
+    }
+  }, [card, navigation]);
+
   // Once the form is up it stays through a failed read, as it may hold typed text.
   return (
     <View className="flex-1 bg-surface">

@@ -1,12 +1,16 @@
 import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
+import {KeyboardController} from 'react-native-keyboard-controller';
+import {changeAppState} from '../../../test/fakes/appState';
 import {renderWithStore} from '../../../test/renderWithStore';
 import {openTestDatabase} from '../../../test/testDatabase';
 import SwipeToDelete from '../../components/lists/SwipeToDelete';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {createChecklist} from '../../services/ChecklistService';
 import ChecklistScreen from './ChecklistScreen';
+import ListsScreen from './ListsScreen';
 
 // Every render of a row renders this, which lets a test count them.
 jest.mock('../../components/lists/SwipeToDelete', () => ({
@@ -15,9 +19,9 @@ jest.mock('../../components/lists/SwipeToDelete', () => ({
     jest.requireActual('../../components/lists/SwipeToDelete').default,
   ),
 }));
-jest.mock('../../hooks/useIsReadOnly');
 jest.useFakeTimers();
 
+const Stack = createNativeStackNavigator();
 const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 const field = () => screen.getByLabelText('Add item');
 const row = name => screen.getByRole('checkbox', {name});
@@ -39,8 +43,16 @@ const deleteByScreenReader = async name => {
   await settle();
 };
 
-const show = async (count, isReadOnly = false) => {
-  useIsReadOnly.mockReturnValue(isReadOnly);
+const endTrial = async ({sqlite}) => {
+  sqlite.exec(
+    "UPDATE entitlement SET trial_started_at = '2020-01-01T00:00:00.000Z'",
+  );
+  await act(async () => changeAppState('background'));
+  await act(async () => changeAppState('active'));
+  await settle();
+};
+
+const show = async count => {
   const database = await openTestDatabase();
   const checklistId = await createChecklist(database.context, 'Shopping');
   const insert = database.sqlite.prepare(
@@ -51,11 +63,15 @@ const show = async (count, isReadOnly = false) => {
   }
   await renderWithStore(
     <NavigationContainer>
-      <ChecklistScreen navigation={{}} route={{params: {checklistId}}} />
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Home" component={ListsScreen} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
+      </Stack.Navigator>
     </NavigationContainer>,
     database,
   );
   await settle();
+  await press(/^Shopping/);
   return database;
 };
 
@@ -156,10 +172,62 @@ test('edits to 2,000 items render no other row and read no list again', async ()
 });
 
 test('read-only shows the items and no way to change them', async () => {
-  await show(1, true);
+  await endTrial(await show(1));
   expect(row('Item 0')).toBeDisabled();
   expect(row('Item 0').props.accessibilityActions).toBeUndefined();
   expect(SwipeToDelete.mock.lastCall[0].isEnabled).toBe(false);
   expect(screen.queryByLabelText('Add item')).toBeNull();
   expect(screen.queryByLabelText('List menu')).toBeNull();
+});
+
+test('leaving with a half-typed item asks first', async () => {
+  await show(0);
+  fireEvent.changeText(field(), 'Mil');
+  await press('Back');
+  expect(screen.getByText("Your item hasn't been added.")).toBeOnTheScreen();
+  await press('Cancel');
+  expect(field()).toHaveDisplayValue('Mil');
+  await press('Back');
+  await press('Discard');
+  expect(screen.getByLabelText('New list')).toBeOnTheScreen();
+});
+
+test('leaving waits for items on their way, and asks only if they fail', async () => {
+  const {sqlite} = await show(0);
+  sqlite.pragma('query_only = 1');
+  submit('Milk');
+  submit('Eggs');
+  await press('Back');
+  expect(screen.getByText("2 items haven't been added.")).toBeOnTheScreen();
+  await press('Cancel');
+
+  sqlite.pragma('query_only = 0');
+  await press('Retry');
+  fireEvent(field(), 'submitEditing');
+  await press('Back');
+  expect(screen.getByLabelText('Shopping, 0 of 2 done')).toBeOnTheScreen();
+});
+
+test('deleting the list asks nothing about a half-typed item', async () => {
+  await show(1);
+  fireEvent.changeText(field(), 'Mil');
+  await press('List menu');
+  await press('Delete');
+  await press('Delete');
+  expect(screen.getByText('No lists yet')).toBeOnTheScreen();
+});
+
+test('a half-typed item outlasts the trial', async () => {
+  const database = await show(0);
+  fireEvent.changeText(field(), 'Mil');
+  await endTrial(database);
+  expect(field()).toHaveDisplayValue('Mil');
+  expect(screen.getByRole('button', {name: 'Add'})).toBeDisabled();
+});
+
+test('scrolling the items puts the keyboard away', async () => {
+  await show(20);
+  KeyboardController.dismiss.mockClear();
+  fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1), 'scrollBeginDrag');
+  expect(KeyboardController.dismiss).toHaveBeenCalledTimes(1);
 });

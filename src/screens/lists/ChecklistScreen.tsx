@@ -1,14 +1,14 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import BackHeader from '../../components/BackHeader';
 import IconButton from '../../components/IconButton';
 import ChecklistBody from '../../components/lists/ChecklistBody';
 import ChecklistMenu from '../../components/lists/ChecklistMenu';
-import type {ChecklistStep} from '../../components/lists/ChecklistMenu';
 import ReadState from '../../components/ReadState';
+import type {MenuStep} from '../../components/RecordMenu';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useStoreDispatch} from '../../hooks/useStore';
-import {KeyboardAvoidingView, dismissKeyboard} from '../../native/keyboard';
+import {KeyboardAvoidingView} from '../../native/keyboard';
 import type {ScreenProps} from '../../navigation/routes';
 import {clearDoneWithUndo, uncheckAllItems} from '../../store/checklistEdits';
 import {
@@ -26,47 +26,54 @@ const ChecklistScreen = ({navigation, route}: ScreenProps<'Checklist'>) => {
     ({id}) => id === checklistId,
   );
   const query = useChecklistItemsQuery(checklistId);
-  const [step, setStep] = useState<ChecklistStep>();
+  const [step, setStep] = useState<MenuStep>();
+  const [isDeleted, setIsDeleted] = useState(false);
 
-  const handleMenu = () => {
-    dismissKeyboard();
-    setStep('menu');
-  };
+  // Leaves once the body is gone, so that a half-typed item asks nothing.
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <BackHeader title={checklist?.name}>
         {!isReadOnly && (
           <IconButton
-            icon="dots-horizontal"
+            icon="dots-vertical"
             label="List menu"
-            onPress={handleMenu}
+            onPress={() => setStep('menu')}
           />
         )}
       </BackHeader>
       <ReadState query={query}>
-        {items => <ChecklistBody checklistId={checklistId} items={items} />}
+        {items =>
+          !isDeleted && (
+            <ChecklistBody checklistId={checklistId} items={items} />
+          )
+        }
       </ReadState>
       {checklist && step && (
         <ChecklistMenu
           checklist={checklist}
           step={step}
-          itemActions={[
+          actions={[
             {
               label: 'Uncheck all',
               icon: 'checkbox-multiple-blank-circle-outline',
-              isDisabled: checklist.done === 0,
+              isDisabled: isReadOnly || checklist.done === 0,
               onPress: () => dispatch(uncheckAllItems(checklistId)),
             },
             {
               label: 'Clear done',
               icon: 'playlist-remove',
-              isDisabled: checklist.done === 0,
+              isDisabled: isReadOnly || checklist.done === 0,
               onPress: () => dispatch(clearDoneWithUndo(checklistId)),
             },
           ]}
           onStep={setStep}
-          onDeleted={navigation.goBack}
+          onDeleted={() => setIsDeleted(true)}
         />
       )}
     </KeyboardAvoidingView>
