@@ -130,6 +130,24 @@ const flows = {
     await editor.type('{ArrowLeft}a{ArrowRight}b{ArrowLeft}{Backspace}');
     await editor.expectStored(p(`${long}ab${long}`) + p(long));
   },
+
+  async 'a list that spans sections is edited and numbered as one'(editor) {
+    const long = 'word '.repeat(1100);
+    const starts = () =>
+      editor.browser.evaluate(() =>
+        [...document.querySelectorAll('ol')].map(list => list.start),
+      );
+    await editor.edit(ol(li(long), li(long), li(long)), {line: 1, offset: 0});
+    expect(await starts()).toEqual([1, 2, 3]);
+    await editor.type('{ArrowLeft}{Enter}a{ArrowRight}b');
+    await editor.expectStored(ol(li(long), li('a'), li(`b${long}`), li(long)));
+    expect((await starts()).pop()).toBe(4);
+    await editor.type('{Tab}');
+    await editor.expectStored(
+      ol(li(long), li('a', ol(li(`b${long}`))), li(long)),
+    );
+    expect((await starts()).pop()).toBe(3);
+  },
 };
 
 /** Registers the flows that every engine must pass, on a short and a long page. */

@@ -1,35 +1,18 @@
 import type {EditorState} from 'prosemirror-state';
-import {nestLines, normaliseLines} from '../../common/pageLines';
+import {numberLines} from '../../common/numberLines';
+import {normaliseLines} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
-import {toLine} from '../model/docLines';
-import type {DocLine} from '../model/docLines';
+import {sectionLines, toLine} from '../model/docLines';
 import {selectedSpan} from '../model/lineSpan';
 import {withContent} from './cutLines';
 import {PLAIN} from './lineFormats';
-
-/** The number that each numbered item shows. */
-const numbersOf = (lines: readonly DocLine[]) => {
-  const numbers = new Map<DocLine, number>();
-  nestLines<DocLine, DocLine>(lines, {
-    line: line => line,
-    item: (_, [line]) => line,
-    list: ({kind, start = 1}, items) => {
-      if (kind === 'number') {
-        items.forEach((line, index) => numbers.set(line, start + index));
-      }
-      return items[0];
-    },
-    quote: ([line]) => line,
-  });
-  return numbers;
-};
 
 /**
  * The selection as lines. Words from inside one line come without its format,
  * and a list that is copied from its middle keeps its numbers.
  */
 export const copiedLines = (state: EditorState): Line[] => {
-  const {lines, from, to, isWholePage} = selectedSpan(state);
+  const {lines, from, to, isWholePage, firstLine} = selectedSpan(state);
   const copied = lines
     .slice(from.line, to.line + 1)
     .map((line, index, all) =>
@@ -43,7 +26,8 @@ export const copiedLines = (state: EditorState): Line[] => {
     );
 
   const last = copied.length - 1;
-  const start = numbersOf(lines).get(lines[from.line]) ?? 1;
+  const numbers = numberLines(state.doc.children.flatMap(sectionLines));
+  const start = numbers[firstLine + from.line].count ?? 1;
   if (copied[0].item && start !== 1) {
     copied[0].item = {...copied[0].item, start};
   }

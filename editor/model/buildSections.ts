@@ -4,77 +4,82 @@ import type {TreeBuilder} from '../../common/pageLines';
 import type {DocLine} from './docLines';
 import {schema} from './schema';
 
-/** About two phone screens, in characters; a block's own row counts as 40. */
+/** About two phone screens, in characters; a line's own row counts as 40. */
 const SECTION_WEIGHT = 2500;
-const weightOf = (block: Node) => block.nodeSize + 40;
+const weightOf = (lines: readonly DocLine[]) =>
+  lines.reduce((sum, {node}) => sum + node.nodeSize + 40, 0);
+const isHeavy = (lines: readonly DocLine[]) =>
+  weightOf(lines) > 2 * SECTION_WEIGHT;
 
-interface Block {
-  node: Node;
-  opensSection?: boolean;
-}
-
-const wrap = (type: string, children: Block[], attrs?: object): Block => ({
-  node: schema.nodes[type].create(
-    attrs,
-    children.map(child => child.node),
-  ),
-  opensSection: children[0].opensSection,
-});
-
-const blockBuilder: TreeBuilder<DocLine, Block> = {
-  line: ({kind, node, opensSection}) => ({
-    node:
-      node.type.name === kind
-        ? node
-        : schema.nodes[kind].create(null, node.content),
-    opensSection,
-  }),
+const blockBuilder: TreeBuilder<DocLine, Node> = {
+  line: ({kind, node}) =>
+    node.type.name === kind
+      ? node
+      : schema.nodes[kind].create(null, node.content),
   item: ({kind}, children) =>
-    wrap(
-      'item',
-      children,
+    schema.nodes.item.create(
       kind === 'checked' || kind === 'unchecked'
         ? {isChecked: kind === 'checked'}
-        : undefined,
+        : null,
+      children,
     ),
   list: ({kind, start}, items) =>
     kind === 'number'
-      ? wrap('numberList', items, {start})
-      : wrap('bulletList', items),
-  quote: children => wrap('quote', children),
+      ? schema.nodes.numberList.create({start}, items)
+      : schema.nodes.bulletList.create(null, items),
+  quote: children => schema.nodes.quote.create(null, children),
 };
 
-const splitIfHeavy = (blocks: Node[]): Node[][] => {
-  const total = blocks.reduce((sum, block) => sum + weightOf(block), 0);
-  if (total <= 2 * SECTION_WEIGHT) {
-    return [blocks];
+const splitBefore = (
+  lines: readonly DocLine[],
+  isStart: (line: DocLine, above: DocLine) => boolean | undefined,
+): DocLine[][] => {
+  const parts: DocLine[][] = [];
+  lines.forEach((line, index) => {
+    if (index === 0 || isStart(line, lines[index - 1])) {
+      parts.push([]);
+    }
+    parts[parts.length - 1].push(line);
+  });
+  return parts;
+};
+
+const isOutermost = ({item}: DocLine) => !item || item.depth === 1;
+
+const opensBlock = (line: DocLine, above: DocLine) =>
+  line.isQuoted ? !above.isQuoted : above.isQuoted || !line.item || !above.item;
+
+/** Cuts a list or quote only if it is heavy: a screen reader counts each part. */
+const splitIfHeavy = (lines: DocLine[]): DocLine[][] => {
+  if (!isHeavy(lines)) {
+    return [lines];
   }
-  const parts: Node[][] = [];
+  const pieces = splitBefore(lines, opensBlock).flatMap(block =>
+    isHeavy(block) ? splitBefore(block, isOutermost) : [block],
+  );
+  const parts: DocLine[][][] = [];
   let weight = Infinity;
-  for (const block of blocks) {
+  for (const piece of pieces) {
     if (weight >= SECTION_WEIGHT) {
       parts.push([]);
       weight = 0;
     }
-    parts[parts.length - 1].push(block);
-    weight += weightOf(block);
+    parts[parts.length - 1].push(piece);
+    weight += weightOf(piece);
   }
-  return parts;
+  return parts.map(part => part.flat());
 };
 
 /**
  * Nests any lines into sections. A boundary stays where it was unless it would
- * cut a list or quote, so that an edit redraws little.
+ * part an item from its sub-list, so that an edit redraws little.
  */
-export const buildSections = (lines: readonly DocLine[]): Node[] => {
-  const groups: Node[][] = [];
-  for (const block of nestLines(normaliseLines(lines), blockBuilder)) {
-    if (block.opensSection || groups.length === 0) {
-      groups.push([]);
-    }
-    groups[groups.length - 1].push(block.node);
-  }
-  return groups
+export const buildSections = (lines: readonly DocLine[]): Node[] =>
+  splitBefore(
+    normaliseLines(lines),
+    line => line.opensSection && isOutermost(line),
+  )
     .flatMap(splitIfHeavy)
-    .map(blocks => schema.nodes.section.create(null, blocks));
-};
+    .map(part =>
+      schema.nodes.section.create(null, nestLines(part, blockBuilder)),
+    );

@@ -12,9 +12,11 @@ import {
 } from '../../common/pageLines';
 import {run, select, storedHtml, type} from '../__tests__/markedPage';
 import {COMMANDS} from '../commands/commandTable';
+import {copiedLines} from '../commands/copy';
 import {deleteSelection, insertLines, insertText} from '../commands/insert';
 import {tickBoxes} from '../commands/lineFormats';
 import {pressBackspace, pressDelete, pressEnter} from '../commands/lineKeys';
+import {continuedLists} from './continuedLists';
 import {docToLines, spliceBetween} from './docLines';
 import {createPageState} from './pageState';
 import {placeAt, positionOf} from './places';
@@ -184,25 +186,43 @@ test('any run of edits keeps the page valid, saveable and undoable', () => {
   );
 });
 
-test('sections never change what an edit stores', () => {
-  const caretOf = ({doc, selection}) => placeAt(doc, selection.head);
+/** The number that a browser would draw for each numbered item. */
+const numbersOnScreen = ({doc}) => {
+  const continued = continuedLists(doc);
+  const numbers = [];
+  doc.descendants((node, position, parent, index) => {
+    if (parent.type.name === 'numberList') {
+      const list = doc.resolve(position).before();
+      const {start} = continued.find(({from}) => from === list) ?? parent.attrs;
+      numbers.push(start + index);
+    }
+  });
+  return numbers;
+};
+
+test('sections never change what an edit stores, numbers or copies', () => {
+  const outcomeOf = state => [
+    storedHtml(state),
+    placeAt(state.doc, state.selection.head),
+    numbersOnScreen(state),
+    copiedLines(state),
+  ];
   fc.assert(
     fc.property(lines(10), steps(step), (start, actions) => {
       let flat = createPageState(start);
       let cut = createPageState(
         start.map(each => ({...each, opensSection: true})),
       );
-      expect(cut.doc.childCount).toBe(flat.doc.firstChild.childCount);
+      expect(cut.doc.childCount).toBe(
+        start.filter(({item}) => !item || item.depth === 1).length,
+      );
       // Typing is grouped for undo by its timing, which the two can't share.
       for (const action of actions.filter(
         ({command}) => !/^(un|re)do$/.test(command),
       )) {
         flat = perform(flat, action);
         cut = perform(cut, action);
-        expect([storedHtml(cut), caretOf(cut)]).toEqual([
-          storedHtml(flat),
-          caretOf(flat),
-        ]);
+        expect(outcomeOf(cut)).toEqual(outcomeOf(flat));
       }
     }),
     {seed: SEED, numRuns: 1000},

@@ -1,9 +1,14 @@
 import {Schema} from 'prosemirror-model';
-import type {MarkSpec} from 'prosemirror-model';
+import type {MarkSpec, Node} from 'prosemirror-model';
 import type {MarkTag} from '../../common/inlineHtml';
 
 const CHARACTERS_PER_ROW = 42;
 const ROW_HEIGHT_EM = 1.5;
+
+const countLines = (node: Node): number =>
+  node.isTextblock
+    ? 1
+    : node.children.reduce((sum, child) => sum + countLines(child), 0);
 
 const markSpec = (tag: MarkTag, ...aliases: string[]): MarkSpec => ({
   toDOM: () => [tag, 0],
@@ -20,8 +25,10 @@ export const schema = new Schema({
     doc: {content: 'section+'},
     section: {
       content: '(line | list | quote)+',
-      toDOM: ({nodeSize, childCount}) => {
-        const rows = Math.round(nodeSize / CHARACTERS_PER_ROW + childCount);
+      toDOM: node => {
+        const rows = Math.round(
+          node.nodeSize / CHARACTERS_PER_ROW + countLines(node),
+        );
         const style = `contain-intrinsic-height: auto ${rows * ROW_HEIGHT_EM}em`;
         return ['div', {class: 'section', style}, 0];
       },

@@ -1,5 +1,6 @@
 import type {EditorState} from 'prosemirror-state';
 import {Decoration, DecorationSet} from 'prosemirror-view';
+import {continuedLists} from '../model/continuedLists';
 import {findPlugin} from '../model/findMatches';
 import {sectionIndexAt} from '../model/places';
 
@@ -44,8 +45,14 @@ const matchMarks = (state: EditorState): Decoration[] => {
     );
 };
 
+const listNumbers = ({doc}: EditorState): Decoration[] =>
+  continuedLists(doc).map(({from, to, start}) =>
+    Decoration.node(from, to, {start: String(start)}),
+  );
+
 export const pageDecorations = (state: EditorState): DecorationSet =>
   DecorationSet.create(state.doc, [
     ...liveSections(state),
+    ...listNumbers(state),
     ...matchMarks(state),
   ]);

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {FlatList} from 'react-native';
+import {numberLines, spellNumber} from '../../../common/numberLines';
 import type {Line} from '../../../common/pageLines';
-import {numberLines} from '../../utils/numberLines';
 import Typography from '../Typography';
 import ReadingLine from './ReadingLine';
 
@@ -11,10 +11,10 @@ interface PageReaderProps {
 }
 
 const PageReader = ({title, lines}: PageReaderProps) => {
-  const rows = useMemo(() => numberLines(lines), [lines]);
+  const numbers = useMemo(() => numberLines(lines), [lines]);
   return (
     <FlatList
-      data={rows}
+      data={lines}
       // It holds no control, so a keyboard needs this to scroll it.
       tabIndex={0}
       initialNumToRender={30}
@@ -30,7 +30,9 @@ const PageReader = ({title, lines}: PageReaderProps) => {
           </Typography>
         ) : null
       }
-      renderItem={({item}) => <ReadingLine {...item} />}
+      renderItem={({item, index}) => (
+        <ReadingLine line={item} number={spellNumber(numbers[index])} />
+      )}
     />
   );
 };

@@ -1,11 +1,11 @@
-import {numberLines} from './numberLines';
+import {numberLines, spellNumber} from './numberLines';
 
 const item = (kind, depth, start) => ({
   kind: 'p',
   html: '',
   item: {kind, depth, start},
 });
-const numbersOf = (...lines) => numberLines(lines).map(({number}) => number);
+const numbersOf = (...lines) => numberLines(lines).map(spellNumber);
 
 test('a numbered list inside one other counts in letters', () => {
   expect(
