@@ -112,6 +112,30 @@ test('acceptance 8: the fourth completed focus session proposes a long break', a
   app.expectNoProblems();
 });
 
+test('timer settings stay above the keyboard, and a tap outside closes them unless edited', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Focus');
+  await app.button('Timer settings').tap();
+  await page.getByLabel('Focus, minutes').fill('999');
+  await page.getByLabel('Long break every').fill('1');
+  await app.button('Save').tap();
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await page.setViewportSize({width: 390, height: 508});
+  await expect
+    .poll(async () => (await page.getByRole('dialog').boundingBox()).y)
+    .toBeCloseTo(16, 0);
+  await expect(page.getByLabel('Long break every')).toBeInViewport({ratio: 1});
+
+  await page.touchscreen.tap(195, 8);
+  await app.button('Close').tap();
+  await app.button('Timer settings').tap();
+  await app.button('Save').tap({trial: true});
+  await page.touchscreen.tap(195, 8);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test.describe('in Los Angeles', () => {
   test.use({timezoneId: 'America/Los_Angeles'});
 

@@ -7,8 +7,8 @@ import {captureBackKey} from '../native/backKey';
 const FADE_MS = 140;
 
 interface BackdropProps {
-  /** Spoken as it opens. */
-  title: string;
+  /** Spoken as it opens. Leave it out where an OverlayTitle is read instead. */
+  title?: string;
   /** Android's Back, a screen reader's escape gesture, or Escape. */
   onClose(): void;
   onPress?(): void;
@@ -18,7 +18,11 @@ interface BackdropProps {
 const Backdrop = ({title, onClose, onPress, children}: BackdropProps) => {
   const [opacity] = useState(() => new Animated.Value(0));
 
-  useEffect(() => announce(title), [title]);
+  useEffect(() => {
+    if (title) {
+      announce(title);
+    }
+  }, [title]);
 
   useEffect(() => captureBackKey(onClose), [onClose]);
 
@@ -38,6 +42,7 @@ const Backdrop = ({title, onClose, onPress, children}: BackdropProps) => {
       onAccessibilityEscape={onClose}>
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         className="absolute inset-0 bg-backdrop"
         onPress={onPress}

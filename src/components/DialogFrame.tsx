@@ -6,12 +6,15 @@ import {KeyboardAvoidingView} from '../native/keyboard';
 import {SHADOWS} from '../theme/shadows';
 import Backdrop from './Backdrop';
 import Button from './Button';
+import OverlayTitle from './OverlayTitle';
 import Typography from './Typography';
 
 interface DialogFrameProps {
   title: string;
   actionLabel: string;
   isDestructive?: boolean;
+  /** Its field takes the focus, so the title is only spoken. */
+  hasField?: boolean;
   onAction(): unknown;
   onClose(): void;
   children: ReactNode;
@@ -22,14 +25,16 @@ const DialogFrame = ({
   title,
   actionLabel,
   isDestructive,
+  hasField,
   onAction,
   onClose,
   children,
 }: DialogFrameProps) => {
   const {top, bottom} = useSafeAreaInsets();
   const handleAction = useSingleFlight(onAction);
+  const Title = hasField ? Typography : OverlayTitle;
   return (
-    <Backdrop title={title} onClose={onClose}>
+    <Backdrop title={hasField ? title : undefined} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View
           className="flex-1 justify-center p-4"
@@ -43,9 +48,9 @@ const DialogFrame = ({
               className="grow-0"
               contentContainerClassName="gap-3 px-6 pb-1 pt-6"
               keyboardShouldPersistTaps="always">
-              <Typography role="heading" variant="heading">
+              <Title role="heading" variant="heading">
                 {title}
-              </Typography>
+              </Title>
               {children}
             </ScrollView>
             <View className="flex-row flex-wrap justify-end gap-3 px-6 pb-6 pt-4">

@@ -50,7 +50,7 @@ const NameForm = ({
   });
 
   return (
-    <DialogFrame {...frame} onAction={handleSubmit}>
+    <DialogFrame {...frame} hasField onAction={handleSubmit}>
       <View className="gap-1.5">
         <Typography aria-hidden variant="caption" tone="softInk">
           {fieldLabel}

@@ -11,7 +11,11 @@ const ReadOnlyBanner = () => {
       className="flex-row items-center gap-2 bg-highlight py-2 pl-4 pr-3"
       onPress={() => navigation.navigate('Subscription')}>
       <Icon name="lock-outline" size={18} tone="ink" />
-      <Typography variant="caption" className="flex-1">
+      {/* It never scrolls away, so it must leave room for the screen. */}
+      <Typography
+        variant="caption"
+        maxFontSizeMultiplier={1.4}
+        className="flex-1">
         Read-only. Subscribe to make changes.
       </Typography>
       <Icon name="chevron-right" tone="ink" />

@@ -4,9 +4,8 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {dismissKeyboard} from '../native/keyboard';
 import Backdrop from './Backdrop';
-import IconButton from './IconButton';
 import Overlay from './Overlay';
-import Typography from './Typography';
+import SheetHeader from './SheetHeader';
 
 interface SheetModalProps {
   title: string;
@@ -23,22 +22,13 @@ const SheetModal = ({title, onClose, children}: SheetModalProps) => {
 
   return (
     <Overlay>
-      <Backdrop title={title} onClose={handleClose} onPress={handleClose}>
+      <Backdrop onClose={handleClose} onPress={handleClose}>
         <View
           role="dialog"
           aria-label={title}
           className="mt-auto max-h-[85%] rounded-t-[20px] bg-surface"
           style={{paddingBottom: bottom}}>
-          <View className="flex-row items-center border-b border-line py-2 pl-5 pr-2">
-            <Typography
-              role="heading"
-              variant="name"
-              numberOfLines={1}
-              className="flex-1">
-              {title}
-            </Typography>
-            <IconButton icon="close" label="Close" onPress={handleClose} />
-          </View>
+          <SheetHeader title={title} onClose={onClose} />
           <ScrollView className="grow-0" contentContainerClassName="py-2">
             {children}
           </ScrollView>

@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import type {ReactNode} from 'react';
 import {Provider} from 'react-redux';
 import {useAccessWatch} from '../hooks/useAccessWatch';
@@ -17,9 +16,7 @@ const Surroundings = ({children}: Pick<StoreProvidersProps, 'children'>) => {
   useAccessWatch();
   return (
     <PaletteProvider preference={preference}>
-      <OverlayHost>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      </OverlayHost>
+      <OverlayHost>{children}</OverlayHost>
     </PaletteProvider>
   );
 };

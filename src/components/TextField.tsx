@@ -2,6 +2,7 @@ import type {Ref} from 'react';
 import {TextInput} from 'react-native';
 import type {TextInputProps} from 'react-native';
 import {usePalette} from '../hooks/usePalette';
+import {LARGEST_SCALES} from './Typography';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -23,6 +24,7 @@ const TextField = ({
     <TextInput
       aria-label={label}
       placeholderTextColor={palette.softInk}
+      maxFontSizeMultiplier={LARGEST_SCALES.body}
       cursorColor={palette.accent}
       className={`min-h-11 text-ink ${isBare ? '' : FILLED} ${className}`}
       {...props}

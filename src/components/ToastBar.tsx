@@ -32,7 +32,7 @@ const ToastBar = ({toast}: ToastBarProps) => {
       <Typography
         tone="surface"
         numberOfLines={action && 2}
-        className="flex-1 px-4 py-3">
+        className="mx-4 my-3 flex-1">
         {message}
       </Typography>
       {action && (

@@ -36,11 +36,7 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => (
             name={ICONS[name as keyof TabRoutes][isSelected ? 1 : 0]}
             tone={tone}
           />
-          <Typography
-            variant="tab"
-            tone={tone}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}>
+          <Typography variant="tab" tone={tone} numberOfLines={1}>
             {name}
           </Typography>
         </Tappable>

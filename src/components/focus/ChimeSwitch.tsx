@@ -17,7 +17,9 @@ const ChimeSwitch = ({isOn, isDisabled, onChange}: ChimeSwitchProps) => {
     <View className="min-h-11 flex-row items-center justify-between">
       <Typography aria-hidden>Chime</Typography>
       <Switch
-        aria-label="Chime"
+        // On a phone a Switch ignores aria-label, and iOS sets it at the top of its row.
+        accessibilityLabel="Chime"
+        className="self-center"
         value={isOn}
         disabled={isDisabled}
         hitSlop={12}

@@ -42,7 +42,7 @@ const TimerPanel = ({timer, settings, onStarted}: TimerPanelProps) => {
         role="heading"
         variant="heading"
         tone="accent"
-        className="mt-2 text-center">
+        className="mx-8 mt-2 text-center">
         {PHASE_LABELS[timer.phase]}
       </Typography>
       <Countdown timer={timer} settings={settings} />

@@ -16,6 +16,7 @@ interface WeekBarsProps {
 const WeekBars = ({today}: WeekBarsProps) => {
   const query = useFocusWeekQuery(today);
   const minutes = query.data?.map(day => day.focusMinutes) ?? [];
+  const total = minutes.reduce((sum, each) => sum + each, 0);
   const most = Math.max(1, ...minutes);
   return (
     <ReadState query={query}>
@@ -25,10 +26,7 @@ const WeekBars = ({today}: WeekBarsProps) => {
             Last 7 days
           </Typography>
           <Typography variant="caption" tone="softInk">
-            {`${countOf(
-              minutes.reduce((a, b) => a + b),
-              'minute',
-            )} of focus`}
+            {`${countOf(total, 'minute')} of focus`}
           </Typography>
           <View className="mt-4 flex-row items-end">
             {week.map(({day, focusMinutes}) => (
@@ -38,10 +36,7 @@ const WeekBars = ({today}: WeekBarsProps) => {
                 role="img"
                 aria-label={`${moment(day).format('dddd')}, ${countOf(focusMinutes, 'minute')}`}
                 className="flex-1 items-center gap-1">
-                <Typography
-                  variant="tab"
-                  tone="softInk"
-                  maxFontSizeMultiplier={1.3}>
+                <Typography variant="tab" tone="softInk">
                   {focusMinutes}
                 </Typography>
                 <View
@@ -55,8 +50,7 @@ const WeekBars = ({today}: WeekBarsProps) => {
                 />
                 <Typography
                   variant="tab"
-                  tone={day === today ? 'ink' : 'softInk'}
-                  maxFontSizeMultiplier={1.3}>
+                  tone={day === today ? 'ink' : 'softInk'}>
                   {moment(day).format('ddd')}
                 </Typography>
               </View>
