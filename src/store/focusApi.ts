@@ -40,7 +40,7 @@ export const focusApi = api
         queryFn: reading(readTimer),
         providesTags: ['Timer'],
       }),
-      getTimerSettings: build.query<TimerSettings, void>({
+      timerSettings: build.query<TimerSettings, void>({
         queryFn: reading(readTimerSettings),
         providesTags: ['TimerSettings'],
       }),
@@ -81,7 +81,7 @@ export const focusApi = api
 
 export const {
   useTimerQuery,
-  useGetTimerSettingsQuery,
+  useTimerSettingsQuery,
   useFocusDayQuery,
   useFocusWeekQuery,
   useFocusHistoryInfiniteQuery,

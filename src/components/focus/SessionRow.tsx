@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {PHASE_LABELS} from '../../types/focus';
 import type {CompletedSession} from '../../types/focus';
+import {dayOf} from '../../utils/localDays';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Typography from '../Typography';
@@ -15,7 +16,11 @@ interface SessionRowProps {
 const SessionRow = ({session, onDelete}: SessionRowProps) => {
   const isFocus = session.phase === 'focus';
   const label = PHASE_LABELS[session.phase];
-  const start = moment(session.startedAt).format('LT');
+  // It is listed under the day that it ended, which a pause may put much later.
+  const isWithinDay = dayOf(session.startedAt) === dayOf(session.endedAt);
+  const start = moment(session.startedAt).format(
+    isWithinDay ? 'LT' : 'MMM D, LT',
+  );
   return (
     <View className="mb-2 flex-row items-center gap-3 rounded-xl bg-surface py-2 pl-4 pr-1">
       <Icon

@@ -1,4 +1,4 @@
-import {useGetTimerSettingsQuery} from '../../store/focusApi';
+import {useTimerSettingsQuery} from '../../store/focusApi';
 import Overlay from '../Overlay';
 import TimerSettingsForm from './TimerSettingsForm';
 
@@ -8,7 +8,7 @@ interface TimerSettingsModalProps {
 
 // The text lives inside the overlay, so a field is never a render behind it.
 const TimerSettingsModal = ({onClose}: TimerSettingsModalProps) => {
-  const {data: settings} = useGetTimerSettingsQuery();
+  const {data: settings} = useTimerSettingsQuery();
   return settings ? (
     <Overlay>
       <TimerSettingsForm settings={settings} onClose={onClose} />

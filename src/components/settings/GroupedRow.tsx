@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useSingleFlight} from '../../hooks/useSingleFlight';
 import Icon from '../Icon';
 import type {IconName} from '../Icon';
 import Tappable from '../Tappable';
@@ -10,18 +11,12 @@ interface GroupedRowProps {
   icon: IconName;
   title: string;
   detail?: string;
-  isDisabled?: boolean;
-  /** Without it the row only informs. */
+  /** Taps are ignored until it resolves. Without it the row only informs. */
   onPress?(): unknown;
 }
 
-const GroupedRow = ({
-  icon,
-  title,
-  detail,
-  isDisabled,
-  onPress,
-}: GroupedRowProps) => {
+const GroupedRow = ({icon, title, detail, onPress}: GroupedRowProps) => {
+  const handlePress = useSingleFlight(() => onPress?.());
   const content = (
     <>
       <Icon name={icon} />
@@ -41,9 +36,8 @@ const GroupedRow = ({
         <Tappable
           aria-label={title}
           accessibilityHint={detail}
-          disabled={isDisabled}
           className={LAYOUT}
-          onPress={() => onPress()}>
+          onPress={handlePress}>
           {content}
           <Icon name="chevron-right" />
         </Tappable>

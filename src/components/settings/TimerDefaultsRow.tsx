@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useGetTimerSettingsQuery} from '../../store/focusApi';
+import {useTimerSettingsQuery} from '../../store/focusApi';
 import TimerSettingsModal from '../focus/TimerSettingsModal';
 import GroupedRow from './GroupedRow';
 
 const TimerDefaultsRow = () => {
   const isReadOnly = useIsReadOnly();
-  const {data: settings} = useGetTimerSettingsQuery();
+  const {data: settings} = useTimerSettingsQuery();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -17,8 +17,7 @@ const TimerDefaultsRow = () => {
           settings &&
           `Focus ${settings.focusMin} min · Breaks ${settings.shortBreakMin} and ${settings.longBreakMin} min`
         }
-        isDisabled={isReadOnly}
-        onPress={() => setIsOpen(true)}
+        onPress={isReadOnly ? undefined : () => setIsOpen(true)}
       />
       {isOpen && <TimerSettingsModal onClose={() => setIsOpen(false)} />}
     </>

@@ -11,7 +11,7 @@ interface AccessWording {
 
 export const describeAccess = (access: Access): AccessWording => {
   const left = `${countOf(access.daysLeft, 'day')} left`;
-  const end = moment(access.endsAt).format('ll');
+  const end = moment(access.endsAt).format('ll [at] LT');
   switch (access.status) {
     case 'trial':
       return {

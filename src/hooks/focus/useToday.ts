@@ -1,7 +1,25 @@
-import {addDays, dayOf, startOfDay} from '../../utils/localDays';
-import {useClockReading} from './useClockReading';
+import {useSyncExternalStore} from 'react';
+import {watchAppActivity} from '../../native/appActivity';
+import {dayOf} from '../../utils/localDays';
 
-const untilMidnight = (now: number) =>
-  Date.parse(startOfDay(addDays(dayOf(now), 1))) - now;
+const MINUTE_MS = 60_000;
 
-export const useToday = () => dayOf(useClockReading(untilMidnight));
+// Midnight falls on a whole minute in every time zone, and the zone may change.
+const watchMinutes = (onMinute: () => void) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const check = () => {
+    clearTimeout(timer);
+    timer = setTimeout(check, MINUTE_MS - (Date.now() % MINUTE_MS));
+    onMinute();
+  };
+  const stopWatching = watchAppActivity(check);
+  check();
+  return () => {
+    clearTimeout(timer);
+    stopWatching();
+  };
+};
+
+/** The local day. Redraws the caller only when that changes. */
+export const useToday = () =>
+  useSyncExternalStore(watchMinutes, () => dayOf(Date.now()));

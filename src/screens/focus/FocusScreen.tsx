@@ -11,7 +11,7 @@ import ReadState from '../../components/ReadState';
 import TabHeader from '../../components/TabHeader';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useStoreDispatch} from '../../hooks/useStore';
-import {useGetTimerSettingsQuery, useTimerQuery} from '../../store/focusApi';
+import {useTimerSettingsQuery, useTimerQuery} from '../../store/focusApi';
 import {prepareAlerts} from '../../store/watchTimer';
 import type {AlertLimit} from '../../types/focus';
 
@@ -20,7 +20,7 @@ const FocusScreen = () => {
   const dispatch = useStoreDispatch();
   const isReadOnly = useIsReadOnly();
   const timerQuery = useTimerQuery();
-  const settingsQuery = useGetTimerSettingsQuery();
+  const settingsQuery = useTimerSettingsQuery();
   const [isAdjusting, setIsAdjusting] = useState(false);
   const [hint, setHint] = useState<AlertLimit>();
 

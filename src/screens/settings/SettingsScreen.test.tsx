@@ -94,3 +94,17 @@ test('a store out of reach is explained, and Retry gets the plans', async () => 
   await press('Retry');
   expect(await screen.findByText('$2.99 a month')).toBeOnTheScreen();
 });
+
+test('in read-only mode the timer defaults are plain text, not a dimmed button', async () => {
+  await renderExpired(SettingsScreen);
+  await screen.findByText('Focus 25 min · Breaks 5 and 15 min');
+  expect(screen.queryByRole('button', {name: 'Timer defaults'})).toBeNull();
+});
+
+test('a double tap on Restore purchases asks the store once', async () => {
+  const {context} = await renderExpired(SettingsScreen);
+  const restore = jest.spyOn(context.billing, 'restore');
+  const row = screen.getByRole('button', {name: 'Restore purchases'});
+  await act(async () => [fireEvent.press(row), fireEvent.press(row)]);
+  expect(restore).toHaveBeenCalledTimes(1);
+});

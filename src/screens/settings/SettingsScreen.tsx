@@ -7,7 +7,6 @@ import RowGroup from '../../components/settings/RowGroup';
 import ThemePicker from '../../components/settings/ThemePicker';
 import TimerDefaultsRow from '../../components/settings/TimerDefaultsRow';
 import TabHeader from '../../components/TabHeader';
-import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useStoreSelector} from '../../hooks/useStore';
 import {
   useExportAllMutation,
@@ -19,7 +18,6 @@ const SettingsScreen = () => {
   const access = useStoreSelector(state => state.access);
   const [restore, {isLoading: isRestoring}] = useRestorePurchasesMutation();
   const [exportAll, {isLoading: isExporting}] = useExportAllMutation();
-  const handleExport = useSingleFlight(exportAll);
 
   return (
     <>
@@ -42,7 +40,6 @@ const SettingsScreen = () => {
             icon="restore"
             title="Restore purchases"
             detail={isRestoring ? 'Asking the store…' : undefined}
-            isDisabled={isRestoring}
             onPress={restore}
           />
         </RowGroup>
@@ -51,8 +48,7 @@ const SettingsScreen = () => {
             icon="export-variant"
             title="Export all data"
             detail={isExporting ? 'Exporting…' : 'Everything, as one JSON file'}
-            isDisabled={isExporting}
-            onPress={handleExport}
+            onPress={exportAll}
           />
         </RowGroup>
         <RowGroup title="About">
