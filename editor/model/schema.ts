@@ -4,11 +4,14 @@ import type {MarkTag} from '../../common/inlineHtml';
 
 const CHARACTERS_PER_ROW = 42;
 const ROW_HEIGHT_EM = 1.5;
+const LINE_PADDING_EM = 0.4;
 
-const countLines = (node: Node): number =>
+/** A guess, which stands for a section until the browser has laid it out. */
+const heightInEm = (node: Node): number =>
   node.isTextblock
-    ? 1
-    : node.children.reduce((sum, child) => sum + countLines(child), 0);
+    ? Math.ceil(node.nodeSize / CHARACTERS_PER_ROW) * ROW_HEIGHT_EM +
+      LINE_PADDING_EM
+    : node.children.reduce((sum, child) => sum + heightInEm(child), 0);
 
 const markSpec = (tag: MarkTag, ...aliases: string[]): MarkSpec => ({
   toDOM: () => [tag, 0],
@@ -26,10 +29,7 @@ export const schema = new Schema({
     section: {
       content: '(line | list | quote)+',
       toDOM: node => {
-        const rows = Math.round(
-          node.nodeSize / CHARACTERS_PER_ROW + countLines(node),
-        );
-        const style = `contain-intrinsic-height: auto ${rows * ROW_HEIGHT_EM}em`;
+        const style = `contain-intrinsic-height: auto ${heightInEm(node)}em`;
         return ['div', {class: 'section', style}, 0];
       },
     },
