@@ -126,6 +126,7 @@ test('acceptance 3: a column is added at the far right, and the last one stays',
   await createBoard(app);
   await app.button('+ Column').tap();
   await submit(app, 'Review', 'Add');
+  await expect(app.button('+ Column')).toBeInViewport({ratio: 1});
   const names = ['To Do', 'In Progress', 'Done', 'Review'];
   for (const [at, name] of names.entries()) {
     await expect(headings).toHaveText(names.slice(at));
@@ -211,7 +212,7 @@ test("a card's fields and tags fit their text on a narrow phone", async ({
   expect((await title.boundingBox()).height).toBeLessThan(50);
   for (const name of ['Title', 'Description', 'Comment']) {
     await field(page, name).fill(
-      'Two coats. '.repeat(name === 'Title' ? 10 : 50),
+      'Two coats. '.repeat(name === 'Description' ? 50 : 10),
     );
     expect(
       await field(page, name).evaluate(

@@ -60,6 +60,8 @@ const CardForm = ({card}: CardFormProps) => {
 
   return (
     <FormScrollView
+      // With no control left in it, a keyboard could not scroll the form.
+      tabIndex={isReadOnly ? 0 : undefined}
       bottomOffset={ABOVE_KEYBOARD}
       keyboardShouldPersistTaps="handled">
       <View className="gap-5 p-4" style={{marginBottom: bottom}}>

@@ -8,10 +8,15 @@ interface CardTextFieldProps extends TextInputProps {
   value: string;
 }
 
-/** A field that grows with its text. Android can't copy from a locked one, so that is plain text. */
+/**
+ * A field that grows with its text. In read-only mode it is plain text, as
+ * Android can't copy from a locked field.
+ */
 const CardTextField = ({className = '', ...props}: CardTextFieldProps) =>
   useIsReadOnly() ? (
-    <Typography selectable className="shrink grow">
+    <Typography
+      selectable
+      className="shrink grow rounded-lg bg-ground px-3 py-2.5">
       {props.value || 'None'}
     </Typography>
   ) : (

@@ -76,7 +76,7 @@ const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
             label="Comment"
             placeholder="Add a comment"
             value={draft}
-            className="min-w-0 flex-1"
+            className="max-h-40 min-w-0 flex-1"
             onChangeText={onDraftChange}
           />
           <IconButton

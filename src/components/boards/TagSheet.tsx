@@ -8,8 +8,8 @@ import type {Card, Tag} from '../../types/boards';
 import Backdrop from '../Backdrop';
 import Button from '../Button';
 import Icon from '../Icon';
-import IconButton from '../IconButton';
 import Overlay from '../Overlay';
+import SheetHeader from '../SheetHeader';
 import Tappable from '../Tappable';
 import Typography from '../Typography';
 import TagChip from './TagChip';
@@ -47,7 +47,7 @@ const TagSheet = ({card, onCreate, onClose}: TagSheetProps) => {
 
   return (
     <Overlay>
-      <Backdrop title="Tags" onClose={onClose} onPress={onClose}>
+      <Backdrop onClose={onClose} onPress={onClose}>
         <BottomSheet
           accessible={false}
           snapPoints={SNAP_POINTS}
@@ -63,18 +63,10 @@ const TagSheet = ({card, onCreate, onClose}: TagSheetProps) => {
           <View
             role="dialog"
             aria-label="Tags"
-            className="flex-1 rounded-t-[20px] bg-surface pt-2">
-            <View className="flex-row items-center border-b border-line pb-2 pl-5 pr-2">
-              <Typography
-                role="heading"
-                variant="name"
-                numberOfLines={1}
-                className="flex-1">
-                Tags
-              </Typography>
+            className="flex-1 rounded-t-[20px] bg-surface">
+            <SheetHeader title="Tags" onClose={onClose}>
               <Button label="New tag" kind="plain" onPress={onCreate} />
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </View>
+            </SheetHeader>
             <BottomSheetFlatList
               data={card.boardTags}
               renderItem={renderTag}
