@@ -122,6 +122,12 @@ test('timer settings stay above the keyboard, and a tap outside closes them unle
   await page.getByLabel('Long break every').fill('1');
   await app.button('Save').tap();
   await expect(page.getByRole('alert')).toHaveCount(2);
+  await expect
+    .poll(async () => {
+      const {y, height} = await page.getByRole('dialog').boundingBox();
+      return y + height;
+    })
+    .toBeCloseTo(844, 0);
   await page.setViewportSize({width: 390, height: 508});
   await expect
     .poll(async () => (await page.getByRole('dialog').boundingBox()).y)

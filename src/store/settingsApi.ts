@@ -18,7 +18,7 @@ import type {Store} from './createStore';
 import {getDrafts} from './editorDrafts';
 import {reading, writing} from './serviceCalls';
 import {themeChosen} from './themeSlice';
-import {showToast} from './toastsSlice';
+import {dismissNotices, showToast} from './toastsSlice';
 
 const EXPORT_FAILED_MESSAGE = "Couldn't export. Free some space and try again.";
 
@@ -55,6 +55,7 @@ export const {
     }),
     subscribe: build.mutation<void, string>({
       queryFn: dispatching(async (context, dispatch, productId) => {
+        dispatch(dismissNotices());
         if (await subscribe(context, productId)) {
           await dispatch(refreshAccess());
           dispatch(showToast({message: 'Your subscription is active.'}));
@@ -63,6 +64,7 @@ export const {
     }),
     restorePurchases: build.mutation<void, void>({
       queryFn: dispatching(async (context, dispatch) => {
+        dispatch(dismissNotices());
         const message = (await restorePurchases(context))
           ? 'Your subscription is restored.'
           : 'No active subscription was found.';

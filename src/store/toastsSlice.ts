@@ -30,7 +30,9 @@ export const toastsSlice = createSlice({
     },
     dismissToast: (toasts, {payload: id}: PayloadAction<string>) =>
       toasts.filter(toast => toast.id !== id),
+    /** For a new attempt, whose outcome may contradict the last. Undo stays. */
+    dismissNotices: toasts => toasts.filter(toast => toast.action),
   },
 });
 
-export const {showToast, dismissToast} = toastsSlice.actions;
+export const {showToast, dismissToast, dismissNotices} = toastsSlice.actions;

@@ -29,6 +29,8 @@ const FormSheet = ({title, isEdited, onClose, children}: FormSheetProps) => {
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
+        // Adds no spare height below, which a browser would scroll into view.
+        overDragResistanceFactor={0}
         // The library's own parts announce themselves as sliders.
         accessible={false}
         accessibilityRole={null}

@@ -108,3 +108,14 @@ test('a double tap on Restore purchases asks the store once', async () => {
   await act(async () => [fireEvent.press(row), fireEvent.press(row)]);
   expect(restore).toHaveBeenCalledTimes(1);
 });
+
+test("the store's latest answer replaces the one that it contradicts", async () => {
+  const {store} = await renderExpired(SubscriptionScreen);
+  await screen.findByText('Yearly');
+  await press('Restore');
+  expect(toasts(store)).toEqual(['No active subscription was found.']);
+  await press('Subscribe');
+  expect(toasts(store)).toEqual(['Your subscription is active.']);
+  await press('Restore');
+  expect(toasts(store)).toEqual(['Your subscription is restored.']);
+});
