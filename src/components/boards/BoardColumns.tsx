@@ -6,7 +6,7 @@ import {BoardGeometry} from '../../hooks/boards/BoardGeometry';
 import {useCardDrag} from '../../hooks/boards/useCardDrag';
 import {useCardSteps} from '../../hooks/boards/useCardSteps';
 import {useScroller} from '../../hooks/boards/useScroller';
-import {useToday} from '../../hooks/focus/useToday';
+import {useToday} from '../../hooks/useToday';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useAddColumnMutation, useMoveCardMutation} from '../../store/boardsApi';
 import {MAX_COLUMNS, columnNameSchema} from '../../types/boards';

@@ -1,11 +1,12 @@
 import {memo} from 'react';
+import {useFormatWhen} from '../../hooks/useFormatWhen';
 import type {BoardSummary} from '../../types/boards';
 import {countOf} from '../../utils/countOf';
-import {formatWhen} from '../../utils/formatWhen';
 import RecordRow from '../RecordRow';
 import type {RowProps} from '../RecordRow';
 
 const BoardRow = (props: RowProps<BoardSummary>) => {
+  const formatWhen = useFormatWhen();
   const {cardCount, updatedAt} = props.item;
   return (
     <RecordRow

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {Dispatch, SetStateAction} from 'react';
 import {View} from 'react-native';
+import {useFormatWhen} from '../../hooks/useFormatWhen';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {deleteAction} from '../../native/deleteAction';
@@ -10,7 +11,6 @@ import {
 } from '../../store/boardsApi';
 import {commentSchema} from '../../types/boards';
 import type {Card, Comment} from '../../types/boards';
-import {formatWhen} from '../../utils/formatWhen';
 import ConfirmModal from '../ConfirmModal';
 import IconButton from '../IconButton';
 import Tappable from '../Tappable';
@@ -25,6 +25,7 @@ interface CommentThreadProps {
 }
 
 const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
+  const formatWhen = useFormatWhen();
   const isReadOnly = useIsReadOnly();
   const [add] = useAddCommentMutation();
   const [remove] = useDeleteCommentMutation();

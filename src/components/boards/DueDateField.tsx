@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useToday} from '../../hooks/focus/useToday';
+import {useToday} from '../../hooks/useToday';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {usePalette} from '../../hooks/usePalette';
 import DatePicker, {IS_DATE_DIALOG} from '../../native/DatePicker';

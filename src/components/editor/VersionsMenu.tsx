@@ -1,5 +1,5 @@
+import {useFormatWhen} from '../../hooks/useFormatWhen';
 import {useVersionsQuery} from '../../store/pagesApi';
-import {formatWhen} from '../../utils/formatWhen';
 import MenuModal from '../MenuModal';
 import SheetModal from '../SheetModal';
 import Typography from '../Typography';
@@ -13,6 +13,7 @@ interface VersionsMenuProps {
 }
 
 const VersionsMenu = ({pageId, onChoose, onClose}: VersionsMenuProps) => {
+  const formatWhen = useFormatWhen();
   const {data: versions, error} = useVersionsQuery(pageId);
 
   if (error || versions?.length === 0) {

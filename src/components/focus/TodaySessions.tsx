@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useToday} from '../../hooks/focus/useToday';
+import {useToday} from '../../hooks/useToday';
 import {useFocusDayQuery} from '../../store/focusApi';
 import ReadState from '../ReadState';
 import Typography from '../Typography';

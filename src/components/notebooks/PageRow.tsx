@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useIsPageUnsaved} from '../../hooks/editor/useDrafts';
+import {useFormatWhen} from '../../hooks/useFormatWhen';
 import type {PageSummary} from '../../types/notebooks';
-import {formatWhen} from '../../utils/formatWhen';
 import ListRow from '../ListRow';
 import Typography from '../Typography';
 import OptionsButton from '../OptionsButton';
@@ -23,6 +23,7 @@ const PageRow = ({
   onOptions,
   onDrag,
 }: PageRowProps) => {
+  const formatWhen = useFormatWhen();
   const {label, preview, updatedAt, deletedAt} = page;
   const isUnsaved = useIsPageUnsaved(page.id);
   return (

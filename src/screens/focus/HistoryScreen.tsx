@@ -8,7 +8,7 @@ import DayHeading from '../../components/focus/DayHeading';
 import SessionRow from '../../components/focus/SessionRow';
 import WeekBars from '../../components/focus/WeekBars';
 import ReadState from '../../components/ReadState';
-import {useToday} from '../../hooks/focus/useToday';
+import {useToday} from '../../hooks/useToday';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {
   useDeleteSessionMutation,

@@ -6,6 +6,7 @@ import PageReader from '../../components/editor/PageReader';
 import EmptyState from '../../components/EmptyState';
 import ReadState from '../../components/ReadState';
 import Typography from '../../components/Typography';
+import {useFormatWhen} from '../../hooks/useFormatWhen';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useStoreDispatch} from '../../hooks/useStore';
@@ -16,9 +17,9 @@ import {
   useVersionsQuery,
 } from '../../store/pagesApi';
 import {showToast} from '../../store/toastsSlice';
-import {formatWhen} from '../../utils/formatWhen';
 
 const PageVersionScreen = ({navigation, route}: ScreenProps<'PageVersion'>) => {
+  const formatWhen = useFormatWhen();
   const {pageId, versionId} = route.params;
   const dispatch = useStoreDispatch();
   const {bottom} = useSafeAreaInsets();

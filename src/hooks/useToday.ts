@@ -1,6 +1,6 @@
 import {useSyncExternalStore} from 'react';
-import {watchAppActivity} from '../../native/appActivity';
-import {dayOf} from '../../utils/localDays';
+import {watchAppActivity} from '../native/appActivity';
+import {dayOf} from '../utils/localDays';
 
 const MINUTE_MS = 60_000;
 

@@ -1,5 +1,5 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {changeAppState} from '../../../test/fakes/appState';
+import {changeAppState} from '../../test/fakes/appState';
 import {useToday} from './useToday';
 
 jest.useFakeTimers();
