@@ -1,8 +1,7 @@
 import {z} from 'zod';
 import {colorSchema} from './colors';
 import type {ColorName} from './colors';
-import {requiredLine} from './line';
-import {boundedText, requiredText} from './text';
+import {boundedText, requiredLine, requiredText} from './text';
 
 export const MAX_COLUMNS = 20;
 

@@ -3,14 +3,14 @@ import type {TextRange} from '../../common/foldText';
 import type {Place} from '../../common/syncMessages';
 import {colorSchema} from './colors';
 import type {ColorName} from './colors';
-import {requiredText, trimmedText} from './text';
+import {optionalLine, requiredLine} from './text';
 
-export const notebookNameSchema = requiredText('Name', 60);
+export const notebookNameSchema = requiredLine('Name', 60);
 export const notebookSchema = z.object({
   name: notebookNameSchema,
   color: colorSchema,
 });
-export const pageTitleSchema = trimmedText('Title', 120);
+export const pageTitleSchema = optionalLine('Title', 120);
 
 export interface Notebook {
   id: string;

@@ -17,13 +17,26 @@ export const boundedText = (label: string, max: number) =>
       }
     });
 
-/** Trimmed text of at most `max` code points. */
-export const trimmedText = (label: string, max: number) =>
-  z.string().trim().pipe(boundedText(label, max));
+/** Makes a space of each line break, with the blanks around it. */
+export const onOneLine = (text: string) =>
+  text.replace(/\s+/g, blanks =>
+    /[\r\n\u2028\u2029]/.test(blanks) ? ' ' : blanks,
+  );
 
 /** Trimmed text of 1 to `max` code points. */
 export const requiredText = (label: string, max: number) =>
-  trimmedText(label, max).refine(
-    text => /[^\s\u200b-\u200f\u2060]/.test(text),
-    `${label} can't be blank.`,
-  );
+  z
+    .string()
+    .trim()
+    .pipe(boundedText(label, max))
+    .refine(
+      text => /[^\s\u200b-\u200f\u2060]/.test(text),
+      `${label} can't be blank.`,
+    );
+
+/** Trimmed text on one line. Android's one-line fields keep pasted breaks, unseen. */
+export const optionalLine = (label: string, max: number) =>
+  z.string().overwrite(onOneLine).trim().pipe(boundedText(label, max));
+
+export const requiredLine = (label: string, max: number) =>
+  z.string().overwrite(onOneLine).pipe(requiredText(label, max));

@@ -11,7 +11,7 @@ import {
 } from '../../store/boardsApi';
 import {cardTitleSchema, descriptionSchema} from '../../types/boards';
 import type {Card} from '../../types/boards';
-import {onOneLine} from '../../types/line';
+import {onOneLine} from '../../types/text';
 import ConfirmModal from '../ConfirmModal';
 import LeaveGuard from '../LeaveGuard';
 import Tappable from '../Tappable';

@@ -3,6 +3,7 @@ import {useSessionField} from '../../hooks/editor/useEditorSession';
 import {useFieldFocus} from '../../hooks/editor/useFieldFocus';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import type {EditorSession} from '../../services/editor/EditorSession';
+import {onOneLine} from '../../types/text';
 import TextField from '../TextField';
 import Typography from '../Typography';
 
@@ -12,9 +13,6 @@ const typeFor = (title: string) =>
   title.length > 36
     ? 'my-2.5 max-h-[75px] py-0 text-[20px] leading-[25px]'
     : 'max-h-[95px] py-2.5 text-[27px] leading-[33px]';
-
-const onOneLine = (text: string) =>
-  text.replace(/[ \t]*[\r\n\u2028\u2029]\s*/g, ' ');
 
 interface TitleFieldProps {
   session: EditorSession;

@@ -6,6 +6,7 @@ import {
   tagNameSchema,
 } from './boards';
 import {checklistNameSchema, itemTextSchema} from './checklists';
+import {notebookNameSchema, pageTitleSchema} from './notebooks';
 
 const PASTED = '\nOat \r\n\r\n\tmilk\u2028and  🥛\n';
 
@@ -17,6 +18,8 @@ test.each(
     tagNameSchema,
     checklistNameSchema,
     itemTextSchema,
+    notebookNameSchema,
+    pageTitleSchema,
   }),
 )('%s puts pasted lines on one', (_name, schema) => {
   expect(schema.parse(PASTED)).toBe('Oat milk and  🥛');
