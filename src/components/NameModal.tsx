@@ -59,7 +59,7 @@ const NameForm = ({
           label={fieldLabel}
           value={name}
           autoFocus
-          selectTextOnFocus={name === initialName}
+          selectTextOnFocus={name !== '' && name === initialName}
           returnKeyType="done"
           submitBehavior="submit"
           onChangeText={setName}

@@ -3,7 +3,8 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
-import {fromDueDate, toDueDate} from '../utils/dueDates';
+import {fromDueDate} from '../utils/dueDates';
+import {dayOf} from '../utils/localDays';
 
 export interface DatePickerProps {
   /** A local YYYY-MM-DD. */
@@ -24,7 +25,7 @@ const DateDialog = ({value, onChange, onClose}: DatePickerProps) => {
       value: fromDueDate(value),
       onValueChange: (_event, date) => {
         onClose();
-        onChange(toDueDate(date));
+        onChange(dayOf(date));
       },
       onDismiss: onClose,
       onError: onClose,
@@ -40,7 +41,7 @@ const Calendar = ({value, isDark, onChange}: DatePickerProps) => (
     display="inline"
     themeVariant={isDark ? 'dark' : 'light'}
     value={fromDueDate(value)}
-    onValueChange={(_event, date) => onChange(toDueDate(date))}
+    onValueChange={(_event, date) => onChange(dayOf(date))}
   />
 );
 

@@ -1,8 +1,4 @@
 import moment from 'moment';
-import {dayOf} from './localDays';
-
-/** A due date is stored as a local day. */
-export const toDueDate = dayOf;
 
 /** Local noon, which exists even on a day whose midnight a clock change skips. */
 export const fromDueDate = (dueDate: string) =>

@@ -13,7 +13,7 @@ import type {Notebook, NotebookContents} from '../../types/notebooks';
 import {countOf} from '../../utils/countOf';
 import ColorPicker from '../ColorPicker';
 import RecordMenu from '../RecordMenu';
-import type {MenuStep} from '../RecordMenu';
+import type {MenuSteps} from '../RecordMenu';
 import SheetModal from '../SheetModal';
 
 const describeLoss = (contents?: NotebookContents) => {
@@ -33,19 +33,17 @@ const describeLoss = (contents?: NotebookContents) => {
   return `It holds ${countOf(pages, 'page')}${deleted}${unsaved}. This can't be undone.`;
 };
 
-export interface NotebookDialog {
+interface NotebookMenuProps extends MenuSteps {
   notebook: Notebook;
-  step: MenuStep;
-}
-
-interface NotebookMenuProps {
-  dialog: NotebookDialog;
-  onChange(dialog: NotebookDialog | undefined): void;
   onDeleted?(): void;
 }
 
-const NotebookMenu = ({dialog, onChange, onDeleted}: NotebookMenuProps) => {
-  const {notebook, step} = dialog;
+const NotebookMenu = ({
+  notebook,
+  step,
+  onStep,
+  onDeleted,
+}: NotebookMenuProps) => {
   const {id} = notebook;
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
@@ -54,17 +52,15 @@ const NotebookMenu = ({dialog, onChange, onDeleted}: NotebookMenuProps) => {
   const [rename] = useRenameNotebookMutation();
   const [recolor] = useRecolorNotebookMutation();
   const [remove] = useDeleteNotebookMutation();
-  const handleStep = (next?: MenuStep) =>
-    onChange(next && {notebook, step: next});
 
   if (step === 'recolor') {
     return (
-      <SheetModal title="Colour" onClose={() => handleStep()}>
+      <SheetModal title="Colour" onClose={() => onStep(undefined)}>
         <View className="px-5 py-3">
           <ColorPicker
             value={notebook.color}
             onChange={color => {
-              handleStep();
+              onStep(undefined);
               recolor({id, color});
             }}
           />
@@ -81,7 +77,7 @@ const NotebookMenu = ({dialog, onChange, onDeleted}: NotebookMenuProps) => {
         !isReadOnly && {
           label: 'Change colour',
           icon: 'palette-outline',
-          onPress: () => handleStep('recolor'),
+          onPress: () => onStep('recolor'),
         },
         {
           label: 'Deleted pages',
@@ -91,7 +87,7 @@ const NotebookMenu = ({dialog, onChange, onDeleted}: NotebookMenuProps) => {
       ]}
       warning={describeLoss(contents)}
       step={step}
-      onStep={handleStep}
+      onStep={onStep}
       onRename={name => rename({id, name})}
       onDelete={() => remove(id)}
       onDeleted={onDeleted}

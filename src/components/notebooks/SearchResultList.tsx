@@ -38,8 +38,6 @@ const SearchResultList = ({typed}: SearchResultListProps) => {
             windowSize={LIST_WINDOW}
             keyExtractor={result => result.pageId}
             keyboardShouldPersistTaps="handled"
-            // The last results lie under the keyboard.
-            keyboardDismissMode="on-drag"
             contentContainerClassName="px-4 py-3"
             renderItem={({item}) => (
               <SearchResultRow result={item} query={query} />

@@ -4,9 +4,9 @@ import BackHeader from '../../components/BackHeader';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import NotebookMenu from '../../components/notebooks/NotebookMenu';
-import type {NotebookDialog} from '../../components/notebooks/NotebookMenu';
 import PageList from '../../components/notebooks/PageList';
 import ReadState from '../../components/ReadState';
+import type {MenuStep} from '../../components/RecordMenu';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import type {ScreenProps} from '../../navigation/routes';
@@ -19,7 +19,7 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
   const {data: notebook} = useNotebookQuery(notebookId);
   const query = usePagesQuery(notebookId);
   const [addPage] = useAddPageMutation();
-  const [dialog, setDialog] = useState<NotebookDialog>();
+  const [step, setStep] = useState<MenuStep>();
 
   const handleAdd = useSingleFlight(async () => {
     // The second tap of a double tap can land while the editor slides in.
@@ -45,7 +45,7 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
         <IconButton
           icon="dots-vertical"
           label="Notebook menu"
-          onPress={() => notebook && setDialog({notebook, step: 'menu'})}
+          onPress={() => setStep('menu')}
         />
       </BackHeader>
       <ReadState query={query}>
@@ -66,10 +66,11 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
           )
         }
       </ReadState>
-      {dialog && (
+      {notebook && step && (
         <NotebookMenu
-          dialog={dialog}
-          onChange={setDialog}
+          notebook={notebook}
+          step={step}
+          onStep={setStep}
           onDeleted={navigation.goBack}
         />
       )}

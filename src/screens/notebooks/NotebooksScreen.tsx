@@ -48,11 +48,8 @@ const NotebooksScreen = () => {
         top={count > 0 && <SearchField value={search} onChange={setSearch} />}
         replacement={typed !== '' && <SearchResultList typed={typed} />}
         Row={NotebookRow}
-        renderMenu={(notebook, {step, onStep}) => (
-          <NotebookMenu
-            dialog={{notebook, step}}
-            onChange={dialog => onStep(dialog?.step)}
-          />
+        renderMenu={(notebook, steps) => (
+          <NotebookMenu notebook={notebook} {...steps} />
         )}
         onCreate={(name, color) => create({name, color})}
         onOpen={handleOpen}
