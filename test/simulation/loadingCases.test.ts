@@ -110,6 +110,19 @@ describe('the web view', () => {
     expect(phone.commits).toBe(0);
   });
 
+  test('that dies in the background gets its 10 seconds after the return', async () => {
+    const phone = await startEditing('<p>A</p>');
+    phone.route = () => [];
+    phone.drafts.setAppActive(false);
+    phone.killView();
+    await wait(60_000);
+    phone.drafts.setAppActive(true);
+    await wait(9000);
+    expect(phone.screen().phase).toBe('loading');
+    await wait(1000);
+    expect(phone.screen().phase).toBe('failed');
+  });
+
   test.each([
     ['never answers', () => wait(10_000)],
     ['reports an error', phone => phone.view.handle.failed()],

@@ -108,11 +108,11 @@ export const createWitness = () => {
     judge: (phone, {isFair, isActive, isSoundSince}) => {
       const now = Date.now();
       const screen = phone.session?.getSnapshot();
-      const {statuses} = phone.drafts.getSnapshot();
+      const pending = phone.drafts.readUnsaved();
       const isShownSaved = ({pageId}) =>
         screen?.pageId === pageId
           ? screen.status === 'saved'
-          : !statuses[pageId];
+          : !pending.some(draft => draft.pageId === pageId);
       const isOnSoundDisk = text => text.typedAt >= isSoundSince;
 
       expectStored(

@@ -18,8 +18,6 @@ export interface DraftEvents {
 }
 
 export interface DraftsSnapshot {
-  /** A page that is not listed is saved. */
-  statuses: Record<string, SaveStatus>;
   unsavedPageIds: readonly string[];
 }
 
@@ -52,20 +50,13 @@ export const createDraftStore = (
     [...entries.values()].flatMap(({draft}) =>
       draft && !draft.isGone ? [draft] : [],
     );
-  const pendingDrafts = () =>
-    allDrafts().filter(draft => draft.status !== 'saved');
+  const tellWatchers = () => watchers.forEach(watcher => watcher());
 
-  const snapshots = createSnapshots((): DraftsSnapshot => {
-    const pending = pendingDrafts();
-    return {
-      statuses: Object.fromEntries(
-        pending.map(draft => [draft.pageId, draft.status]),
-      ),
-      unsavedPageIds: pending
-        .filter(draft => draft.status === 'unsaved')
-        .map(draft => draft.pageId),
-    };
-  });
+  const snapshots = createSnapshots((): DraftsSnapshot => ({
+    unsavedPageIds: allDrafts()
+      .filter(draft => draft.status === 'unsaved')
+      .map(draft => draft.pageId),
+  }));
 
   const dropIfSpent = (pageId: string) => {
     const entry = entries.get(pageId);
@@ -79,7 +70,7 @@ export const createDraftStore = (
     isAppActive: () => isActive,
     onChange: draft => {
       dropIfSpent(draft.pageId);
-      watchers.forEach(watcher => watcher());
+      tellWatchers();
       snapshots.refresh();
     },
     onSaved: draft => events.onSaved(draft.pageId),
@@ -147,14 +138,17 @@ export const createDraftStore = (
     setAppActive: (isNowActive: boolean) => {
       isActive = isNowActive;
       flushAll();
+      tellWatchers();
     },
 
     readUnsaved: () =>
-      pendingDrafts().map(({pageId, typedTitle, html}) => ({
-        pageId,
-        title: typedTitle.trim(),
-        html,
-      })),
+      allDrafts()
+        .filter(draft => draft.status !== 'saved')
+        .map(({pageId, typedTitle, html}) => ({
+          pageId,
+          title: typedTitle.trim(),
+          html,
+        })),
 
     /** Rejects if it is refused. A failed write stays in the draft and is retried. */
     renamePage: async (pageId: string, input: string) => {
@@ -183,8 +177,9 @@ export const createDraftStore = (
 
     // The rest is for editor sessions.
     hold,
+    isAppActive: owner.isAppActive,
     nextLoadId: () => ++lastId,
-    /** Unlike `subscribe`, tells of every change to any draft. */
+    /** Unlike `subscribe`, tells of every change to a draft or the app's activity. */
     watch: (watcher: () => void) => {
       watchers.add(watcher);
       return () => {

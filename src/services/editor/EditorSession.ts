@@ -80,7 +80,8 @@ export const createEditorSession = (
       link?.show(wanted.draft);
     }
     const phase = readPhase();
-    if (phase === 'loading' && wanted) {
+    // A phone loads nothing in the background, so that time must not count.
+    if (phase === 'loading' && wanted && drafts.isAppActive()) {
       loadTimer ??= setTimeout(fail, LOAD_TIMEOUT_MS);
     } else {
       stopLoadTimer();
