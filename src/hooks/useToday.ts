@@ -4,7 +4,7 @@ import {dayOf} from '../utils/localDays';
 
 const MINUTE_MS = 60_000;
 
-// Midnight falls on a whole minute in every time zone, and the zone may change.
+// Midnight falls on a whole minute in every time zone.
 const watchMinutes = (onMinute: () => void) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const check = () => {

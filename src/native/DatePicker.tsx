@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
-import {fromDueDate} from '../utils/dueDates';
+import {toPickerProps} from '../utils/dueDates';
 import {dayOf} from '../utils/localDays';
 
 export interface DatePickerProps {
@@ -22,7 +22,7 @@ const DateDialog = ({value, onChange, onClose}: DatePickerProps) => {
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: fromDueDate(value),
+      ...toPickerProps(value),
       onValueChange: (_event, date) => {
         onClose();
         onChange(dayOf(date));
@@ -40,7 +40,7 @@ const Calendar = ({value, isDark, onChange}: DatePickerProps) => (
     mode="date"
     display="inline"
     themeVariant={isDark ? 'dark' : 'light'}
-    value={fromDueDate(value)}
+    {...toPickerProps(value)}
     onValueChange={(_event, date) => onChange(dayOf(date))}
   />
 );

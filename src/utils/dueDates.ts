@@ -1,8 +1,15 @@
 import moment from 'moment';
 
-/** Local noon, which exists even on a day whose midnight a clock change skips. */
-export const fromDueDate = (dueDate: string) =>
-  moment(dueDate).hour(12).toDate();
+/**
+ * A due date as a native picker takes it: local noon, and a zone with our own
+ * offset. Hermes keeps the zone that it started in, and the phone may have left it.
+ */
+export const toPickerProps = (dueDate: string) => {
+  const value = moment(dueDate).hour(12).toDate();
+  // These names count hours behind Greenwich, as `getTimezoneOffset` does.
+  const hours = Math.round(value.getTimezoneOffset() / 60);
+  return {value, timeZoneName: `Etc/GMT${hours < 0 ? '' : '+'}${hours}`};
+};
 
 export const formatDueDate = (dueDate: string, today: string) => {
   const day = moment(dueDate);
