@@ -9,18 +9,12 @@ interface ConfirmModalProps {
   title: string;
   message: string;
   actionLabel: string;
-  isDestructive?: boolean;
   /** Return the mutation's promise: the dialog stays if it fails. */
   onConfirm(): unknown;
   onClose(): void;
 }
 
-const ConfirmModal = ({
-  message,
-  isDestructive = true,
-  onConfirm,
-  ...frame
-}: ConfirmModalProps) => {
+const ConfirmModal = ({message, onConfirm, ...frame}: ConfirmModalProps) => {
   useEffect(dismissKeyboard, []);
 
   const handleAction = async () => {
@@ -31,10 +25,7 @@ const ConfirmModal = ({
 
   return (
     <Overlay>
-      <DialogFrame
-        {...frame}
-        isDestructive={isDestructive}
-        onAction={handleAction}>
+      <DialogFrame {...frame} isDestructive onAction={handleAction}>
         <Typography tone="softInk">{message}</Typography>
       </DialogFrame>
     </Overlay>

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {READ_ONLY_MESSAGE} from '../services/write';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Typography from './Typography';
@@ -16,7 +17,7 @@ const ReadOnlyBanner = () => {
         variant="caption"
         maxFontSizeMultiplier={1.4}
         className="flex-1">
-        Read-only. Subscribe to make changes.
+        {READ_ONLY_MESSAGE}
       </Typography>
       <Icon name="chevron-right" tone="ink" />
     </Tappable>

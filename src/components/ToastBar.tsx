@@ -8,19 +8,21 @@ import {SHADOWS} from '../theme/shadows';
 import Tappable from './Tappable';
 import Typography from './Typography';
 
+const SHOWN_MS = 5000;
+
 interface ToastBarProps {
   toast: Toast;
 }
 
 const ToastBar = ({toast}: ToastBarProps) => {
-  const {id, message, durationMs, action} = toast;
+  const {id, message, action} = toast;
   const dispatch = useStoreDispatch();
 
   useEffect(() => {
     announce(message);
-    const timer = setTimeout(() => dispatch(dismissToast(id)), durationMs);
+    const timer = setTimeout(() => dispatch(dismissToast(id)), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, durationMs, id, message]);
+  }, [dispatch, id, message]);
 
   return (
     <View

@@ -4,7 +4,7 @@ import type {Execute, SqlRow, SqlValue, Statement} from './transaction';
 export interface Connection {
   /** One statement outside a transaction: a read or a pragma. */
   query<Row = SqlRow>(sql: string, params?: SqlValue[]): Promise<Row[]>;
-  transact(statements: readonly Statement[]): Promise<SqlRow[][]>;
+  transact(statements: readonly Statement[]): Promise<void>;
 }
 
 /** A connection whose work is done before each call returns. */

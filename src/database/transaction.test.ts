@@ -17,10 +17,9 @@ beforeEach(async () => {
   );
 });
 
-test('a transaction returns the rows of each statement', async () => {
-  expect(
-    await db.transact([insert('a'), {sql: 'SELECT body FROM notes'}]),
-  ).toEqual([[], [{body: 'a'}]]);
+test('a transaction commits each statement in order', async () => {
+  await db.transact([insert('a'), insert('b')]);
+  expect(await bodies()).toEqual(['a', 'b']);
 });
 
 test('a full disk rolls everything back and keeps its own error', async () => {

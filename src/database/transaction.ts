@@ -18,22 +18,20 @@ export type Execute = (
 
 export const NO_ROW_CHANGED = 'The record no longer exists.';
 
-/** Runs all of the statements or none, and returns the rows of each. */
+/** Runs all of the statements or none. */
 export const runTransaction = (
   execute: Execute,
   statements: readonly Statement[],
-): SqlRow[][] => {
+): void => {
   execute('BEGIN IMMEDIATE');
   try {
-    const results = statements.map(({sql, params, mustChange}) => {
-      const {rows, changes} = execute(sql, params);
+    for (const {sql, params, mustChange} of statements) {
+      const {changes} = execute(sql, params);
       if (mustChange && changes === 0) {
         throw new Error(NO_ROW_CHANGED);
       }
-      return rows;
-    });
+    }
     execute('COMMIT');
-    return results;
   } catch (error) {
     try {
       execute('ROLLBACK');

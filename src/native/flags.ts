@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {themePreferenceSchema} from '../types/theme';
 import type {ThemePreference} from '../types/theme';
 
-// The only two things kept outside the database. Neither is worth failing for:
-// the theme falls back to the database's, which also decides the trial.
+// The only two things kept outside the database. An unreadable theme falls back
+// to the database's, and the database alone decides the trial.
 const THEME = 'theme';
 const HAS_LAUNCHED = 'hasLaunched';
 

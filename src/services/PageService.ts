@@ -39,7 +39,7 @@ export const listDeletedPages = (context: ServiceContext, notebookId: string) =>
     [notebookId],
   );
 
-export const readPageSummary = async (
+const readPageSummary = async (
   context: ServiceContext,
   pageId: string,
 ): Promise<PageSummary | null> => {

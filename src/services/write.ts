@@ -38,7 +38,7 @@ export const checkChange = async <Value>(
 };
 
 /**
- * The one way to change the database: check the input, check access, run one
+ * The one way to change content or settings: check the input, check access, run one
  * transaction. Rejects with a Refusal, or with SQLite's error once rolled back.
  */
 export const write = <Value>(

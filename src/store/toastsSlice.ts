@@ -1,24 +1,19 @@
 import {createSlice, nanoid} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 
-const DEFAULT_DURATION_MS = 5000;
-
 export interface Toast {
   id: string;
   message: string;
-  durationMs: number;
   action?: {label: string; onPress(): unknown};
 }
-
-type ToastRequest = Pick<Toast, 'message' | 'action'> & {durationMs?: number};
 
 export const toastsSlice = createSlice({
   name: 'toasts',
   initialState: [] as Toast[],
   reducers: {
     showToast: {
-      prepare: (request: ToastRequest) => ({
-        payload: {id: nanoid(), durationMs: DEFAULT_DURATION_MS, ...request},
+      prepare: (request: Omit<Toast, 'id'>) => ({
+        payload: {id: nanoid(), ...request},
       }),
       // A repeated notice replaces itself, but each Undo stands on its own.
       reducer: (toasts, {payload}: PayloadAction<Toast>) => [

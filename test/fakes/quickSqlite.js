@@ -18,7 +18,7 @@ let current;
 let path;
 
 // The file is reopened on demand, so that each test can start without one.
-export const sqliteHandle = () => {
+const sqliteHandle = () => {
   if (!current) {
     current = new Sqlite(path);
     current.pragma('foreign_keys = OFF');

@@ -45,9 +45,8 @@ export const startPhone = async (pageHtmls, observer = {}) => {
     if (phone.writeDelay) {
       await sleep(phone.writeDelay);
     }
-    const rows = await disk.transact(statements);
+    await disk.transact(statements);
     phone.commits += 1;
-    return rows;
   };
 
   const send = (message, read, deliver) => {
