@@ -49,7 +49,7 @@ const verify = async () => {
   await run({name: 'Editor page', command: 'npm run -s build:editor'});
   console.log('\nRunning the bundles, Jest, tsc, ESLint and Prettier…');
   await runTogether([
-    {name: 'Phone bundles', command: 'npm run -s bundle'},
+    {name: 'Phone bundles', command: 'npx tsx scripts/bundlePhones.ts'},
     {name: 'Jest', command: 'npx jest --maxWorkers 2'},
     {name: 'Phone projects', command: 'npx tsx scripts/checkPhoneProjects.ts'},
     {name: 'Types', command: 'npm run -s typecheck'},
