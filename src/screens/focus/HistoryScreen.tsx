@@ -50,6 +50,8 @@ const HistoryScreen = () => {
           pages[0].days.length > 0 ? (
             <FlatList
               data={rowsOf(pages)}
+              // Read-only, it holds no control for a keyboard to scroll it by.
+              tabIndex={0}
               keyExtractor={keyOf}
               renderItem={renderRow}
               contentContainerClassName="p-4"
