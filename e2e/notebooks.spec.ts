@@ -4,7 +4,7 @@ import {ESSAY} from './support/prose';
 
 const FORMATTED = /\{(\w+)\|(.*?)\}/;
 
-test('a bold word on page 2 is still bold after a relaunch', async ({
+test('acceptance 6: a bold word on page 2 is still bold after a relaunch', async ({
   app,
   page,
 }) => {
