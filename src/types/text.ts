@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {storable} from '../../common/storable';
+import {countOf} from '../utils/countOf';
 
 /** Text of at most `max` code points, kept as typed. */
 export const boundedText = (label: string, max: number) =>
@@ -9,10 +10,9 @@ export const boundedText = (label: string, max: number) =>
     .superRefine((text, context) => {
       const over = Array.from(text).length - max;
       if (over > 0) {
-        const amount = over === 1 ? '1 character' : `${over} characters`;
         context.addIssue({
           code: 'custom',
-          message: `${label} is ${amount} over the limit of ${max}.`,
+          message: `${label} is ${countOf(over, 'character')} over the limit of ${max}.`,
         });
       }
     });
