@@ -1,5 +1,6 @@
 import type {ZodType} from 'zod';
 import type {Statement} from '../database/transaction';
+import {reportError} from '../utils/reportError';
 import {readAccess} from './AccessService';
 import type {ServiceContext} from './ServiceContext';
 
@@ -10,9 +11,34 @@ export const READ_ONLY_MESSAGE = 'Read-only. Subscribe to make changes.';
 /** A write that a rule turned down. Its message is for the user. */
 export class Refusal extends Error {}
 
+export const APP_FAULT_MESSAGE =
+  'That failed because of a fault in the app, not in your phone.';
+
+/** The engine throws these for a mistake in code. Storage never does. */
+const CODE_FAULTS = [TypeError, RangeError, ReferenceError, SyntaxError];
+
+/**
+ * Logs a caught error, unless it is a Refusal, and gives what to tell the user.
+ * `storageMessage` is for a failure of the database or the disk.
+ */
+export const explainFailure = (
+  where: string,
+  error: unknown,
+  storageMessage = SAVE_FAILED_MESSAGE,
+): string => {
+  if (error instanceof Refusal) {
+    return error.message;
+  }
+  reportError(where, error);
+  return CODE_FAULTS.some(kind => error instanceof kind)
+    ? APP_FAULT_MESSAGE
+    : storageMessage;
+};
+
 export interface Change<Value> {
-  schema: ZodType<Value>;
-  input: unknown;
+  /** Checks `input`. Both are left out when the change holds nothing that a user typed. */
+  schema?: ZodType<Value>;
+  input?: unknown;
   /** For the few writes that go on after access has lapsed. */
   isAllowedReadOnly?: boolean;
   /** May read, and may throw a Refusal. No other write runs in between. */
@@ -24,8 +50,8 @@ export const checkChange = async <Value>(
   context: ServiceContext,
   change: Omit<Change<Value>, 'plan'>,
 ): Promise<Value> => {
-  const checked = change.schema.safeParse(change.input);
-  if (!checked.success) {
+  const checked = change.schema?.safeParse(change.input);
+  if (checked?.error) {
     throw new Refusal(checked.error.issues[0].message);
   }
   if (
@@ -34,14 +60,14 @@ export const checkChange = async <Value>(
   ) {
     throw new Refusal(READ_ONLY_MESSAGE);
   }
-  return checked.data;
+  return checked?.data as Value;
 };
 
 /**
  * The one way to change content or settings: check the input, check access, run one
  * transaction. Rejects with a Refusal, or with SQLite's error once rolled back.
  */
-export const write = <Value>(
+export const write = <Value = void>(
   context: ServiceContext,
   change: Change<Value>,
 ): Promise<void> =>

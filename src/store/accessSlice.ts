@@ -3,6 +3,7 @@ import type {PayloadAction} from '@reduxjs/toolkit';
 import {readAccess} from '../services/AccessService';
 import type {Access} from '../services/AccessService';
 import {verifySubscription} from '../services/SubscriptionService';
+import {reportError} from '../utils/reportError';
 import type {Thunk} from './createStore';
 
 // Timers ignore changes to the device's clock, so none is trusted for long.
@@ -33,8 +34,9 @@ export const refreshAccess =
       dispatch(accessSlice.actions.accessRead(access));
       const untilLapse = (access.endsAt ?? Infinity) - context.now();
       return Math.min(untilLapse, LONGEST_WAIT_MS);
-    } catch {
+    } catch (error) {
       // The last status holds; every write checks the database for itself.
+      reportError('Reading access', error);
       return LONGEST_WAIT_MS;
     }
   };
@@ -45,8 +47,9 @@ export const verifyAccess =
     try {
       await verifySubscription(context);
       await dispatch(refreshAccess());
-    } catch {
+    } catch (error) {
       // The last verified status holds, until its grace runs out.
+      reportError('Verifying the subscription', error);
     }
   };
 

@@ -1,31 +1,32 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 import type {ServiceContext} from '../services/ServiceContext';
-import {Refusal, SAVE_FAILED_MESSAGE} from '../services/write';
+import {SAVE_FAILED_MESSAGE, explainFailure} from '../services/write';
 import type {Failure} from './api';
+import type {Store} from './createStore';
 import {showToast} from './toastsSlice';
 
 export const READ_FAILED_MESSAGE = "Couldn't read this from your device.";
 
+/** `dispatch` is for a call whose outcome is also kept outside the query cache. */
 type ServiceCall<Arg, Result> = (
   context: ServiceContext,
   arg: Arg,
+  dispatch: Store['dispatch'],
 ) => Promise<Result>;
 
 const endpoint =
-  (unexpectedMessage: string, isToasted: boolean) =>
+  (storageMessage: string, isToasted: boolean) =>
   <Arg, Result>(call: ServiceCall<Arg, Result>) =>
   async (
     arg: Arg,
-    {extra, dispatch}: BaseQueryApi,
+    {extra, dispatch, endpoint: name}: BaseQueryApi,
   ): Promise<{data: Result} | {error: Failure}> => {
     try {
+      const result = await call(extra as ServiceContext, arg, dispatch);
       // RTK Query takes undefined data for a fault.
-      return {
-        data: ((await call(extra as ServiceContext, arg)) ?? null) as Result,
-      };
+      return {data: (result ?? null) as Result};
     } catch (error) {
-      const message =
-        error instanceof Refusal ? error.message : unexpectedMessage;
+      const message = explainFailure(name, error, storageMessage);
       if (isToasted) {
         dispatch(showToast({message}));
       }

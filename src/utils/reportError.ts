@@ -6,7 +6,7 @@
  */
 
 /** From the first quotation mark to the last, since the text may hold more of them. */
-const QUOTED = /["'`“‘].*["'`”’]/s;
+const QUOTED = /\B["'`“‘].*["'`”’]/s;
 const STACK_FRAME = /^\s+at |@.*:\d+:\d+$/;
 const MAX_CAUSES = 4;
 
@@ -19,7 +19,7 @@ const describe = (error: unknown, depth = 0): string => {
     .split('\n')
     .filter(line => STACK_FRAME.test(line));
   const cause =
-    error.cause !== undefined && depth < MAX_CAUSES
+    'cause' in error && depth < MAX_CAUSES
       ? [`Caused by: ${describe(error.cause, depth + 1)}`]
       : [];
   const message = error.message.replace(QUOTED, '"…"');
