@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import Button from './Button';
 import Icon from './Icon';
@@ -9,9 +10,17 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: {label: string; onPress(): void};
+  /** Shown under the action. */
+  children?: ReactNode;
 }
 
-const EmptyState = ({icon, title, message, action}: EmptyStateProps) => (
+const EmptyState = ({
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps) => (
   <ScrollView
     contentContainerClassName="grow items-center justify-center p-8"
     keyboardShouldPersistTaps="handled">
@@ -29,6 +38,7 @@ const EmptyState = ({icon, title, message, action}: EmptyStateProps) => (
         onPress={() => action.onPress()}
       />
     )}
+    {children}
   </ScrollView>
 );
 

@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
 import {Provider} from 'react-redux';
+import {useDraftWatch} from '../hooks/editor/useDrafts';
 import {useAccessWatch} from '../hooks/useAccessWatch';
 import {useStoreSelector} from '../hooks/useStore';
 import type {Store} from '../store/createStore';
+import ErrorGuard from './ErrorGuard';
 import OverlayHost from './OverlayHost';
 import PaletteProvider from './PaletteProvider';
 
@@ -14,9 +16,12 @@ interface StoreProvidersProps {
 const Surroundings = ({children}: Pick<StoreProvidersProps, 'children'>) => {
   const preference = useStoreSelector(state => state.theme);
   useAccessWatch();
+  useDraftWatch();
   return (
     <PaletteProvider preference={preference}>
-      <OverlayHost>{children}</OverlayHost>
+      <ErrorGuard around="app">
+        <OverlayHost>{children}</OverlayHost>
+      </ErrorGuard>
     </PaletteProvider>
   );
 };

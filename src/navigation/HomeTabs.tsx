@@ -1,5 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import ErrorGuard from '../components/ErrorGuard';
 import BoardsScreen from '../screens/boards/BoardsScreen';
 import FocusScreen from '../screens/focus/FocusScreen';
 import ListsScreen from '../screens/lists/ListsScreen';
@@ -12,8 +14,16 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
+// Each tab has its own guard, so that the others can be reached when one fails.
+const guardTab = ({children}: {children: ReactNode}) => (
+  <ErrorGuard around="tab">{children}</ErrorGuard>
+);
+
 const HomeTabs = () => (
-  <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+  <Tab.Navigator
+    tabBar={renderTabBar}
+    screenLayout={guardTab}
+    screenOptions={{headerShown: false}}>
     <Tab.Screen name="Boards" component={BoardsScreen} />
     <Tab.Screen name="Lists" component={ListsScreen} />
     <Tab.Screen name="Notebooks" component={NotebooksScreen} />
