@@ -199,7 +199,7 @@ export class PageEditor implements Surface {
 
   private reportFocus() {
     const isFocused = !!this.shown?.view.hasFocus();
-    this.reportState({type: 'focusChanged', isFocused});
+    this.reportState({type: 'focusChanged', isFocused, part: 'text'});
   }
 
   private reportPlaceSoon() {

@@ -1,5 +1,4 @@
 import type {EditorState} from 'prosemirror-state';
-import {COMMAND_NAMES} from '../../common/controlMessages';
 import type {CommandName, ControlToApp} from '../../common/controlMessages';
 import {COMMANDS} from '../commands/commandTable';
 import {findPlugin} from '../model/findMatches';
@@ -11,7 +10,7 @@ export const toolbarState = (
   const active: CommandName[] = [];
   const mixed: CommandName[] = [];
   const disabled: CommandName[] = [];
-  for (const name of COMMAND_NAMES) {
+  for (const name of Object.keys(COMMANDS) as CommandName[]) {
     const {run, coverage} = COMMANDS[name];
     const covered = coverage?.(state);
     if (covered === 'all') {
