@@ -14,6 +14,7 @@ const plainTypeScript = {
       },
     ],
   },
+  transformIgnorePatterns: ['node_modules/(?!@exodus)'],
 };
 
 const phone = platform => ({
@@ -29,7 +30,7 @@ const phone = platform => ({
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.js'],
   moduleNameMapper: {'\\.css$': '<rootDir>/test/fakes/stylesheet.js'},
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|@reduxjs|nativewind|react-redux|immer|standard-navigation|uuid)',
+    'node_modules/(?!@?react-native|@react-navigation|@exodus|@gorhom|@notifee|@reduxjs|nativewind|react-redux|immer|standard-navigation|uuid)',
   ],
 });
 
