@@ -10,7 +10,7 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-/** Routes carry ids, never records, so a screen always shows what is stored. */
+/** Routes name records by id, so a screen always shows what is stored. */
 export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Board: {boardId: string};
@@ -20,7 +20,19 @@ export type StackRoutes = {
   Subscription: undefined;
   Notebook: {notebookId: string};
   DeletedPages: {notebookId: string};
-  PageEditor: {pageId: string; place?: Place; find?: string; isNew?: boolean};
+  DeletedNotebooks: undefined;
+  NotebookSearch: {notebookId: string};
+  PageEditor: {
+    pageId: string;
+    /** A search result opens at its match, with its query in the find bar. */
+    place?: Place;
+    find?: string;
+    /** The caret starts in the title. */
+    isNew?: boolean;
+    /** The caret starts in the text, and the page is dropped if left blank. */
+    isQuick?: boolean;
+  };
+  DeletedPage: {pageId: string};
   PageVersion: {pageId: string; versionId: number};
 };
 
