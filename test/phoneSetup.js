@@ -1,7 +1,7 @@
-import {rmSync} from 'node:fs';
+import {mkdirSync, rmSync} from 'node:fs';
 import {appState} from './fakes/appState';
 import {storedFlags} from './fakes/asyncStorage';
-import {DocumentDirectoryPath} from './fakes/documents';
+import {CachesDirectoryPath, DocumentDirectoryPath} from './fakes/documents';
 import {closeSqlite} from './fakes/quickSqlite';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakes/documents'));
@@ -16,6 +16,10 @@ jest.mock('@notifee/react-native', () => {
 jest.mock('react-native-sound', () => {
   require('./fakes/sound');
   return jest.requireActual('react-native-sound');
+});
+jest.mock('@react-native-documents/picker', () => {
+  require('./fakes/picker');
+  return jest.requireActual('@react-native-documents/picker');
 });
 jest.mock('react-native-haptic-feedback', () => require('./fakes/haptics'));
 jest.mock('react-native-share', () => require('./fakes/share'));
@@ -40,6 +44,10 @@ jest.mock(
 delete global.crypto;
 jest.mock('react-native-get-random-values', () => {
   global.crypto = {getRandomValues: require('node:crypto').randomFillSync};
+});
+
+beforeEach(() => {
+  mkdirSync(CachesDirectoryPath, {recursive: true});
 });
 
 afterEach(() => {

@@ -3,6 +3,7 @@ import {setSystemAppearance} from '../native/appearance';
 import {openDatabase} from '../native/database';
 import {markLaunched, readThemeFlag} from '../native/flags';
 import {newId} from '../native/ids';
+import {removePickedFiles} from '../native/pickFiles';
 import {removeSharedFiles} from '../native/share';
 import {beginTrial, readAccess} from '../services/AccessService';
 import {createLocalBilling} from '../services/localBilling';
@@ -32,6 +33,7 @@ export const launch = async (): Promise<LaunchOutcome> => {
     const theme = flag ?? (await readTheme(context));
     markLaunched();
     removeSharedFiles();
+    removePickedFiles();
     return {store: createStore(context, {access, theme})};
   } catch (error) {
     return {theme: flag ?? 'system', reason: messageOf(error)};

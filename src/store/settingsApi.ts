@@ -1,6 +1,6 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 import {writeThemeFlag} from '../native/flags';
-import {shareJsonFile} from '../native/share';
+import {shareFile} from '../native/share';
 import type {Plan} from '../services/BillingService';
 import {buildExport} from '../services/DataExportService';
 import type {ServiceContext} from '../services/ServiceContext';
@@ -76,7 +76,9 @@ export const {
       queryFn: dispatching(async (context, dispatch) => {
         try {
           const file = await buildExport(context, dispatch(getDrafts()));
-          await shareJsonFile(file.name, file.json);
+          await shareFile({name: file.name, type: 'application/json'}, write =>
+            write(file.json),
+          );
         } catch {
           throw new Refusal(EXPORT_FAILED_MESSAGE);
         }

@@ -1,3 +1,4 @@
+import {fileURLToPath} from 'node:url';
 import {CachesDirectoryPath} from './documents';
 
 // Follows src/index.tsx and share_download_paths.xml of react-native-share 12.3.1.
@@ -17,7 +18,7 @@ export default {
       throw new Error(`No shareable folder holds ${url}`);
     }
     // Only the path: a receiver reads the file after this call has resolved.
-    shareSheet.offers.push({path: url.slice('file://'.length), type});
+    shareSheet.offers.push({path: fileURLToPath(url), type});
     if (shareSheet.outcome === 'shared') {
       return {success: true, message: 'receiver'};
     }
