@@ -92,10 +92,10 @@ const eightDeep = [1, 2, 3, 4, 5, 6, 7].reduce(
 );
 
 test.each([
-  [p('a|'), 'indent outdent clear undo redo'],
-  [ul(li('a|')), 'indent undo redo'],
-  [ul(li('a'), li('b|')), 'undo redo'],
-  [eightDeep, 'indent undo redo'],
+  [p('a|'), 'indent outdent moveUp moveDown clear undo redo'],
+  [ul(li('a|')), 'indent moveUp moveDown undo redo'],
+  [ul(li('a'), li('b|')), 'moveDown undo redo'],
+  [eightDeep, 'indent moveDown undo redo'],
 ])('in %s these are disabled: %s', (page, names) => {
   expect(toolbarState(fromMarked(page), true).disabled.join(' ')).toBe(names);
 });

@@ -17,6 +17,7 @@ import {
 } from './lineFormats';
 import type {LineFormat} from './lineFormats';
 import {markCoverage, toggleMark} from './marks';
+import {moveDown, moveUp} from './moveLines';
 
 interface ToolbarCommand {
   /** With no `dispatch`, only says whether it could act. */
@@ -53,6 +54,8 @@ export const COMMANDS: Record<CommandName, ToolbarCommand> = {
   quote: formatEntry(quoteFormat),
   indent: {run: inOneUndoStep(indent)},
   outdent: {run: inOneUndoStep(outdent)},
+  moveUp: {run: inOneUndoStep(moveUp)},
+  moveDown: {run: inOneUndoStep(moveDown)},
   lineBreak: {run: inOneUndoStep(insertLineBreak)},
   clear: {run: inOneUndoStep(clearFormatting)},
   undo: {run: undo},

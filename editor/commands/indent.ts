@@ -6,7 +6,7 @@ import {lastSelectedLine, lineCommand, selectedLines} from './lineCommand';
 import {isBox} from './lineFormats';
 
 /** A line's depth in the list that `member` is in; 0 outside it. */
-const depthBeside = (member: DocLine, line?: DocLine) =>
+export const depthBeside = (member: DocLine, line?: DocLine) =>
   line?.item && line.isQuoted === member.isQuoted ? line.item.depth : 0;
 
 /** The indexes of the selected items and of all that is nested in them. */

@@ -9,24 +9,31 @@ import type {DocLine} from '../model/docLines';
 import {lineToNode} from '../model/lineNodes';
 import type {LineEdit, LineSpan} from '../model/lineSpan';
 import {cutSelection, partLine, shapeAfter, withContent} from './cutLines';
-import {lineCommand} from './lineCommand';
+import {isCaret, lineCommand} from './lineCommand';
 import {isPlain} from './lineFormats';
 import {caretMarks} from './marks';
 
-/** A line that arrives inside a list or quote becomes part of it. */
-const settleInto = (target: DocLine, line: Line): DocLine => {
-  const node = lineToNode({...line, html: storable(line.html)});
-  if (isPlain(line)) {
-    return {...shapeAfter(target), node};
-  }
-  const {kind, item} = line;
-  const levelsAbove = (target.item?.depth ?? 1) - 1;
+/** An arriving line with its own format. An item goes as deep as the item that it is put beside. */
+export const toDocLine = (line: Line, beside: DocLine): DocLine => {
+  const {kind, isQuoted, item} = line;
+  const levelsAbove = (beside.item?.depth ?? 1) - 1;
   return {
     kind,
-    node,
-    isQuoted: !!line.isQuoted || target.isQuoted,
-    item: item && {...item, depth: item.depth + levelsAbove},
+    node: lineToNode({...line, html: storable(line.html)}),
+    isQuoted: !!isQuoted,
+    item:
+      item && levelsAbove > 0
+        ? {kind: item.kind, depth: item.depth + levelsAbove}
+        : item,
   };
+};
+
+/** Text that arrives inside a list or quote becomes part of it. */
+const settleInto = (target: DocLine, line: Line): DocLine => {
+  const own = toDocLine(line, target);
+  return isPlain(line)
+    ? {...shapeAfter(target), node: own.node}
+    : {...own, isQuoted: own.isQuoted || target.isQuoted};
 };
 
 /**
@@ -74,7 +81,7 @@ export const insertLines = (lines: readonly Line[]): Command =>
 /** Removes the selection, joining the lines at its two ends. */
 export const deleteSelection = lineCommand(
   span => replaceSelected(span, [EMPTY_LINE]),
-  ({from, to}) => from.line !== to.line || from.offset !== to.offset,
+  span => !isCaret(span),
 );
 
 export const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;

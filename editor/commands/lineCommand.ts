@@ -28,6 +28,15 @@ export const lastSelectedLine = ({from, to, isWholePage}: LineSpan): number =>
     ? to.line - 1
     : to.line;
 
+export const isCaret = ({from, to}: LineSpan): boolean =>
+  from.line === to.line && from.offset === to.offset;
+
+/** Whether the selection runs from the start of a line to an edge of a later one. */
+export const coversWholeLines = ({lines, from, to}: LineSpan): boolean =>
+  from.offset === 0 &&
+  to.line > from.line &&
+  (to.offset === 0 || to.offset === lines[to.line].node.content.size);
+
 export const selectedLines = (span: LineSpan): DocLine[] =>
   span.lines.slice(span.from.line, lastSelectedLine(span) + 1);
 

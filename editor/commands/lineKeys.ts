@@ -4,13 +4,10 @@ import type {LineEdit, LineSpan} from '../model/lineSpan';
 import {cutSelection, partLine, withContent} from './cutLines';
 import {outdentLines} from './indent';
 import {deleteSelection, replaceSelected} from './insert';
-import {lineCommand, mapSelectedLines} from './lineCommand';
+import {isCaret, lineCommand, mapSelectedLines} from './lineCommand';
 import {isPlain, quoteFormat} from './lineFormats';
 import {caretMarks} from './marks';
 import {undoShortcut} from './shortcuts';
-
-const isCaret = ({from, to}: LineSpan) =>
-  from.line === to.line && from.offset === to.offset;
 
 /** Takes one format off the caret's line, innermost first. */
 const peelFormat = (span: LineSpan): LineEdit =>

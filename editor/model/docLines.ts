@@ -64,6 +64,10 @@ export const sectionLines = (section: Node): PlacedLine[] => {
   return lines;
 };
 
+/** The lines of a run of sections. `concat` joins long arrays much faster than `flatMap`. */
+export const linesOfSections = (sections: readonly Node[]): PlacedLine[] =>
+  ([] as PlacedLine[]).concat(...sections.map(sectionLines));
+
 export const toLine = ({kind, isQuoted, item, node}: DocLine): Line => ({
   kind,
   html: nodeToHtml(node),
@@ -72,7 +76,7 @@ export const toLine = ({kind, isQuoted, item, node}: DocLine): Line => ({
 });
 
 export const docToLines = (doc: Node): Line[] =>
-  doc.children.flatMap(sectionLines).map(toLine);
+  linesOfSections(doc.children).map(toLine);
 
 /** How many lines come before the section at `index`. */
 export const linesBefore = (doc: Node, index: number): number =>
@@ -105,8 +109,8 @@ const trimShared = <T>(
 export const spliceBetween = (before: Node, after: Node): Splice | null => {
   const sections = trimShared(before.children, after.children, Object.is);
   const lines = trimShared(
-    sections.before.flatMap(sectionLines),
-    sections.after.flatMap(sectionLines),
+    linesOfSections(sections.before),
+    linesOfSections(sections.after),
     isSameLine,
   );
   if (lines.before.length + lines.after.length === 0) {

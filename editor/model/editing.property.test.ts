@@ -36,7 +36,7 @@ const STORED_TAGS = {
   parseStyleAttributes: false,
 };
 const FORMATS = COMMAND_NAMES.filter(
-  name => !['undo', 'redo', 'lineBreak'].includes(name),
+  name => !['undo', 'redo', 'lineBreak', 'moveUp', 'moveDown'].includes(name),
 );
 const KEYS = {
   pressEnter,

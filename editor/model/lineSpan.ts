@@ -28,6 +28,8 @@ export interface LineEdit {
   lines: readonly DocLine[];
   /** Left out when the edit changes no text, so the selection stays. */
   caret?: Place;
+  /** The selection's other end, if it is not at the caret. */
+  anchor?: Place;
 }
 
 export const spanBetween = (doc: Node, from: number, to: number): LineSpan => {
@@ -66,7 +68,7 @@ export const selectedSpan = (state: EditorState): LineSpan => {
 };
 
 /** Adds the one step that turns the transaction's document into `target`. */
-const stepTo = (tr: Transaction, target: Node) => {
+export const stepTo = (tr: Transaction, target: Node) => {
   const start = tr.doc.content.findDiffStart(target.content);
   const end = tr.doc.content.findDiffEnd(target.content);
   if (start !== null && end !== null) {
@@ -80,7 +82,7 @@ const stepTo = (tr: Transaction, target: Node) => {
 export const applyLineEdit = (
   tr: Transaction,
   span: LineSpan,
-  {lines, caret}: LineEdit,
+  {lines, caret, anchor = caret}: LineEdit,
 ): Transaction => {
   const {doc, selection, storedMarks} = tr;
   const sections = [
@@ -90,14 +92,19 @@ export const applyLineEdit = (
   ];
   stepTo(tr, doc.copy(Fragment.fromArray(sections)));
 
-  const [anchor, head] = [selection.anchor, selection.head].map(position =>
+  const positionAfter = (before: number, place?: Place) =>
     positionOf(
       tr.doc,
-      caret
-        ? {...caret, line: span.firstLine + caret.line}
-        : placeAt(doc, position),
+      place
+        ? {...place, line: span.firstLine + place.line}
+        : placeAt(doc, before),
+    );
+  tr.setSelection(
+    TextSelection.create(
+      tr.doc,
+      positionAfter(selection.anchor, anchor),
+      positionAfter(selection.head, caret),
     ),
   );
-  tr.setSelection(TextSelection.create(tr.doc, anchor, head));
   return caret ? tr : tr.setStoredMarks(storedMarks);
 };
