@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {Animated, Platform, Pressable, StyleSheet} from 'react-native';
 import {announce} from '../native/announce';
 import {captureBackKey} from '../native/backKey';
+import {useAdmitTap} from './TapShield';
 
 const FADE_MS = 140;
 
@@ -16,6 +17,7 @@ interface BackdropProps {
 }
 
 const Backdrop = ({title, onClose, onPress, children}: BackdropProps) => {
+  const admitTap = useAdmitTap();
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -45,7 +47,7 @@ const Backdrop = ({title, onClose, onPress, children}: BackdropProps) => {
         accessible={false}
         tabIndex={-1}
         className="absolute inset-0 bg-backdrop"
-        onPress={onPress}
+        onPress={event => admitTap(event) && onPress?.()}
       />
       {children}
     </Animated.View>

@@ -1,5 +1,5 @@
-import type {PressableProps} from 'react-native';
 import Tappable from './Tappable';
+import type {TappableProps} from './Tappable';
 import Typography from './Typography';
 
 const KINDS = {
@@ -9,7 +9,7 @@ const KINDS = {
   plain: {fill: '', tone: 'accent'},
 } as const;
 
-interface ButtonProps extends PressableProps {
+interface ButtonProps extends TappableProps {
   label: string;
   kind?: keyof typeof KINDS;
 }

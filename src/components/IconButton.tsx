@@ -1,10 +1,10 @@
-import type {PressableProps} from 'react-native';
 import type {Role} from '../theme/palettes';
 import Icon from './Icon';
 import type {IconName} from './Icon';
 import Tappable from './Tappable';
+import type {TappableProps} from './Tappable';
 
-interface IconButtonProps extends PressableProps {
+interface IconButtonProps extends TappableProps {
   icon: IconName;
   label: string;
   tone?: Role;

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {usePalette} from '../hooks/usePalette';
+import {toggleState} from '../native/screenReader';
 import type {ColorName} from '../types/colors';
 import Icon from './Icon';
 import type {IconName} from './Icon';
@@ -14,50 +15,69 @@ export interface MenuAction {
   color?: ColorName;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Marks the present choice, in a menu that picks one. */
+  isChosen?: boolean;
   onPress(): unknown;
 }
 
+/** A false entry is left out, so that one can be conditional. */
+type Entries = readonly (MenuAction | false)[];
+
 interface MenuModalProps {
   title: string;
-  /** A false entry is left out, so that one can be conditional. */
-  actions: readonly (MenuAction | false)[];
+  /** The rows, or groups of them with a line between. */
+  actions: Entries | readonly Entries[];
   /** Called just before the chosen action. */
   onClose(): void;
 }
 
+const isGrouped = (
+  actions: MenuModalProps['actions'],
+): actions is readonly Entries[] => actions.some(Array.isArray);
+
 const MenuModal = ({title, actions, onClose}: MenuModalProps) => {
   const {swatches} = usePalette().palette;
+  const groups = (isGrouped(actions) ? actions : [actions])
+    .map(group => group.filter(action => action !== false))
+    .filter(group => group.length > 0);
+
+  const renderAction = (action: MenuAction, index: number) => (
+    <Tappable
+      key={index}
+      disabled={action.isDisabled}
+      {...(action.isChosen && toggleState(true))}
+      className="flex-row items-center gap-4 px-5 py-3.5"
+      onPress={() => {
+        onClose();
+        action.onPress();
+      }}>
+      <Icon
+        name={action.icon}
+        tone={action.isDestructive ? 'danger' : 'softInk'}
+        color={action.color && swatches[action.color].ink}
+      />
+      <View className="flex-1">
+        <Typography tone={action.isDestructive ? 'danger' : 'ink'}>
+          {action.label}
+        </Typography>
+        {!!action.detail && (
+          <Typography variant="caption" tone="softInk">
+            {action.detail}
+          </Typography>
+        )}
+      </View>
+      {action.isChosen && <Icon name="check" tone="accent" />}
+    </Tappable>
+  );
+
   return (
     <SheetModal title={title} onClose={onClose}>
-      {actions.map(
-        (action, index) =>
-          action && (
-            <Tappable
-              key={index}
-              disabled={action.isDisabled}
-              className="flex-row items-center gap-4 px-5 py-3.5"
-              onPress={() => {
-                onClose();
-                action.onPress();
-              }}>
-              <Icon
-                name={action.icon}
-                tone={action.isDestructive ? 'danger' : 'softInk'}
-                color={action.color && swatches[action.color].ink}
-              />
-              <View className="flex-1">
-                <Typography tone={action.isDestructive ? 'danger' : 'ink'}>
-                  {action.label}
-                </Typography>
-                {!!action.detail && (
-                  <Typography variant="caption" tone="softInk">
-                    {action.detail}
-                  </Typography>
-                )}
-              </View>
-            </Tappable>
-          ),
-      )}
+      {groups.map((group, index) => (
+        <View key={index}>
+          {index > 0 && <View className="my-1 h-px bg-line" />}
+          {group.map(renderAction)}
+        </View>
+      ))}
     </SheetModal>
   );
 };

@@ -4,7 +4,10 @@ import type {PayloadAction} from '@reduxjs/toolkit';
 export interface Toast {
   id: string;
   message: string;
+  /** Return the mutation's outcome from `onPress`: the toast stays if it failed. */
   action?: {label: string; onPress(): unknown};
+  /** Its action has failed, so it waits for another try or to be closed. */
+  isKept?: boolean;
 }
 
 export const toastsSlice = createSlice({

@@ -1,0 +1,78 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {expect, test} from './support';
+
+const GAPS_MS = [60, 300];
+
+const centreOf = async target => {
+  await target.tap({trial: true});
+  const {x, y, width, height} = await target.boundingBox();
+  return {x: x + width / 2, y: y + height / 2};
+};
+
+/** Taps the spots in turn, whatever has come to lie there. Then lets the app settle. */
+const tapSpots = async (page, spots, gapMs) => {
+  const cdp = await page.context().newCDPSession(page);
+  // Not awaited one by one, so that a busy page doesn't stretch the gap.
+  const sent = [];
+  for (const spot of spots) {
+    sent.push(
+      cdp.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [spot],
+      }),
+      cdp.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []}),
+    );
+    await sleep(gapMs);
+  }
+  await Promise.all(sent);
+  await cdp.detach();
+  await sleep(200);
+};
+
+/** A finger's second tap lands a little off its first. */
+const doubleTap = async (target, gapMs) => {
+  const {x, y} = await centreOf(target);
+  await tapSpots(
+    target.page(),
+    [
+      {x, y},
+      {x: x + 5, y: y - 4},
+    ],
+    gapMs,
+  );
+};
+
+for (const gapMs of GAPS_MS) {
+  test(`taps ${gapMs} ms apart act once on the timer, a menu, Back and Subscription`, async ({
+    app,
+    page,
+  }) => {
+    await app.openTab('Focus');
+    await doubleTap(app.button('Start'), gapMs);
+    await expect(app.button('Pause')).toBeVisible();
+    await doubleTap(app.button('Skip'), gapMs);
+    await expect(page.getByRole('timer')).toHaveText('05:00');
+
+    await app.openTab('Boards');
+    await app.button('New board').tap();
+    await page.keyboard.type('Home\n');
+    await app.button('+ Card').first().tap();
+    await page.keyboard.type('Paint\n');
+    await app.button('Paint').tap();
+    await doubleTap(app.button('Back'), gapMs);
+    // "+ Card" lies under the menu's last row.
+    await app.button('Options for Done').tap();
+    await doubleTap(app.button('Delete'), gapMs);
+    await expect(page.getByRole('group')).toHaveCount(2);
+    await expect(page.getByRole('dialog')).toBeHidden();
+
+    await app.endTrial();
+    await app.relaunch();
+    await app.openTab('Settings');
+    await doubleTap(app.button('Subscription'), gapMs);
+    await expect(app.button('Subscribe')).toBeVisible();
+    expect(await app.sql('SELECT product_id FROM entitlement')).toEqual([
+      {product_id: null},
+    ]);
+  });
+}
