@@ -7,11 +7,13 @@ import Typography from './Typography';
 
 interface BackHeaderProps {
   title?: string;
+  /** Drawn between Back and the title. */
+  leading?: ReactNode;
   /** Controls at the right. */
   children?: ReactNode;
 }
 
-const BackHeader = ({title, children}: BackHeaderProps) => {
+const BackHeader = ({title, leading, children}: BackHeaderProps) => {
   const navigation = useNavigation();
   return (
     <HeaderBar>
@@ -21,6 +23,7 @@ const BackHeader = ({title, children}: BackHeaderProps) => {
         label="Back"
         onPress={() => navigation.goBack()}
       />
+      {leading}
       <View className="flex-1 px-1">
         {!!title && (
           <Typography role="heading" variant="heading" numberOfLines={1}>
