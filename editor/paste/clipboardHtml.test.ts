@@ -60,7 +60,8 @@ test.each([
   fc.assert(
     fc.property(storedPage, lines => {
       const html = throughClipboard(linesToClipboardHtml(lines));
-      expect(readPastedHtml(html)).toEqual({lines, simplified: []});
+      const read = readPastedHtml(html);
+      expect([read.lines, read.simplified]).toEqual([lines, []]);
     }),
     {seed: 3, numRuns: 400},
   );

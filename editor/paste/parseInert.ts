@@ -1,33 +1,43 @@
-const NESTING_TAG =
-  /<(\/?)(?:(div|form|section|article|center|blockquote|table|[uod]l)|(span|font|strong|em|[bius]))(?=[\s/>])/gi;
-const MAX_NESTING = 200;
+import {COMMENT, addElement, limitNesting} from '../../common/html/htmlTree';
+import type {HtmlElement} from '../../common/html/htmlTree';
 
-/**
- * Parsers take quadratic time over very deep markup, so tags past a depth that
- * no document needs become empty ones, which keep their text apart as before.
- */
-const withSafeTags = (html: string) => {
-  const depths = new Map<string, number>();
-  return html.replace(NESTING_TAG, (start, slash, block, inline) => {
-    const name = (block ?? inline).toLowerCase();
-    const before = depths.get(name) ?? 0;
-    const after = Math.max(before + (slash ? -1 : 1), 0);
-    depths.set(name, after);
-    if (Math.max(before, after) > MAX_NESTING) {
-      return block ? '<hr' : '<wbr';
-    }
-    // A form's fields would hide its own properties of the same name.
-    return name === 'form' ? `<${slash}section` : start;
-  });
-};
-
-/** The body of a document in which nothing runs or loads. */
-export const parseInert = (html: string): HTMLElement => {
+const parseBody = (html: string): HTMLElement => {
+  // A form's fields would hide its own properties of the same name.
+  const formless = html.replace(/<(\/?)form(?=[\s/>])/gi, '<$1section');
   // Opening the body first keeps a space at the start of a fragment.
   const source = new DOMParser().parseFromString(
-    `<!doctype html><body>${withSafeTags(html)}`,
+    `<!doctype html><body>${limitNesting(formless)}`,
     'text/html',
   );
   // An image named "body" would hide `source.body`.
   return Reflect.get(Document.prototype, 'body', source);
+};
+
+const attributesOf = (element: Element) => {
+  const attributes: Record<string, string> = {};
+  for (const name of element.getAttributeNames()) {
+    attributes[name] = element.getAttribute(name) ?? '';
+  }
+  return attributes;
+};
+
+/** Parses HTML with the browser, in a document in which nothing runs or loads. */
+export const parseInert = (html: string): HtmlElement => {
+  const body = parseBody(html);
+  const root = {name: 'body', attributes: attributesOf(body), children: []};
+  const unfilled: [Element, HtmlElement][] = [[body, root]];
+  for (let pair = unfilled.pop(); pair; pair = unfilled.pop()) {
+    const [source, copy] = pair;
+    for (let node = source.firstChild; node; node = node.nextSibling) {
+      if (node instanceof Element) {
+        const child = addElement(copy, node.localName, attributesOf(node));
+        unfilled.push([node, child]);
+      } else if (node instanceof Text) {
+        copy.children.push(node.data);
+      } else if (node instanceof Comment) {
+        addElement(copy, COMMENT, {text: node.data});
+      }
+    }
+  }
+  return root;
 };

@@ -34,7 +34,7 @@ test.each(['', ' \n', '<p> </p><div><br></div>', '<img src="a">', '<br>'])(
 test.each([
   ['<p><a name="top">a</a><img alt="🙂"></p>', []],
   ['<table role="presentation"><tr><td><img></table>', ['images']],
-  ['<table><tr><td><a href="b">a</a></table>', ['links', 'tables']],
+  ['<table><tr><td><a href="https://b.org">a</a></table>', ['links', 'tables']],
 ])('%s simplifies %j', (html, parts) => {
   expect(readPastedHtml(html).simplified).toEqual(parts);
 });

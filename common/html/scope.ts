@@ -1,7 +1,9 @@
-import type {MarkTag} from '../../common/inlineHtml';
-import type {ItemKind, LineKind} from '../../common/pageLines';
-import type {LineWriter} from './LineWriter';
-import type {Style, StyleSheet} from './styleSheet';
+import type {MarkTag} from '../inlineHtml';
+import type {ItemKind, LineKind} from '../pageLines';
+import type {HtmlElement} from './htmlTree';
+import type {LineWriter, Position, SourceRun} from './LineWriter';
+import type {Shift} from './raisedText';
+import type {Style, DocumentStyles} from './DocumentStyles';
 
 export type Simplified = 'links' | 'images' | 'tables';
 
@@ -25,6 +27,23 @@ export interface SourceItem {
   hasLine?: boolean;
 }
 
+export interface SourceTable {
+  row: number;
+  /** The column of the row's latest cell, and the first that is free after it. */
+  column: number;
+  nextColumn: number;
+  /** For each column, the last row that a cell has taken. */
+  lastRows: number[];
+}
+
+export interface SourceLink {
+  address: string;
+  start: Position;
+  end: Position;
+  /** The address as written after the text; empty where the text spells it. */
+  run: SourceRun;
+}
+
 /** What an element's ancestors, and the element itself, make of its text. */
 export interface Scope {
   marks: readonly MarkTag[];
@@ -36,28 +55,35 @@ export interface Scope {
   isInRow: boolean;
   isCode: boolean;
   isFlex: boolean;
-  /** Written as our editor copies it, so nothing in it is tidied or guessed. */
+  /** Our own copy, or text from Markdown, so nothing in it is tidied or guessed. */
   isVerbatim: boolean;
   list?: SourceList;
   item?: SourceItem;
+  table?: SourceTable;
+  shift?: Shift;
 }
 
 /** What all the rules share while one document is read. */
 export interface Reading {
   rules: readonly Rule[];
   writer: LineWriter;
-  sheet: StyleSheet;
+  styles: DocumentStyles;
   simplified: Set<Simplified>;
   wordLists: Map<string, SourceList>;
+  links: SourceLink[];
 }
 
 export interface Tag {
-  element: Element;
+  element: HtmlElement;
   name: string;
+  attributes: HtmlElement['attributes'];
   classes: string;
   style: Style;
+  isStyled: boolean;
   /** The scope of its parent. */
   outer: Readonly<Scope>;
+  /** What rules have left to do once its content is read. */
+  atEnd: (() => void)[];
 }
 
 /**
@@ -65,6 +91,9 @@ export interface Tag {
  * element's content, so '' drops the element.
  */
 export type Rule = (tag: Tag, scope: Scope, reading: Reading) => string | void;
+
+/** The attribute of a line or item that Markdown wrote, whose text is taken as typed. */
+export const FROM_MARKDOWN = 'data-md';
 
 export const namesIn = (names: string) => new Set(names.split(' '));
 
@@ -77,5 +106,5 @@ export const setMark = (scope: Scope, mark: MarkTag, isOn: boolean) => {
 };
 
 /** An attribute's value as a count that the page format can hold. */
-export const readCount = (value: string | null | undefined) =>
+export const readCount = (value: string | undefined) =>
   value && /^\d{1,9}$/.test(value) ? Number(value) : undefined;

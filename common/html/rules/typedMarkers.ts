@@ -1,5 +1,5 @@
-import type {ItemKind} from '../../../common/pageLines';
-import type {Draft} from '../LineWriter';
+import type {ItemKind} from '../../pageLines';
+import type {SourceLine} from '../LineWriter';
 
 const GLYPH_MARKER = /^\s*([•◦▪●○■‣⁃·\uf0b7\uf0a7](?=\s)|[☐☑☒])\ufe0f?\s*/;
 const BRACKET_MARKER = /^\s*\[([ xX])\](\s+|$)/;
@@ -13,9 +13,9 @@ export const boxOfGlyph = (glyph: string): ItemKind | undefined => {
 };
 
 /** Turns a bullet or box that was typed at a line's start into a real one. */
-export const readTypedMarker = (draft: Draft) => {
-  const {runs, item} = draft;
-  if (draft.isCode || draft.kind !== 'p' || item?.kind === 'number') {
+export const readTypedMarker = (source: SourceLine) => {
+  const {runs, item} = source;
+  if (source.isCode || source.kind !== 'p' || item?.kind === 'number') {
     return;
   }
   const start = runs.slice(0, MARKER_REACH).map(run => run.text);
@@ -28,7 +28,7 @@ export const readTypedMarker = (draft: Draft) => {
   }
   const bracketBox = marker[1] === ' ' ? 'unchecked' : 'checked';
   const kind = brackets ? bracketBox : boxOfGlyph(marker[1]);
-  draft.item = {kind: kind ?? item?.kind ?? 'bullet', depth: item?.depth ?? 1};
+  source.item = {kind: kind ?? item?.kind ?? 'bullet', depth: item?.depth ?? 1};
   let left = marker[0].length;
   start.forEach((part, index) => {
     runs[index].text = part.slice(Math.max(left, 0));

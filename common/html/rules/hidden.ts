@@ -1,14 +1,14 @@
 import {namesIn} from '../scope';
 import type {Rule} from '../scope';
-import type {Style} from '../styleSheet';
+import type {Style} from '../DocumentStyles';
 
 const NOT_TEXT = namesIn(
   'script style title template noscript noframes noembed iframe xml datalist ' +
-    'rp desc defs metadata annotation annotation-xml',
+    'rp desc defs metadata annotation annotation-xml #comment',
 );
 // Word's comment anchors, and markers that apps draw beside their real lists.
 const NOT_TEXT_CLASS =
-  /\b(msocomanchor|msocomoff|ListMarkerWrappingSpan|list-bullet-todo|list-counter-wrapper)\b/;
+  /\b(msocomanchor|msocomoff|ListMarkerWrappingSpan|list-bullet-todo|list-counter-wrapper|MathJax_Preview)\b/;
 
 const isUnseen = (style: Style) =>
   style.display === 'none' ||
@@ -25,9 +25,9 @@ export const readNonText: Rule = ({name, classes}) =>
   NOT_TEXT.has(name) || NOT_TEXT_CLASS.test(classes) ? '' : undefined;
 
 /** Drops text that a reader of the source would not have seen. */
-export const readHidden: Rule = ({element, style}) =>
+export const readHidden: Rule = ({attributes, style}) =>
   isUnseen(style) ||
   // `until-found` only folds a section away.
-  element.getAttribute('hidden')?.match(/^(?!until-found)/)
+  attributes.hidden?.match(/^(?!until-found)/)
     ? ''
     : undefined;

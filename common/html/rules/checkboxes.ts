@@ -3,10 +3,10 @@ import type {Rule, Tag} from '../scope';
 const boxKind = (isTicked: boolean) => (isTicked ? 'checked' : 'unchecked');
 
 // 'true' or 'checked' when a list or item says that it is ticked.
-const statedTick = ({element, classes, style}: Tag) =>
-  element.getAttribute('data-checked') ??
-  element.getAttribute('aria-checked') ??
-  element.getAttribute('data-list')?.match(/^(un)?checked$/)?.[0] ??
+const statedTick = ({attributes, classes, style}: Tag) =>
+  attributes['data-checked'] ??
+  attributes['aria-checked'] ??
+  attributes['data-list']?.match(/^(un)?checked$/)?.[0] ??
   style['--en-checked'] ??
   /(?:^|\s)((un)?checked)(\s|$)/.exec(classes)?.[1] ??
   (style['--en-todo'] === 'true' || /\b(checklist|en-todolist)\b/.test(classes)
@@ -14,16 +14,16 @@ const statedTick = ({element, classes, style}: Tag) =>
     : undefined);
 
 // Whether an element that draws a box is ticked; undefined for any other.
-const drawnTick = ({element, name, classes}: Tag) => {
+const drawnTick = ({attributes, name, classes}: Tag) => {
   if (
     name === 'en-todo' ||
-    (name === 'input' && element.getAttribute('type') === 'checkbox')
+    (name === 'input' && attributes.type === 'checkbox')
   ) {
     // Evernote writes checked="false".
-    return (element.getAttribute('checked') ?? 'false') !== 'false';
+    return (attributes.checked ?? 'false') !== 'false';
   }
-  if (element.getAttribute('role') === 'checkbox') {
-    return element.getAttribute('aria-checked') === 'true';
+  if (attributes.role === 'checkbox') {
+    return attributes['aria-checked'] === 'true';
   }
   const state = /\bcheckbox-(on|off)\b/.exec(classes)?.[1];
   return state ? state === 'on' : undefined;
@@ -31,7 +31,7 @@ const drawnTick = ({element, name, classes}: Tag) => {
 
 /** Checklists: a state on the list or item, or a box ahead of the text. */
 export const readCheckbox: Rule = (tag, scope, {writer}) => {
-  const {element, name, outer} = tag;
+  const {attributes, name, outer} = tag;
   const newItem = scope.item === outer.item ? undefined : scope.item;
   const holder = scope.list === outer.list ? newItem : scope.list;
   if (holder) {
@@ -43,9 +43,8 @@ export const readCheckbox: Rule = (tag, scope, {writer}) => {
   }
   // Pictures of a box whose item already has its state; the first is ours.
   if (
-    (name === 'span' && element.hasAttribute('data-box')) ||
-    (name === 'img' &&
-      element.getAttribute('aria-roledescription') === 'checkbox')
+    (name === 'span' && 'data-box' in attributes) ||
+    (name === 'img' && attributes['aria-roledescription'] === 'checkbox')
   ) {
     return '';
   }

@@ -1,4 +1,4 @@
-import {namesIn, readCount} from '../scope';
+import {FROM_MARKDOWN, namesIn, readCount} from '../scope';
 import type {Rule, Scope} from '../scope';
 
 const PREFORMATTED = namesIn('pre textarea listing plaintext xmp');
@@ -16,7 +16,8 @@ const SPACES = new Map<string | undefined, Scope['spaces']>([
 ]);
 
 /** White-space modes, and the elements that stand for a break, space or tab. */
-export const readSpacing: Rule = ({element, name, classes, style}, scope) => {
+export const readSpacing: Rule = (tag, scope) => {
+  const {element, attributes, name, classes, style} = tag;
   const mode = style['white-space'];
   if (PREFORMATTED.has(name)) {
     scope.spaces = 'keep';
@@ -25,6 +26,10 @@ export const readSpacing: Rule = ({element, name, classes, style}, scope) => {
     scope.isVerbatim ||= mode === 'pre-wrap' || mode === 'preserve';
   }
   scope.spaces = SPACES.get(mode) ?? scope.spaces;
+  if (FROM_MARKDOWN in attributes) {
+    scope.isVerbatim = true;
+    scope.spaces = name === 'li' ? scope.spaces : 'keep';
+  }
 
   if (name === 'br') {
     return classes === 'Apple-interchange-newline' ? '' : '\n';
@@ -32,7 +37,9 @@ export const readSpacing: Rule = ({element, name, classes, style}, scope) => {
   // Editors write an empty line as a bare paragraph; Word Online ends each
   // paragraph with a space that only holds it open.
   if (
-    (name === 'p' && !element.firstChild && !element.hasAttribute('style')) ||
+    (name === 'p' &&
+      element.children.length === 0 &&
+      !('style' in attributes)) ||
     /\bEOP\b/.test(classes)
   ) {
     return '\n';

@@ -1,5 +1,10 @@
+import {textOf, visitNodes} from './htmlTree';
+import type {HtmlElement} from './htmlTree';
+
 /** Lower-case declarations. Read by hand, as browsers drop Word's `mso-` ones. */
 export type Style = Readonly<Record<string, string | undefined>>;
+
+export const NO_STYLE: Style = {};
 
 const readFont = (value: string): Style => {
   // Only the words before the size are styles; a family may be named Bold.
@@ -38,6 +43,7 @@ const SHEET_PROPERTIES = [
   'font-weight',
   'font-style',
   'text-decoration',
+  'vertical-align',
   'white-space',
   'list-style-type',
   'mso-list',
@@ -46,14 +52,16 @@ const SHEET_PROPERTIES = [
 ];
 
 /** A document's styles: `tag`, `.class` and `tag.class` rules, then inline ones. */
-export class StyleSheet {
+export class DocumentStyles {
   private rules = new Map<string, Record<string, string>>();
   private known = new Map<string, Style>();
 
-  constructor(body: Element) {
-    for (const {textContent} of body.querySelectorAll('style')) {
-      this.addRules(textContent ?? '');
-    }
+  constructor(root: HtmlElement) {
+    visitNodes(root, node => {
+      if (typeof node !== 'string' && node.name === 'style') {
+        this.addRules(textOf(node));
+      }
+    });
   }
 
   /** The declarations under one selector, such as `@list l0:level1`. */
@@ -62,6 +70,9 @@ export class StyleSheet {
   }
 
   styleOf(name: string, classes: string, inline: string): Style {
+    if (!inline && this.rules.size === 0) {
+      return NO_STYLE;
+    }
     const key = `${name}\0${classes}\0${inline}`;
     let style = this.known.get(key);
     if (!style) {

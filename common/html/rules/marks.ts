@@ -1,4 +1,4 @@
-import type {MarkTag} from '../../../common/inlineHtml';
+import type {MarkTag} from '../../inlineHtml';
 import {setMark} from '../scope';
 import type {Rule} from '../scope';
 
@@ -15,11 +15,11 @@ const TAG_MARKS = new Map(
 const LEAST_BOLD_WEIGHT = 600;
 
 /** Bold, italic, underline and strikethrough, by tag and then by style. */
-export const readMarks: Rule = ({element, name, style}, scope) => {
+export const readMarks: Rule = ({attributes, name, style}, scope) => {
   const tagMark = TAG_MARKS.get(name);
   const {'font-weight': weight = '', 'font-style': slant = ''} = style;
   // Google Docs styles an item as its marker looks, and its text on its own.
-  const isMarkerLook = name === 'li' && element.hasAttribute('aria-level');
+  const isMarkerLook = name === 'li' && 'aria-level' in attributes;
   const lines = isMarkerLook ? '' : (style['text-decoration'] ?? '');
 
   // As in CSS, `none` takes away an element's own line but not its parent's.

@@ -1,11 +1,26 @@
-import type {Run} from '../../common/inlineHtml';
-import type {ItemKind, LineKind} from '../../common/pageLines';
+// Turns text and the edges of elements, given in reading order, into lines as a
+// browser would show them. Text is never dropped or reordered. White space that
+// a browser would collapse, and a table's tabs, wait here until more text
+// follows on the same line, so no line starts or ends with them by accident.
+import type {Run} from '../inlineHtml';
+import type {ItemKind, LineKind} from '../pageLines';
 import type {Layout, Scope, SourceItem} from './scope';
 
+export interface SourceRun extends Run {
+  /** Added after a link, and so no part of the source's own text. */
+  isAddress?: boolean;
+}
+
+/** A point in what has been written: a line, and how many of its runs come before. */
+export interface Position {
+  line: number;
+  run: number;
+}
+
 /** A line as the source gave it, before `finishLines` tidies it. */
-export interface Draft {
+export interface SourceLine {
   kind: LineKind;
-  runs: Run[];
+  runs: SourceRun[];
   isQuoted: boolean;
   isVerbatim: boolean;
   isCode: boolean;
@@ -26,13 +41,15 @@ const withoutFillers = (text: string) =>
         .replace(NO_BREAK_SPACES, (_, binding) => binding ?? ' ')
         .replace(/^\u200b+$|\ufeff/g, '');
 
-/** Lays text out in lines as a browser would. */
 export class LineWriter {
-  readonly drafts: Draft[] = [];
+  readonly sourceLines: SourceLine[] = [];
   hasBlocks = false;
   /** The stored HTML of the lines so far can be no shorter than this. */
   leastLength = 0;
-  private line?: Draft;
+  /** Whether a typed space comes before the first word, and after the last. */
+  startsWithSpace = false;
+  endsWithSpace = false;
+  private line?: SourceLine;
   /** Collapsed space, written only if more text follows on the line. */
   private space?: Run;
   private isSpaceTyped = false;
@@ -88,6 +105,11 @@ export class LineWriter {
     if (!text) {
       return;
     }
+    if (scope.isInRow && !text.trim() && (this.tabs || !this.line)) {
+      // A no-break space only holds an empty cell open.
+      return;
+    }
+    this.noteEdges(text);
     const {space, tabs} = this;
     const lastText = this.lastText();
     const isEdgeSpace = !this.line && !this.hasBlocks && this.isSpaceTyped;
@@ -118,8 +140,50 @@ export class LineWriter {
     }
   }
 
-  nextCell() {
-    this.tabs += this.line ? '\t' : '';
+  addTabs(count: number) {
+    this.tabs += '\t'.repeat(count);
+  }
+
+  isInLine() {
+    return !!this.line;
+  }
+
+  here(): Position {
+    const line = Math.max(this.sourceLines.length - 1, 0);
+    return {line, run: this.sourceLines[line]?.runs.length ?? 0};
+  }
+
+  runsSince({line, run}: Position): SourceRun[] {
+    return this.sourceLines
+      .slice(line)
+      .flatMap(({runs}, index) => runs.slice(index === 0 ? run : 0));
+  }
+
+  /** Puts an address straight after the last word, ahead of any space or break. */
+  addAddress(address: SourceRun) {
+    for (let line = this.sourceLines.length - 1; line >= 0; line -= 1) {
+      const {runs} = this.sourceLines[line];
+      for (let at = runs.length - 1; at >= 0; at -= 1) {
+        const {text, marks} = runs[at];
+        const words = text.trimEnd();
+        if (words) {
+          const space = {text: text.slice(words.length), marks};
+          runs[at].text = words;
+          runs.splice(at + 1, 0, address, ...(space.text ? [space] : []));
+          return;
+        }
+      }
+    }
+  }
+
+  /** The last piece of text on the open line. */
+  lastText(): string {
+    const runs = this.line?.runs ?? [];
+    let at = runs.length - 1;
+    while (at > 0 && !runs[at].text) {
+      at -= 1;
+    }
+    return runs[at]?.text ?? '';
   }
 
   /** A bullet or box drawn ahead of the text makes its line an item. */
@@ -144,7 +208,13 @@ export class LineWriter {
     // White space that holds a line end only lays out the source.
     const addSpace = (edge: string) => {
       this.space ??= {text: ' ', marks: scope.marks};
-      this.isSpaceTyped ||= !/[\n\r]/.test(edge);
+      if (!/[\n\r]/.test(edge)) {
+        this.isSpaceTyped = true;
+        // A space between two blocks is not in either.
+        if (this.line || words) {
+          this.noteEdges(' ');
+        }
+      }
     };
     if (collapsed.startsWith(' ')) {
       addSpace(text.slice(0, text.length - text.trimStart().length));
@@ -155,14 +225,16 @@ export class LineWriter {
     }
   }
 
-  private open(scope: Scope): Draft {
+  private open(scope: Scope): SourceLine {
     this.line ??= this.continueItem(scope) ?? this.startLine(scope);
     return this.line;
   }
 
-  private lastText() {
-    const runs = this.line?.runs;
-    return runs?.[runs.length - 1]?.text ?? '';
+  private noteEdges(text: string) {
+    if (this.leastLength === 0) {
+      this.startsWithSpace ||= text.startsWith(' ');
+    }
+    this.endsWithSpace = text.endsWith(' ');
   }
 
   // A block's last break ends its line without starting another.
@@ -181,7 +253,7 @@ export class LineWriter {
 
   // An item holds one paragraph, so its further blocks follow a line break.
   private continueItem({item, isQuoted}: Scope) {
-    const last = this.drafts[this.drafts.length - 1];
+    const last = this.sourceLines[this.sourceLines.length - 1];
     if (item && last?.item === item && last.isQuoted === isQuoted) {
       last.runs.push({text: '\n', marks: []});
       return last;
@@ -190,14 +262,14 @@ export class LineWriter {
 
   private startLine(scope: Scope) {
     const {kind, isQuoted, isVerbatim, isCode, item} = scope;
-    const draft: Draft = {kind, isQuoted, isVerbatim, isCode, runs: []};
+    const source: SourceLine = {kind, isQuoted, isVerbatim, isCode, runs: []};
     if (item && !item.hasLine) {
       item.hasLine = true;
-      draft.item = item;
+      source.item = item;
     } else if (this.marker) {
-      draft.item = {kind: this.marker, depth: (item?.depth ?? 0) + 1};
+      source.item = {kind: this.marker, depth: (item?.depth ?? 0) + 1};
     }
-    this.drafts.push(draft);
-    return draft;
+    this.sourceLines.push(source);
+    return source;
   }
 }

@@ -6,9 +6,9 @@ const EMOJI =
   /^(\p{Extended_Pictographic}|\p{RI}|[#*\d]\ufe0f)[\p{Extended_Pictographic}\p{Emoji_Component}]*$|^:[\w+-]+:$/u;
 
 /** Pictures are left out, except that a picture of an emoji becomes its text. */
-export const readImage: Rule = ({element, name}, _, {simplified}) => {
+export const readImage: Rule = ({attributes, name}, _, {simplified}) => {
   if (PICTURES.has(name)) {
-    const alt = element.getAttribute('alt') ?? '';
+    const alt = attributes.alt ?? '';
     if (EMOJI.test(alt)) {
       return alt;
     }

@@ -1,4 +1,4 @@
-import type {ItemKind} from '../../../common/pageLines';
+import type {ItemKind} from '../../pageLines';
 import {namesIn, readCount} from '../scope';
 import type {Rule, SourceList, Tag} from '../scope';
 
@@ -23,8 +23,8 @@ export const nextItem = (list: SourceList, level: number, given?: number) => {
   return {kind, depth, number};
 };
 
-const statedKind = ({element, style}: Tag): ItemKind | undefined => {
-  const type = element.getAttribute('data-list') ?? style['list-style-type'];
+const statedKind = ({attributes, style}: Tag): ItemKind | undefined => {
+  const type = attributes['data-list'] ?? style['list-style-type'];
   if (/\b(bullet|disc|circle|square)\b/.test(type ?? '')) {
     return 'bullet';
   }
@@ -34,29 +34,28 @@ const statedKind = ({element, style}: Tag): ItemKind | undefined => {
 };
 
 // Many editors write their lists flat, and give each item's level beside it.
-const statedDepth = ({element, classes, style}: Tag) => {
+const statedDepth = ({attributes, classes, style}: Tag) => {
   const indent = readCount(
-    element.getAttribute('data-indent') ??
-      /\bql-indent-(\d)/.exec(classes)?.[1],
+    attributes['data-indent'] ?? /\bql-indent-(\d)/.exec(classes)?.[1],
   );
   return indent
     ? indent + 1
     : readCount(
-        element.getAttribute('data-aria-level') ??
-          element.getAttribute('aria-level') ??
+        attributes['data-aria-level'] ??
+          attributes['aria-level'] ??
           /level(\d)/.exec(style['mso-list'] ?? '')?.[1],
       );
 };
 
 /** Lists and items, whether a sub-list is inside its item, beside it or flat. */
 export const readList: Rule = (tag, scope) => {
-  const {element, name, outer} = tag;
+  const {element, attributes, name, outer} = tag;
   if (LISTS.has(name)) {
     scope.item = undefined;
     scope.list = newList(
       statedKind(tag) ?? (name === 'ol' ? 'number' : 'bullet'),
       statedDepth(tag) ?? (outer.item?.depth ?? outer.list?.depth ?? 0) + 1,
-      readCount(element.getAttribute('start')),
+      readCount(attributes.start),
     );
   } else if (name === 'li') {
     const list = outer.list ?? newList('bullet');
@@ -64,10 +63,9 @@ export const readList: Rule = (tag, scope) => {
     const kind = statedKind(tag) ?? list.kind;
     const depth = Math.max(statedDepth(tag) ?? 0, list.depth);
     // Some editors wrap a sub-list in an item of its own, which takes no number.
-    const isWrapper = LISTS.has(
-      element.firstChild?.nodeName.toLowerCase() ?? '',
-    );
-    const value = readCount(element.getAttribute('value'));
+    const [first] = element.children;
+    const isWrapper = typeof first === 'object' && LISTS.has(first.name);
+    const value = readCount(attributes.value);
     const item = isWrapper ? {depth} : nextItem(list, depth, value);
     scope.item = {...item, kind, isListStart};
     if (kind !== 'number') {

@@ -10,7 +10,7 @@ const BLOCKS = namesIn(
 const BOXES = namesIn('button option text');
 
 /** Tells blocks from inline text, by tag and then by `display`. */
-export const readBlock: Rule = ({element, name, style, outer}, scope) => {
+export const readBlock: Rule = ({attributes, name, style, outer}, scope) => {
   const {display = ''} = style;
   scope.isFlex = /flex|grid/.test(display);
   if (name === 'div' && display.startsWith('inline')) {
@@ -19,7 +19,7 @@ export const readBlock: Rule = ({element, name, style, outer}, scope) => {
     BLOCKS.has(name) ||
     (name !== 'br' &&
       /^(block|flex|grid|list-item|table-row)$/.test(display)) ||
-    element.getAttribute('data-stringify-type') === 'paragraph-break'
+    attributes['data-stringify-type'] === 'paragraph-break'
   ) {
     scope.layout = 'block';
   } else if (BOXES.has(name) || outer.isFlex || display === 'table-cell') {

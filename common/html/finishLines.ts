@@ -1,14 +1,14 @@
-import {runsToHtml} from '../../common/inlineHtml';
-import {EMPTY_LINE, normaliseLines} from '../../common/pageLines';
-import type {Line} from '../../common/pageLines';
-import type {Draft} from './LineWriter';
+import {runsToHtml} from '../inlineHtml';
+import {EMPTY_LINE, normaliseLines} from '../pageLines';
+import type {Line} from '../pageLines';
+import type {SourceLine} from './LineWriter';
 import {readTypedMarker} from './rules/typedMarkers';
 
 const MAX_START = 999_999_999;
 
-const isBlank = ({runs}: Draft) => runs.every(run => !run.text.trim());
+const isBlank = ({runs}: SourceLine) => runs.every(run => !run.text.trim());
 
-const trimEnd = ({runs}: Draft) => {
+const trimEnd = ({runs}: SourceLine) => {
   for (let run = runs.pop(); run; run = runs.pop()) {
     const text = run.text.trimEnd();
     if (text) {
@@ -19,32 +19,36 @@ const trimEnd = ({runs}: Draft) => {
 };
 
 // Apps strike a ticked item through; that is the tick's look, not a format.
-const dropTickStrike = (draft: Draft) => {
+const dropTickStrike = (source: SourceLine) => {
   if (
-    draft.item?.kind === 'checked' &&
-    draft.runs.every(run => run.marks.includes('s') || !run.text.trim())
+    source.item?.kind === 'checked' &&
+    source.runs.every(
+      run => run.marks.includes('s') || run.isAddress || !run.text.trim(),
+    )
   ) {
-    for (const run of draft.runs) {
+    for (const run of source.runs) {
       run.marks = run.marks.filter(mark => mark !== 's');
     }
   }
 };
 
-const withoutBlankEdges = (drafts: Draft[]) => {
-  const isKept = drafts.map(draft => draft.isVerbatim || !isBlank(draft));
-  return drafts.slice(isKept.indexOf(true), isKept.lastIndexOf(true) + 1);
+const withoutBlankEdges = (sourceLines: SourceLine[]) => {
+  const isKept = sourceLines.map(
+    source => source.isVerbatim || !isBlank(source),
+  );
+  return sourceLines.slice(isKept.indexOf(true), isKept.lastIndexOf(true) + 1);
 };
 
 /** Gives an item a `start` wherever counting on would not reach its number. */
-const toLines = (drafts: Draft[]): Line[] => {
+const toLines = (sourceLines: SourceLine[]): Line[] => {
   const lines: Line[] = [];
   const counts: (number | undefined)[] = [];
-  drafts.forEach(({kind, runs, isQuoted, item}, index) => {
+  sourceLines.forEach(({kind, runs, isQuoted, item}, index) => {
     const line: Line = {kind, html: runsToHtml(runs)};
     if (isQuoted) {
       line.isQuoted = true;
     }
-    if (!item || isQuoted !== drafts[index - 1]?.isQuoted) {
+    if (!item || isQuoted !== sourceLines[index - 1]?.isQuoted) {
       counts.length = 0;
     }
     if (item) {
@@ -68,17 +72,20 @@ const toLines = (drafts: Draft[]): Line[] => {
 };
 
 /** Storable lines. A fragment without blocks keeps the spaces at its edges. */
-export const finishLines = (drafts: Draft[], hasBlocks: boolean): Line[] => {
-  for (const draft of drafts) {
-    if (!draft.isVerbatim) {
-      readTypedMarker(draft);
-      dropTickStrike(draft);
+export const finishLines = (
+  sourceLines: SourceLine[],
+  hasBlocks: boolean,
+): Line[] => {
+  for (const source of sourceLines) {
+    if (!source.isVerbatim) {
+      readTypedMarker(source);
+      dropTickStrike(source);
       if (hasBlocks) {
-        trimEnd(draft);
+        trimEnd(source);
       }
     }
   }
   return toLines(
-    normaliseLines(hasBlocks ? withoutBlankEdges(drafts) : drafts),
+    normaliseLines(hasBlocks ? withoutBlankEdges(sourceLines) : sourceLines),
   );
 };

@@ -1,12 +1,12 @@
-import {LINE_KINDS} from '../../../common/pageLines';
+import {LINE_KINDS} from '../../pageLines';
 import {readCount, setMark} from '../scope';
 import type {Rule, Tag} from '../scope';
 import {paragraphStyleOf} from './paragraphStyles';
 
 const levelOf = (tag: Tag) => {
-  const {element, name, classes, style} = tag;
-  if (element.getAttribute('role') === 'heading') {
-    return readCount(element.getAttribute('aria-level')) ?? 2;
+  const {attributes, name, classes, style} = tag;
+  if (attributes.role === 'heading') {
+    return readCount(attributes['aria-level']) ?? 2;
   }
   const styleName = paragraphStyleOf(tag);
   if (styleName === 'title' && classes !== styleName) {
