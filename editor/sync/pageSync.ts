@@ -1,4 +1,10 @@
-import type {Line, Splice} from '../../common/pageLines';
+/**
+ * The editor's end of the bridge. Every change is sent as it happens, numbered,
+ * and sent again until the app acknowledges it, so the app never has to ask for
+ * the text. A load that lacks a change made here is ignored, so a page never
+ * reopens with older text than the user last saw. It needs no DOM.
+ */
+import type {Splice} from '../../common/pageLines';
 import {createRepeater} from '../../common/repeat';
 import type {
   Place,
@@ -9,32 +15,40 @@ import type {
 
 const RESEND_MS = 300;
 
+const NO_SPLICE: Splice = {from: 0, removed: 0, lines: []};
+
 export interface PageToOpen {
   pageId: string;
+  title: string;
+  /** Always in our format. */
   html: string;
   place: Place;
+  /** An earlier version or a deleted page, whatever access the user has. */
+  isReadOnly: boolean;
 }
 
 /** What the sync needs of whatever shows the page. */
 export interface Surface {
-  /** Shows a page. Returns its lines only if its HTML was not in our format. */
-  open(page: PageToOpen): Line[] | undefined;
+  open(page: PageToOpen): void;
   /** Ends any composition; its changes are reported before this returns. */
   settle(): void;
 }
 
 export interface PageSync {
   receive(message: SyncToEditor): void;
-  reportChange(splice: Splice, place: Place): void;
+  /** `splice` is null when only the title changed. */
+  reportChange(splice: Splice | null, place: Place, title?: string): void;
   reportPlace(place: Place): void;
 }
 
-/** The editor's end of the bridge. It needs no DOM. */
+type Load = Extract<SyncToEditor, {type: 'load' | 'close'}>;
+
 export const createPageSync = (
   surface: Surface,
   post: (message: SyncToApp) => void,
 ): PageSync => {
-  let current: {pageId: string; loadId: number} | undefined;
+  let current: {pageId: string; title: string} | undefined;
+  let loadId = -1;
   let revision = 0;
   let unacknowledged: Revised[] = [];
   const lastEdits = new Map<string, number>();
@@ -61,44 +75,64 @@ export const createPageSync = (
     unacknowledged = rest;
   };
 
-  const load = (message: Extract<SyncToEditor, {type: 'load'}>) => {
-    const {pageId, loadId} = message;
-    if (current && loadId <= current.loadId) {
+  const load = (message: Load) => {
+    if (message.loadId <= loadId) {
       return;
     }
-    announcer.stop();
     surface.settle();
-    // It lacks an edit made here. The app loads again once it has that edit.
-    if ((lastEdits.get(pageId) ?? 0) > message.revision) {
+    // The app loads again once it has the edit that this load lacks.
+    if (
+      message.type === 'load' &&
+      (lastEdits.get(message.pageId) ?? 0) > message.revision
+    ) {
       return;
     }
     // Whatever the surface reports as it swaps pages belongs to neither.
     current = undefined;
-    const lines = surface.open(message);
-    current = {pageId, loadId};
-    send({type: 'loaded', ...current, revision: ++revision, lines});
+    loadId = message.loadId;
+    if (message.type === 'load') {
+      const {pageId, title = '', html, place, isReadOnly = false} = message;
+      surface.open({pageId, title, html, place, isReadOnly});
+      current = {pageId, title};
+    } else {
+      (surface as Surface & {close?(): void}).close?.();
+    }
+    send({type: 'loaded', loadId, revision: ++revision});
   };
 
   announcer.start();
   announce();
   return {
     receive: message => {
-      if (message.type === 'load') {
-        load(message);
-      } else if (message.type === 'ack') {
+      announcer.stop();
+      if (message.type === 'ack') {
         acknowledge(message.revision);
-      } else {
+      } else if (message.type === 'finish') {
         resend();
         surface.settle();
-        post({...message, type: 'finished', revision});
+        post({type: 'finished', request: message.request, revision});
+      } else {
+        load(message);
       }
     },
-    reportChange: (splice, place) => {
-      if (current) {
+    reportChange: (splice, place, title) => {
+      if (!current) {
+        return;
+      }
+      const isRetitled = title !== undefined && title !== current.title;
+      if (splice || isRetitled) {
+        current.title = title ?? current.title;
         lastEdits.set(current.pageId, ++revision);
-        send({type: 'patch', ...current, revision, ...splice, place});
+        send({
+          type: 'patch',
+          loadId,
+          revision,
+          ...(isRetitled && {title}),
+          ...(splice ?? NO_SPLICE),
+          place,
+        });
       }
     },
-    reportPlace: place => current && post({type: 'place', ...current, place}),
+    reportPlace: place => current && post({type: 'place', loadId, place}),
   };
 };

@@ -18,11 +18,11 @@ describe('when access has lapsed', () => {
     const phone = await startPhone(['<p>A</p>']);
     const [page] = phone.pageIds;
     phone.setExpired(true);
-    phone.openScreen(page);
+    phone.session.open(page);
     await wait(50);
     expect(phone.editor.isEditable).toBe(false);
 
-    phone.session.setTitle('No');
+    phone.editor.retitle('No');
     replaceFirstLine(phone, 'from an editor that missed the lock');
     await expect(phone.drafts.renamePage(page, 'No')).rejects.toThrow(
       READ_ONLY_MESSAGE,
@@ -57,8 +57,8 @@ describe('titles', () => {
   test('an overlong one says by how much, and holds up nothing else', async () => {
     const phone = await startEditing('');
     const [page] = phone.pageIds;
-    phone.session.setTitle('😀'.repeat(120));
-    phone.session.setTitle('😀'.repeat(123));
+    phone.editor.retitle('😀'.repeat(120));
+    phone.editor.retitle('😀'.repeat(123));
     phone.editor.type('milk');
     await phone.leave();
     await wait(60_000);
@@ -67,14 +67,14 @@ describe('titles', () => {
       html: '<p>milk</p>',
     });
 
-    phone.openScreen(page);
+    phone.session.open(page);
     await wait(50);
     expect(phone.screen()).toMatchObject({
       title: '😀'.repeat(123),
       titleError: 'Title is 3 characters over the limit of 120.',
       status: 'unsaved',
     });
-    phone.session.setTitle(' Short ');
+    phone.editor.retitle(' Short ');
     await wait(1000);
     expect(phone.screen()).toMatchObject({title: ' Short ', status: 'saved'});
     expect(phone.stored(page).title).toBe('Short');
@@ -85,7 +85,7 @@ describe('titles', () => {
     const phone = await startEditing('');
     const [page] = phone.pageIds;
     phone.isDiskFailing = true;
-    phone.session.setTitle('Old');
+    phone.editor.retitle('Old');
     phone.editor.type('milk');
     await phone.leave();
     await phone.drafts.renamePage(page, 'New');
@@ -103,9 +103,9 @@ describe('titles', () => {
   test('changing one back during its save is not yet Saved', async () => {
     const phone = await startEditing('');
     phone.writeDelay = 500;
-    phone.session.setTitle('Typo');
+    phone.editor.retitle('Typo');
     await wait(1100);
-    phone.session.setTitle('');
+    phone.editor.retitle('');
     expect(phone.screen().status).toBe('saving');
     await wait(2000);
     expect(phone.stored(phone.pageIds[0]).title).toBe('');
@@ -154,9 +154,9 @@ test('foreign HTML is left alone until it is edited, and then sanitised', async 
   phone.sqlite
     .prepare('UPDATE page_contents SET content_html = ?')
     .run(foreign);
-  phone.openScreen(page);
+  phone.session.open(page);
   await wait(50);
-  phone.session.setTitle('Title');
+  phone.editor.retitle('Title');
   await wait(2000);
   expect(phone.stored(page).html).toBe(foreign);
 
@@ -197,7 +197,7 @@ describe('an unsaved draft', () => {
     await wait(8000);
     expect(phone.savedPageIds).toEqual([]);
     expect(phone.drafts.countDrafts()).toBe(0);
-    phone.openScreen(page);
+    phone.session.open(page);
     await wait(50);
     expect(phone.screen().phase).toBe('missing');
   });

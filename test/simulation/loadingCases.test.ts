@@ -58,7 +58,7 @@ describe('changing page', () => {
   test('a load that is resent opens the page once', async () => {
     const phone = await startPhone(['<p>A</p>']);
     phone.route = delaying('loaded', 2000);
-    phone.openScreen(phone.pageIds[0]);
+    phone.session.open(phone.pageIds[0]);
     await wait(100);
     phone.editor.type('1');
     await wait(4000);
@@ -102,7 +102,7 @@ describe('the web view', () => {
   test('that is ready 3 seconds late overwrites nothing', async () => {
     const phone = await startPhone(['<p>A</p>']);
     phone.route = delaying('ready', 3000);
-    phone.openScreen(phone.pageIds[0]);
+    phone.session.open(phone.pageIds[0]);
     await wait(1000);
     phone.drafts.setAppActive(false);
     await phone.leave();
@@ -133,11 +133,11 @@ describe('the web view', () => {
       const phone = await startPhone(['<p>A</p>']);
       const [page] = phone.pageIds;
       phone.route = () => [];
-      phone.openScreen(page);
+      phone.session.open(page);
       await wait(0);
       await fail(phone);
       expect(phone.screen().phase).toBe('failed');
-      phone.session.setTitle('Kept');
+      phone.editor.retitle('Kept');
       await wait(1000);
       expect(phone.stored(page)).toMatchObject({
         title: 'Kept',

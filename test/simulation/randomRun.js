@@ -106,7 +106,7 @@ export const randomRun = async (seed, tally) => {
       const {pageId} = phone.screen();
       if (pageId && !phone.isExpired) {
         const title = `title ${++words}`;
-        phone.session.setTitle(title);
+        phone.editor.retitle(title);
         // A restore under way may rightly replace it.
         titles.set(pageId, !phone.restores?.has(pageId) && title);
       }
@@ -131,7 +131,7 @@ export const randomRun = async (seed, tally) => {
         witness.expectStored(phone, 'Leaving lost text.', isDue);
       }
       await pass(below(300));
-      phone.openScreen(pick(phone.pageIds));
+      phone.session.open(pick(phone.pageIds));
     },
     killView: () => phone.killView(),
     switchApp: () => {
@@ -158,7 +158,7 @@ export const randomRun = async (seed, tally) => {
       titles.clear();
       world.isActive = true;
       phone.launch();
-      phone.openScreen(pick(phone.pageIds));
+      phone.session.open(pick(phone.pageIds));
     },
   };
   const weights = {
@@ -175,7 +175,7 @@ export const randomRun = async (seed, tally) => {
     Array(weights[name] ?? 1).fill(name),
   );
 
-  phone.openScreen(phone.pageIds[0]);
+  phone.session.open(phone.pageIds[0]);
   for (let step = 0; step < STEPS; step += 1) {
     const name = pick(deck);
     tally[name] = (tally[name] ?? 0) + 1;

@@ -41,7 +41,7 @@ describe('when a page saves', () => {
 
 describe.each([
   ['going back', phone => phone.leave()],
-  ['the screen being removed', phone => phone.closeScreen()],
+  ['the screen being removed', phone => phone.session.close()],
   ['changing page', phone => phone.session.open(phone.pageIds[1])],
   ['going to the background', phone => phone.drafts.setAppActive(false)],
   ['access lapsing', phone => phone.setExpired(true)],
@@ -49,7 +49,7 @@ describe.each([
   test('saves the title, and text that is still crossing the bridge', async () => {
     const phone = await startEditing('', '');
     phone.route = () => [80];
-    phone.session.setTitle('milk');
+    phone.editor.retitle('milk');
     phone.editor.type('milk');
     await goAway(phone);
     await wait(80);
@@ -133,7 +133,7 @@ test('a failed write keeps the text, warns once and retries', async () => {
   expect(phone.drafts.readUnsaved()).toEqual([
     {pageId: page, title: '', html: '<p>abc</p>'},
   ]);
-  phone.openScreen(page);
+  phone.session.open(page);
   await wait(50);
   expect(phone.editor.html()).toBe('<p>abc</p>');
   expect(phone.toasts).toEqual([SAVE_FAILED_MESSAGE]);
@@ -165,7 +165,7 @@ test('the place outlasts a relaunch, and is no edit', async () => {
   expect(phone.screen().status).toBe('saved');
   await phone.leave();
   phone.launch();
-  phone.openScreen(page);
+  phone.session.open(page);
   await wait(50);
   expect(phone.editor.page.place).toEqual({line: 150, offset: 2});
   expect(phone.stored(page)).toEqual(before);

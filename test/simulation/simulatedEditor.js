@@ -12,6 +12,7 @@ import {createPageSync} from '../../editor/sync/pageSync';
  */
 export const createSimulatedEditor = (post, observer = {}) => {
   let state;
+  let title = '';
   let composed = '';
 
   const html = () => linesToHtml(docToLines(state.doc));
@@ -20,7 +21,7 @@ export const createSimulatedEditor = (post, observer = {}) => {
     state = state.apply(transaction);
     const splice = spliceBetween(before.doc, state.doc);
     if (splice) {
-      sync.reportChange(splice, {line: splice.from, offset: 0});
+      sync.reportChange(splice, {line: splice.from, offset: 0}, title);
     }
   };
   const settle = () => {
@@ -31,7 +32,7 @@ export const createSimulatedEditor = (post, observer = {}) => {
     }
   };
   const run = command => {
-    if (state && editor.isEditable) {
+    if (state && editor.isEditable && !editor.page.isReadOnly) {
       settle();
       command(state, dispatch);
     }
@@ -39,24 +40,31 @@ export const createSimulatedEditor = (post, observer = {}) => {
   const select = choose =>
     run(() => dispatch(state.tr.setSelection(choose(state.doc))));
 
-  const open = page => {
+  const close = () => {
     if (composed) {
       throw new Error(`The composed word "${composed}" was dropped.`);
     }
-    const ours = htmlToLines(page.html);
-    const lines = ours ?? [{kind: 'p', html: page.html.replace(/<.*?>/g, '')}];
-    state = createPageState(lines);
+    state = undefined;
+    editor.page = undefined;
+  };
+
+  const open = page => {
+    close();
+    ({title} = page);
+    state = createPageState(htmlToLines(page.html));
     state = state.apply(state.tr.setSelection(Selection.atEnd(state.doc)));
     editor.page = page;
     editor.opened += 1;
     observer.onOpen?.(editor);
-    return ours ? undefined : lines;
   };
 
   const editor = {
     isEditable: false,
     opened: 0,
     html,
+    title: () => title,
+    retitle: text =>
+      run(() => sync.reportChange(null, {line: 0, offset: 0}, (title = text))),
     receive: message => {
       if (message.type === 'editable') {
         editor.isEditable = message.isEditable;
@@ -83,7 +91,7 @@ export const createSimulatedEditor = (post, observer = {}) => {
     /** Sends a change that the commands would never make. */
     reportChange: splice => sync.reportChange(splice, {line: 0, offset: 0}),
   };
-  const sync = createPageSync({open, settle}, message => {
+  const sync = createPageSync({open, close, settle}, message => {
     observer.onPost?.(editor, message);
     post(message);
   });

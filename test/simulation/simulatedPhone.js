@@ -14,7 +14,7 @@ export const wait = ms => jest.advanceTimersByTimeAsync(ms);
 const sleep = ms => new Promise(resolve => setTimeout(resolve, ms));
 
 /**
- * The app below React, with an editor screen, on real SQLite and Jest's fake
+ * The app below React, with its waiting web view, on real SQLite and Jest's fake
  * timers. `route(message)` gives a delay for each copy of a message that arrives.
  */
 export const startPhone = async (pageHtmls, observer = {}) => {
@@ -66,8 +66,11 @@ export const startPhone = async (pageHtmls, observer = {}) => {
       ),
     );
     const deliver = copy => {
-      observer.onArrival?.(view, copy);
-      view.handle.receive(copy);
+      // Neither phone delivers a message once its web view has been unmounted.
+      if (view.isMounted) {
+        observer.onArrival?.(view, copy);
+        view.handle.receive(copy);
+      }
     };
     view.editor = createSimulatedEditor(
       message => view.isMounted && send(message, readToApp, deliver),
@@ -103,7 +106,6 @@ export const startPhone = async (pageHtmls, observer = {}) => {
     /** Also stands for a kill: nothing but the database is left. */
     launch: () => {
       jest.clearAllTimers();
-      phone.session = undefined;
       phone.context = createServiceContext({
         db: {query: disk.query, transact},
         now: () => Date.now(),
@@ -113,21 +115,13 @@ export const startPhone = async (pageHtmls, observer = {}) => {
         onSaved: pageId => phone.savedPageIds.push(pageId),
         onFailure: message => phone.toasts.push(message),
       });
-    },
-
-    openScreen: (pageId, place) => {
-      const session = createEditorSession(phone.drafts, {
-        isLocked: phone.isExpired,
-      });
+      const session = createEditorSession(phone.drafts);
       let {viewKey} = session.getSnapshot();
       phone.session = session;
-      session.open(pageId, place);
+      session.setLocked(phone.isExpired);
       mountView();
       session.subscribe(() => {
-        if (
-          session === phone.session &&
-          viewKey !== session.getSnapshot().viewKey
-        ) {
+        if (viewKey !== session.getSnapshot().viewKey) {
           ({viewKey} = session.getSnapshot());
           unmountView();
           mountView();
@@ -135,22 +129,16 @@ export const startPhone = async (pageHtmls, observer = {}) => {
       });
     },
 
-    closeScreen: () => {
-      unmountView();
-      phone.session.close();
-      phone.session = undefined;
-    },
-
     /** Returns how long the screen had to stay. */
     leave: async () => {
       const start = Date.now();
       let hasLeft = false;
-      phone.session.leave().then(() => (hasLeft = true));
+      phone.session.flush().then(() => (hasLeft = true));
       await wait(0);
       while (!hasLeft) {
         await wait(10);
       }
-      phone.closeScreen();
+      phone.session.close();
       await wait(0);
       return Date.now() - start;
     },
@@ -163,7 +151,7 @@ export const startPhone = async (pageHtmls, observer = {}) => {
         .prepare('UPDATE entitlement SET trial_started_at = ?')
         .run(new Date(start).toISOString());
       phone.isExpired = isExpired;
-      phone.session?.setLocked(isExpired);
+      phone.session.setLocked(isExpired);
     },
 
     screen: () => phone.session.getSnapshot(),
@@ -184,7 +172,7 @@ export const startPhone = async (pageHtmls, observer = {}) => {
 /** A phone whose editor is ready on the first of the pages. */
 export const startEditing = async (...pageHtmls) => {
   const phone = await startPhone(pageHtmls);
-  phone.openScreen(phone.pageIds[0]);
+  phone.session.open(phone.pageIds[0]);
   await wait(50);
   return phone;
 };

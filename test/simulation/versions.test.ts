@@ -27,7 +27,7 @@ test('a page is kept as it was before each visit and after each long pause', asy
   await wait(SPELL_GAP_MS);
   await typeAndSave(phone, 'd');
   await phone.leave();
-  phone.openScreen(page);
+  phone.session.open(page);
   await wait(50);
   await typeAndSave(phone, 'e');
   expect(phone.versions(page)).toEqual([
@@ -70,7 +70,7 @@ test('versions are bounded, and small edits never push out the longest', async (
 test('a restore reloads the editor, and can itself be undone', async () => {
   const phone = await startEditing('<p>old</p>');
   const [page] = phone.pageIds;
-  phone.session.setTitle('Later');
+  phone.editor.retitle('Later');
   await typeAndSave(phone, 'er');
   await restoreNewest(phone);
   await wait(50);

@@ -1,28 +1,32 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import {watchAppActivity} from '../../native/appActivity';
-import {getDrafts} from '../../store/editorDrafts';
+import {getDrafts, getSession} from '../../store/editorDrafts';
 import {useIsReadOnly} from '../useIsReadOnly';
 import {useStoreDispatch} from '../useStore';
 
 export const useDrafts = () => useStoreDispatch()(getDrafts());
 
-export const useIsPageUnsaved = (pageId: string) => {
+export const useSession = () => useStoreDispatch()(getSession());
+
+/** The pages whose text or a version is only in memory, since a write failed. */
+export const useUnsavedPageIds = () => {
   const {subscribe, getSnapshot} = useDrafts();
-  return useSyncExternalStore(subscribe, () =>
-    getSnapshot().unsavedPageIds.includes(pageId),
-  );
+  return useSyncExternalStore(subscribe, getSnapshot).unsavedPageIds;
 };
 
-/** Writes every draft as the app leaves the foreground or access lapses. */
+export const useIsPageUnsaved = (pageId: string) =>
+  useUnsavedPageIds().includes(pageId);
+
+/**
+ * Tells the drafts when the app leaves the foreground, and the editor when
+ * access lapses. It belongs above every error screen, since both outlive them.
+ */
 export const useDraftWatch = () => {
   const drafts = useDrafts();
+  const session = useSession();
   const isReadOnly = useIsReadOnly();
 
   useEffect(() => watchAppActivity(drafts.setAppActive), [drafts]);
 
-  useEffect(() => {
-    if (isReadOnly) {
-      drafts.flushAll();
-    }
-  }, [drafts, isReadOnly]);
+  useEffect(() => session.setLocked(isReadOnly), [session, isReadOnly]);
 };

@@ -1,100 +1,82 @@
-import {htmlToLines} from '../../../common/pageHtml';
-import type {Splice} from '../../../common/pageLines';
+/**
+ * The app's own copy of a page, which saves itself. Whatever the user typed is
+ * always in one of three places: stored, in `text`, or among the held versions.
+ * The status is "saved" only when the last two hold nothing that is not stored,
+ * and until then the draft stays in memory and keeps trying.
+ *
+ * `text` is replaced and never changed, so a part of it is saved exactly when
+ * it is the very value that was last committed. An edit is taken first and
+ * written later. A rename or restore is written first and taken only if that
+ * worked, so a failed one leaves nothing to roll back.
+ */
+import {EMPTY_LINE, applySplice} from '../../../common/pageLines';
 import {createRepeater} from '../../../common/repeat';
-import type {Place} from '../../../common/syncMessages';
+import type {Patch, Place} from '../../../common/syncMessages';
 import {NO_ROW_CHANGED} from '../../database/transaction';
 import {pageTitleSchema} from '../../types/notebooks';
+import {reportError} from '../../utils/reportError';
 import {savePage} from '../PageContentService';
-import type {StoredPage} from '../PageContentService';
 import type {PageText} from '../PageVersionService';
 import type {ServiceContext} from '../ServiceContext';
-import {toStoredHtml, trustLines} from '../storedText';
-import type {CachingLine} from '../storedText';
-import {Refusal, SAVE_FAILED_MESSAGE} from '../write';
+import {Refusal, explainFailure} from '../write';
 import {createSaveTimer} from './saveTimer';
-import {VersionKeeper} from './VersionKeeper';
+import {VersionKeeper, isSameText} from './VersionKeeper';
+import type {HeldVersion} from './VersionKeeper';
 
 const FIRST_RETRY_MS = 1000;
+export const TOP_OF_PAGE: Place = {line: 0, offset: 0};
 
 export type SaveStatus = 'saved' | 'saving' | 'unsaved';
-export type Lines = readonly CachingLine[];
 
 export interface DraftOwner {
   context: ServiceContext;
   isAppActive(): boolean;
+  /** Runs a task once every earlier write of any draft has ended. */
+  inTurn<T>(task: () => Promise<T>): Promise<T>;
   onChange(draft: Draft): void;
   onSaved(draft: Draft): void;
   onFailure(draft: Draft, message: string): void;
 }
 
-/** A patch as one load sees it: the text it was made on, and the result. */
-export interface Edit {
-  loadId: number;
-  before: Lines;
-  after: Lines;
-  splice: Splice;
-  place: Place;
-}
+export const applyPatch = (text: PageText, patch: Patch): PageText => {
+  const isTitleOnly = patch.removed === 0 && patch.lines.length === 0;
+  const lines = isTitleOnly ? text.lines : applySplice(text.lines, patch);
+  return {
+    title: patch.title ?? text.title,
+    lines: lines.length > 0 ? lines : [EMPTY_LINE],
+  };
+};
 
-/**
- * The app's own copy of a page, which saves itself. Its parts are replaced and
- * never changed, so a part is saved exactly when it is the one last committed.
- */
 export class Draft {
-  /** As typed, which may be too long to store. */
-  typedTitle: string;
-  titleError: string | null = null;
-  /** The latest title that could be stored. */
-  title: string;
-  /** Unknown for HTML that is not in our format, until the editor has read it. */
-  lines?: Lines;
-  place: Place;
-  /** Why the last write failed. */
+  /** Why the last save failed. */
   failure: string | null = null;
   /** Its page was deleted for good. */
   isGone = false;
 
-  readonly versions = new VersionKeeper();
-  private stored: {title: string; lines?: Lines; place: Place};
-  private cachedHtml?: string;
-  /** The load or restore that made `lines`. Later ones have higher ids. */
-  private authorId = 0;
-  /** Counts texts that were kept as versions because they crossed newer text. */
-  private crossings = {seen: 0, written: 0};
+  readonly versions: VersionKeeper;
+  private stored: PageText & {place: Place};
   private isWritingText = false;
-  private lastWrite = Promise.resolve();
-  private nextWrite?: Promise<void>;
+  private nextSave?: Promise<void>;
   private writesUnderWay = 0;
   private readonly timer = createSaveTimer(() => this.save());
   private readonly retries = createRepeater(FIRST_RETRY_MS, () => this.save());
 
   constructor(
     readonly pageId: string,
-    {title, html, place}: StoredPage,
+    public text: PageText,
+    public place: Place,
     private readonly owner: DraftOwner,
   ) {
-    const lines = htmlToLines(html);
-    this.typedTitle = this.title = title;
-    this.lines = lines ? trustLines(lines) : undefined;
-    this.place = place;
-    this.cachedHtml = html;
-    this.stored = {title, lines: this.lines, place};
-  }
-
-  get html(): string {
-    return (this.cachedHtml ??= toStoredHtml(this.lines ?? []));
+    this.stored = {...text, place};
+    this.versions = new VersionKeeper(owner.context.now);
   }
 
   private get hasChanges() {
-    return (
-      this.lines !== this.stored.lines ||
-      this.title !== this.stored.title ||
-      this.crossings.seen > this.crossings.written
-    );
+    return !isSameText(this.text, this.stored) || this.versions.held.length > 0;
   }
 
   get status(): SaveStatus {
-    if (this.titleError || (this.failure && this.hasChanges)) {
+    if (this.failure && this.hasChanges) {
       return 'unsaved';
     }
     return this.hasChanges || this.isWritingText ? 'saving' : 'saved';
@@ -105,87 +87,87 @@ export class Draft {
     return this.isGone || (this.status === 'saved' && !this.writesUnderWay);
   }
 
-  /** Takes the editor's reading of foreign HTML. This is not an edit. */
-  seed(lines: Lines) {
-    if (!this.lines) {
-      this.lines = this.stored.lines = lines;
-      this.cachedHtml = undefined;
-    }
-  }
-
   /**
-   * An edit made on text that has since been replaced can't be merged. The later
-   * author's text becomes the page, and the other is kept as a version.
+   * Takes a patch that the editor made on `before`, giving `after`. If a restore
+   * has replaced that text since, the two can't be merged, and the edited text
+   * becomes a version.
    */
-  edit({loadId, before, after, splice, place}: Edit) {
-    const isCrossing = before !== this.lines;
-    if (isCrossing && loadId < this.authorId) {
-      this.keepCrossed(after, loadId);
+  edit(patch: Patch, before: PageText, after: PageText) {
+    if (before.lines === this.text.lines) {
+      // A rename stands, unless this patch changes the title too.
+      const title = patch.title ?? this.text.title;
+      this.versions.noteEdit(this.text, title, patch);
+      this.text = {title, lines: after.lines};
+      this.place = patch.place;
     } else {
-      if (isCrossing && this.lines) {
-        this.keepCrossed(this.lines);
-      }
-      this.versions.noteSplice(before, splice);
-      this.setLines(after, loadId);
-      this.place = place;
+      this.versions.keep(after);
     }
-    this.changed();
-  }
-
-  /** Replaces the page. `kept` is the text that is safe among its versions. */
-  restore({title, lines}: PageText, authorId: number, kept?: Lines) {
-    if (this.lines && this.lines !== kept) {
-      this.keepCrossed(this.lines);
-    }
-    this.setLines(lines, authorId);
-    this.place = {line: 0, offset: 0};
-    this.setTitle(title);
-  }
-
-  setTitle(typed: string) {
-    const checked = pageTitleSchema.safeParse(typed);
-    this.typedTitle = typed;
-    this.title = checked.data ?? this.title;
-    this.titleError = checked.error?.issues[0].message ?? null;
-    this.changed();
+    this.saveSoon();
   }
 
   setPlace(place: Place) {
     if (place.line !== this.place.line || place.offset !== this.place.offset) {
       this.place = place;
-      this.changed();
+      this.saveSoon();
     }
   }
 
   /** Writes all that it holds, after any write under way. Never rejects. */
   save(): Promise<void> {
     this.timer.cancel();
-    if (!this.nextWrite) {
-      this.writesUnderWay += 1;
-      const run = () => {
-        this.nextWrite = undefined;
-        return this.write().finally(() => {
-          this.writesUnderWay -= 1;
-          this.owner.onChange(this);
-        });
-      };
-      this.lastWrite = this.nextWrite = this.lastWrite.then(run, run);
+    return (this.nextSave ??= this.inTurn(() => {
+      this.nextSave = undefined;
+      return this.writeChanges();
+    }));
+  }
+
+  /** Rejects, with the title unchanged, unless the new one is stored. */
+  rename(title: string) {
+    return this.inTurn(async () => {
+      await this.write({...this.stored, title}, this.place, []);
+      this.text = {...this.text, title};
+      this.owner.onSaved(this);
+    });
+  }
+
+  /** Rejects, with the page unchanged, unless both it and `version` are stored. */
+  restore(version: PageText) {
+    return this.inTurn(async () => {
+      const replaced = this.text;
+      await this.write(version, TOP_OF_PAGE, [
+        ...this.versions.held,
+        {...replaced, createdAt: this.owner.context.now()},
+      ]);
+      this.adopt(version, TOP_OF_PAGE, replaced);
+      this.owner.onSaved(this);
+    });
+  }
+
+  /**
+   * Takes text that has been stored in place of `replaced`. Whatever was typed
+   * while that was being written becomes a version.
+   */
+  adopt(text: PageText, place: Place, replaced: PageText = this.stored) {
+    if (!isSameText(this.text, replaced)) {
+      this.versions.keep(this.text);
     }
-    return this.nextWrite;
+    this.text = text;
+    this.place = place;
+    this.stored = {...text, place};
+    this.versions.startVisit();
+    this.clearFailure();
+    this.saveSoon();
   }
 
-  private setLines(lines: Lines, authorId: number) {
-    this.lines = lines;
-    this.authorId = authorId;
-    this.cachedHtml = undefined;
+  private inTurn(task: () => Promise<void>) {
+    this.writesUnderWay += 1;
+    return this.owner.inTurn(task).finally(() => {
+      this.writesUnderWay -= 1;
+      this.owner.onChange(this);
+    });
   }
 
-  private keepCrossed(lines: Lines, key?: number) {
-    this.versions.keep({title: this.title, lines}, key);
-    this.crossings.seen += 1;
-  }
-
-  private changed() {
+  private saveSoon() {
     if (this.owner.isAppActive()) {
       this.timer.noteEdit();
     } else {
@@ -194,25 +176,23 @@ export class Draft {
     this.owner.onChange(this);
   }
 
-  private async write() {
-    const {lines, place, stored, hasChanges} = this;
+  private async writeChanges() {
+    const {text, place, stored, hasChanges} = this;
     if (this.isGone) {
       return;
-    }
-    if (stored.lines && lines !== stored.lines) {
-      const page = {title: stored.title, lines: stored.lines};
-      this.versions.noteSave(page, this.owner.context.now());
     }
     this.isWritingText = hasChanges;
     try {
       if (hasChanges || place !== stored.place) {
-        await this.commit();
+        await this.writeWhatFits(text, place);
       }
       this.clearFailure();
     } catch (error) {
-      // Losing only the place is not worth a warning.
       if (hasChanges) {
         this.fail(error);
+      } else {
+        // Losing only the place is not worth a warning.
+        reportError('Saving the place in a page', error);
       }
     }
     this.isWritingText = false;
@@ -221,33 +201,36 @@ export class Draft {
     }
   }
 
-  /** Versions go in the page's own transaction, or wait if they don't fit. */
-  private async commit() {
-    const {title, lines, place, stored} = this;
-    const {seen, written} = this.crossings;
-    const writeWith = async (versions: PageText[]) => {
-      await savePage(this.owner.context, this.pageId, {
-        place,
-        title: title === stored.title ? undefined : title,
-        lines: lines === stored.lines ? undefined : lines,
-        versions,
-      });
-      this.stored = {title, lines: lines ?? this.stored.lines, place};
-      this.versions.markWritten(versions);
-    };
-    const versions = this.versions.list();
+  /** Versions that don't fit, or a title past its limit, hold up nothing else. */
+  private async writeWhatFits(text: PageText, place: Place) {
+    const {stored, versions} = this;
+    const isTitleValid = pageTitleSchema.safeParse(text.title).success;
     try {
-      await writeWith(versions);
-      this.crossings.written = seen;
+      await this.write(text, place, versions.held);
     } catch (error) {
-      if (versions.length > 0) {
-        await writeWith([]);
+      const rest = isTitleValid ? text : {...text, title: stored.title};
+      const isLess = versions.held.length > 0 || !isTitleValid;
+      if (isLess && !isSameText(rest, stored)) {
+        await this.write(rest, place, []);
       }
-      // Crossed text is typing that is stored nowhere else, so it has to fit.
-      if (versions.length === 0 || seen > written) {
-        throw error;
-      }
+      throw error;
     }
+  }
+
+  private async write(
+    {title, lines}: PageText,
+    place: Place,
+    versions: readonly HeldVersion[],
+  ) {
+    const {stored} = this;
+    await savePage(this.owner.context, this.pageId, {
+      place,
+      title: title === stored.title ? undefined : title,
+      lines: lines === stored.lines ? undefined : lines,
+      versions: versions.map(held => ({...held, title: held.title.trim()})),
+    });
+    this.stored = {title, lines, place};
+    this.versions.markWritten(versions);
   }
 
   private clearFailure() {
@@ -256,17 +239,20 @@ export class Draft {
   }
 
   private fail(error: unknown) {
-    const wasFailing = this.failure;
-    const isRefused = error instanceof Refusal;
     this.isGone = error instanceof Error && error.message === NO_ROW_CHANGED;
-    this.failure = isRefused ? error.message : SAVE_FAILED_MESSAGE;
+    if (this.isGone) {
+      this.retries.stop();
+      return;
+    }
+    const earlier = this.failure;
+    this.failure = explainFailure('Saving a page', error);
     // The same text would only be refused again; the next edit tries anew.
-    if (isRefused || this.isGone) {
+    if (error instanceof Refusal) {
       this.retries.stop();
     } else {
       this.retries.start();
     }
-    if (!this.isGone && this.failure !== wasFailing) {
+    if (this.failure !== earlier) {
       this.owner.onFailure(this, this.failure);
     }
   }

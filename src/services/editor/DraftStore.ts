@@ -1,14 +1,33 @@
+/**
+ * The drafts of every page that is open or not yet saved. One store serves the
+ * app, outside React, so a draft outlives its screen. A page has at most one
+ * draft, and every change to its title or text goes through that draft, so an
+ * older copy can never be written over a newer one.
+ */
 import {pageTitleSchema} from '../../types/notebooks';
 import {readPage} from '../PageContentService';
 import {PAGE_MISSING_MESSAGE} from '../PageService';
-import {keepVersion, readLinesOf, readVersion} from '../PageVersionService';
+import {listVersions, readVersion} from '../PageVersionService';
+import {readLinesOf} from '../readLinesOf';
 import type {ServiceContext} from '../ServiceContext';
+import {toStoredHtml, trustLines} from '../storedText';
 import {Refusal, checkChange} from '../write';
-import {Draft} from './Draft';
+import {Draft, TOP_OF_PAGE} from './Draft';
 import type {DraftOwner, SaveStatus} from './Draft';
 import {createSnapshots} from './snapshots';
+import {hasWords} from './VersionKeeper';
+import type {ShownPage} from './ViewLink';
 
 export type {SaveStatus};
+
+export const UNSAVED_PAGES_MESSAGE =
+  "Some changes to your pages aren't saved yet. Free some space and try again.";
+
+/** An earlier version of a page or, with no `versionId`, a deleted page. */
+export interface ReadOnlySource {
+  pageId: string;
+  versionId?: number;
+}
 
 export interface DraftEvents {
   /** A page's title or text was committed. */
@@ -18,6 +37,7 @@ export interface DraftEvents {
 }
 
 export interface DraftsSnapshot {
+  /** Pages whose text or a version is only in memory, since a write failed. */
   unsavedPageIds: readonly string[];
 }
 
@@ -36,7 +56,6 @@ interface Entry {
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
-/** The drafts of every page that is open or not yet saved. One serves the app. */
 export const createDraftStore = (
   context: ServiceContext,
   events: DraftEvents,
@@ -44,7 +63,7 @@ export const createDraftStore = (
   const entries = new Map<string, Entry>();
   const watchers = new Set<() => void>();
   let isActive = true;
-  let lastId = 0;
+  let lastWrite: Promise<unknown> = Promise.resolve();
 
   const allDrafts = () =>
     [...entries.values()].flatMap(({draft}) =>
@@ -68,6 +87,7 @@ export const createDraftStore = (
   const owner: DraftOwner = {
     context,
     isAppActive: () => isActive,
+    inTurn: task => (lastWrite = lastWrite.then(task, task)),
     onChange: draft => {
       dropIfSpent(draft.pageId);
       tellWatchers();
@@ -82,11 +102,23 @@ export const createDraftStore = (
     },
   };
 
+  const readStored = async (pageId: string) => {
+    const page = await readPage(context, pageId);
+    return (
+      page && {
+        text: {title: page.title, lines: trustLines(readLinesOf(page.html))},
+        place: page.place,
+      }
+    );
+  };
+
   const createEntry = (pageId: string): Entry => {
     const entry: Entry = {
       holds: new Set(),
-      reading: readPage(context, pageId).then(
-        page => page && (entry.draft = new Draft(pageId, page, owner)),
+      reading: readStored(pageId).then(
+        page =>
+          page &&
+          (entry.draft = new Draft(pageId, page.text, page.place, owner)),
       ),
     };
     entries.set(pageId, entry);
@@ -108,22 +140,28 @@ export const createDraftStore = (
     return held;
   };
 
-  const changeDraft = async (
+  const withDraft = async <Result>(
     pageId: string,
-    change: (draft: Draft) => void | Promise<void>,
+    use: (draft: Draft | null) => Result | Promise<Result>,
   ) => {
     const held = hold(pageId);
     try {
-      const draft = await held.draft;
-      if (!draft) {
-        throw new Refusal(PAGE_MISSING_MESSAGE);
-      }
-      await change(draft);
-      await draft.save();
+      return await use(await held.draft);
     } finally {
       held.release();
     }
   };
+
+  const changeDraft = <Result>(
+    pageId: string,
+    change: (draft: Draft) => Promise<Result>,
+  ) =>
+    withDraft(pageId, draft => {
+      if (!draft) {
+        throw new Refusal(PAGE_MISSING_MESSAGE);
+      }
+      return change(draft);
+    });
 
   const flushAll = async () => {
     await Promise.all(allDrafts().map(draft => draft.save()));
@@ -144,47 +182,89 @@ export const createDraftStore = (
     readUnsaved: () =>
       allDrafts()
         .filter(draft => draft.status !== 'saved')
-        .map(({pageId, typedTitle, html}) => ({
+        .map(({pageId, text}) => ({
           pageId,
-          title: typedTitle.trim(),
-          html,
+          title: text.title.trim(),
+          html: toStoredHtml(text.lines),
         })),
 
-    /** Rejects if it is refused. A failed write stays in the draft and is retried. */
+    /** Rejects, with the title unchanged, if it is refused or can't be written. */
     renamePage: async (pageId: string, input: string) => {
       const title = await checkChange(context, {
         schema: pageTitleSchema,
         input,
       });
-      await changeDraft(pageId, draft => draft.setTitle(title));
+      await changeDraft(pageId, draft => draft.rename(title));
     },
 
-    /** Rejects, with the page unchanged, unless its present text is kept first. */
+    /** Rejects, with the page unchanged, unless its present text is kept too. */
     restoreVersion: (pageId: string, versionId: number) =>
       changeDraft(pageId, async draft => {
+        await checkChange(context, {});
         const version = await readVersion(context, pageId, versionId);
         if (!version) {
           throw new Refusal('That version no longer exists.');
         }
-        await draft.save();
-        const {title, lines} = draft;
-        await keepVersion(context, pageId, {
-          title,
-          lines: lines ?? readLinesOf(draft.html),
-        });
-        draft.restore(version, ++lastId, lines);
+        const {title} = version;
+        const isTitleChanged = title.trim() !== draft.text.title.trim();
+        await draft.restore(version);
+        return {isTitleChanged, title};
       }),
 
-    // The rest is for editor sessions.
+    /**
+     * Runs a task that rewrites pages in the database itself, such as an import.
+     * Every draft is saved before it, writes nothing during it, and is read again
+     * after it.
+     */
+    replacingPages: async <Result>(task: () => Promise<Result>) => {
+      await flushAll();
+      return owner.inTurn(async () => {
+        if (allDrafts().some(draft => draft.status === 'unsaved')) {
+          throw new Refusal(UNSAVED_PAGES_MESSAGE);
+        }
+        const result = await task();
+        for (const [pageId, entry] of [...entries]) {
+          const draft = await entry.reading;
+          const page = await readStored(pageId);
+          if (draft && page) {
+            draft.adopt(page.text, page.place);
+          }
+        }
+        return result;
+      });
+    },
+
+    // The rest is for the editor's session.
     hold,
     isAppActive: owner.isAppActive,
-    nextLoadId: () => ++lastId,
+
+    readFixed: async ({
+      pageId,
+      versionId,
+    }: ReadOnlySource): Promise<ShownPage | null> => {
+      const text = await (versionId === undefined
+        ? withDraft(pageId, draft => draft?.text)
+        : readVersion(context, pageId, versionId));
+      // An id of its own keeps it apart from the page's Undo history.
+      const id = `${pageId}/${versionId ?? 'deleted'}`;
+      return text ? {pageId: id, text, place: TOP_OF_PAGE} : null;
+    },
+
+    /** Whether the page has no title and no words, now or in a version. */
+    isBlank: (pageId: string) =>
+      withDraft(
+        pageId,
+        async draft =>
+          !!draft &&
+          draft.versions.held.length === 0 &&
+          (await listVersions(context, pageId)).length === 0 &&
+          !draft.text.title.trim() &&
+          !hasWords(draft.text.lines),
+      ),
+
     /** Unlike `subscribe`, tells of every change to a draft or the app's activity. */
     watch: (watcher: () => void) => {
       watchers.add(watcher);
-      return () => {
-        watchers.delete(watcher);
-      };
     },
     countDrafts: () => entries.size,
   };

@@ -1,25 +1,41 @@
+/**
+ * The app's one editor: which page is wanted, and the web view that shows it.
+ * It lives as long as the app. Between pages the web view waits, blank, so that
+ * a tap costs only a read and a load, and what was still crossing the bridge
+ * when a page closed is saved all the same.
+ *
+ * Everything that happens ends in `update`, which asks the link to show what is
+ * wanted and works out the snapshot afresh.
+ */
+import type {ControlToEditor} from '../../../common/controlMessages';
 import type {Line} from '../../../common/pageLines';
 import type {ToApp, ToEditor} from '../../../common/protocol';
 import type {Place} from '../../../common/syncMessages';
-import type {Draft, SaveStatus} from './Draft';
-import type {DraftStore, Hold} from './DraftStore';
+import {reportError} from '../../utils/reportError';
+import {Draft} from './Draft';
+import type {SaveStatus} from './Draft';
+import type {DraftStore, Hold, ReadOnlySource} from './DraftStore';
+import {createMessageRouter, isSyncMessage} from './messageRouter';
 import {createSnapshots} from './snapshots';
 import {ViewLink} from './ViewLink';
+import type {ShownPage} from './ViewLink';
 
 const LOAD_TIMEOUT_MS = 10_000;
-const LEAVE_TIMEOUT_MS = 500;
+export const FLUSH_TIMEOUT_MS = 8000;
 /** A page that kills each web view as it loads must not do so for ever. */
 const MAX_DEATHS_IN_A_ROW = 3;
 
 export interface EditorSnapshot {
-  phase: 'loading' | 'ready' | 'failed' | 'missing';
-  /** The page whose title and text are on screen. */
+  phase: 'idle' | 'loading' | 'ready' | 'failed' | 'missing';
+  /** The page whose draft is on screen. */
   pageId: string | null;
   title: string;
   titleError: string | null;
   status: SaveStatus;
   /** The web view's React key. */
   viewKey: number;
+  /** The web view may still show a page that was closed, so it must be hidden. */
+  isCovered: boolean;
 }
 
 /** How one mounted web view reports to its session. */
@@ -30,43 +46,75 @@ export interface ViewHandle {
   detach(): void;
 }
 
+interface Request extends ReadOnlySource {
+  isReadOnly: boolean;
+  place?: Place;
+}
+
+interface Wanted {
+  request: Request;
+  hold?: Hold;
+  /** Unknown while it is being read, and null if there is no such page. */
+  page?: ShownPage | null;
+}
+
+const isRepeat = (earlier: Request, {place, ...later}: Request) =>
+  earlier.pageId === later.pageId &&
+  earlier.versionId === later.versionId &&
+  earlier.isReadOnly === later.isReadOnly &&
+  (!place ||
+    (place.line === earlier.place?.line &&
+      place.offset === earlier.place.offset));
+
 export type EditorSession = ReturnType<typeof createEditorSession>;
 
-/** One editor screen: which page it is on, and the web view that shows it. */
+/** `onRest` is called after a flush or a close, when the user may be leaving. */
 export const createEditorSession = (
   drafts: DraftStore,
-  {isLocked}: {isLocked: boolean},
+  {onRest = () => {}}: {onRest?(): void; isLocked?: boolean} = {},
 ) => {
-  let wanted: {pageId: string; hold: Hold; draft?: Draft | null} | undefined;
-  let link: ViewLink | undefined;
+  const router = createMessageRouter();
+  let wanted: Wanted | undefined;
+  let view: {link: ViewLink; post(message: ToEditor): void} | undefined;
   let viewKey = 0;
   let deaths = 0;
   let hasFailed = false;
+  let isCovered = false;
+  let isLocked = false;
   let loadTimer: ReturnType<typeof setTimeout> | undefined;
-  let stopWatching: (() => void) | undefined;
 
-  const onScreen = () => link?.shown?.draft ?? wanted?.draft;
+  /** While turning pages, the old one stays until the new one is confirmed. */
+  const onScreen = () => (!isCovered && view?.link.shown) || wanted?.page;
+  const draftOnScreen = () => {
+    const page = onScreen();
+    return page instanceof Draft ? page : undefined;
+  };
 
   const readPhase = (): EditorSnapshot['phase'] => {
-    if (wanted?.draft === null || wanted?.draft?.isGone) {
+    if (!wanted) {
+      return 'idle';
+    }
+    const {page} = wanted;
+    if (page === null || (page instanceof Draft && page.isGone)) {
       return 'missing';
     }
-    if (wanted?.draft && link?.isShowing(wanted.draft)) {
+    if (page && view?.link.isShowing(page)) {
       return 'ready';
     }
     return hasFailed ? 'failed' : 'loading';
   };
 
   const snapshots = createSnapshots((): EditorSnapshot => {
-    const draft = onScreen();
+    const draft = draftOnScreen();
     const status = draft?.status ?? 'saved';
     return {
       phase: readPhase(),
       pageId: draft?.pageId ?? null,
-      title: draft?.typedTitle ?? '',
-      titleError: draft?.titleError ?? null,
-      status: status === 'saved' && link?.isBehind ? 'saving' : status,
+      title: draft?.text.title ?? '',
+      titleError: null,
+      status: status === 'saved' && view?.link.isBehind ? 'saving' : status,
       viewKey,
+      isCovered,
     };
   });
 
@@ -76,12 +124,13 @@ export const createEditorSession = (
   };
 
   const update = () => {
-    if (wanted?.draft) {
-      link?.show(wanted.draft);
+    const page = wanted ? wanted.page : null;
+    if (page !== undefined) {
+      view?.link.show(page);
     }
     const phase = readPhase();
     // A phone loads nothing in the background, so that time must not count.
-    if (phase === 'loading' && wanted && drafts.isAppActive()) {
+    if (phase === 'loading' && drafts.isAppActive()) {
       loadTimer ??= setTimeout(fail, LOAD_TIMEOUT_MS);
     } else {
       stopLoadTimer();
@@ -90,6 +139,7 @@ export const createEditorSession = (
       hasFailed = false;
       deaths = 0;
     }
+    isCovered &&= phase !== 'ready' && !!view && !view.link.isShowing(null);
     snapshots.refresh();
   };
 
@@ -98,131 +148,179 @@ export const createEditorSession = (
     update();
   };
 
-  const dropLink = () => {
-    onScreen()?.save();
-    link?.retire();
-    link = undefined;
+  const dropView = () => {
+    const link = view?.link;
+    draftOnScreen()?.save();
+    view = undefined;
+    link?.end();
   };
 
-  const remount = () => {
-    dropLink();
+  const replaceView = () => {
+    dropView();
     stopLoadTimer();
     hasFailed = false;
     viewKey += 1;
     update();
   };
 
-  const releasePage = () => {
-    onScreen()?.save();
-    wanted?.hold.release();
-    wanted = undefined;
-    hasFailed = false;
+  /** Each page gets a fresh count of deaths, and a fresh web view after a failure. */
+  const want = (next?: Wanted) => {
+    const last = wanted;
+    draftOnScreen()?.save();
+    isCovered ||= !next || next.request.isReadOnly || !last?.hold;
+    wanted = next;
+    last?.hold?.release();
+    deaths = 0;
     stopLoadTimer();
+    if (hasFailed) {
+      replaceView();
+    } else {
+      update();
+    }
   };
 
-  const open = (pageId: string, place?: Place) => {
-    if (wanted?.pageId === pageId && wanted.draft && !place) {
-      return;
+  const read = async (request: Request) => {
+    const {pageId, place, isReadOnly} = request;
+    const hold = isReadOnly ? undefined : drafts.hold(pageId);
+    const own: Wanted = {request, hold};
+    want(own);
+    try {
+      own.page = await (hold?.draft ?? drafts.readFixed(request));
+    } catch (error) {
+      reportError('Reading a page', error);
+      hasFailed ||= wanted === own;
     }
-    releasePage();
-    stopWatching ??= drafts.watch(update);
-    const page: typeof wanted = {pageId, hold: drafts.hold(pageId)};
-    wanted = page;
-    page.hold.draft.then(
-      draft => {
-        if (wanted === page) {
-          draft?.versions.beginSpell();
-          if (draft && place) {
-            draft.setPlace(place);
-            link?.markStale(draft);
-          }
-          page.draft = draft;
-          update();
-        }
-      },
-      () => wanted === page && fail(),
-    );
+    if (wanted === own && own.page instanceof Draft) {
+      own.page.versions.startVisit();
+      if (place) {
+        view?.link.markStale(own.page);
+        own.page.setPlace(place);
+      }
+    }
     update();
+  };
+
+  const show = (request: Request) => {
+    if (!wanted || !isRepeat(wanted.request, request)) {
+      read(request);
+    }
   };
 
   const attachView = (post: (message: ToEditor) => void): ViewHandle => {
-    dropLink();
-    const ifCurrent = (action: () => void) => () => {
-      if (link === own) {
-        action();
-      }
-    };
+    dropView();
+    const ifCurrent =
+      <Args extends unknown[]>(action: (...args: Args) => void) =>
+      (...args: Args) => {
+        if (view?.link === link) {
+          action(...args);
+        }
+      };
     const failed = ifCurrent(() => {
-      dropLink();
+      dropView();
       fail();
     });
     const died = ifCurrent(() =>
-      ++deaths > MAX_DEATHS_IN_A_ROW ? failed() : remount(),
+      ++deaths > MAX_DEATHS_IN_A_ROW ? failed() : replaceView(),
     );
-    const isInUse = (draft: Draft) => draft === wanted?.draft;
-    const own: ViewLink = new ViewLink(
+    const link: ViewLink = new ViewLink(
       drafts,
-      {post, onChange: update, onRestart: died, isInUse},
+      {post, onRestart: died, isInUse: draft => draft === wanted?.page},
       isLocked,
     );
-    link = own;
+    view = {link, post};
     update();
     return {
-      receive: message => own.receive(message),
+      receive: ifCurrent((message: ToApp) => {
+        // A waiting web view that starts is a healthy one.
+        if (message.type === 'ready' && !wanted) {
+          deaths = 0;
+        }
+        // Listeners come first, so that the colours are sent before the page.
+        router.deliver(message);
+        if (isSyncMessage(message)) {
+          link.receive(message);
+          update();
+        }
+      }),
       died,
       failed,
       detach: ifCurrent(() => {
-        dropLink();
+        dropView();
         update();
       }),
     };
   };
 
+  /**
+   * Saves all that was typed. Resolves true once the editor has confirmed its
+   * last change and the write has been tried, or false if that takes too long.
+   */
+  const flush = async (): Promise<boolean> => {
+    const saveAll = async () => {
+      draftOnScreen()?.save();
+      const isConfirmed = !hasFailed && (await view?.link.finish()) !== false;
+      await draftOnScreen()?.save();
+      return isConfirmed;
+    };
+    let timer: typeof loadTimer;
+    const isDone = await Promise.race([
+      saveAll(),
+      new Promise<false>(resolve => {
+        timer = setTimeout(() => resolve(false), FLUSH_TIMEOUT_MS);
+      }),
+    ]);
+    clearTimeout(timer);
+    onRest();
+    return isDone;
+  };
+
+  drafts.watch(update);
   return {
     subscribe: snapshots.subscribe,
     getSnapshot: snapshots.get,
-    open,
     attachView,
-    readLines: (): readonly Line[] => onScreen()?.lines ?? [],
+    on: router.on,
+    send: (message: ControlToEditor) => view?.post(message),
+    readTitle: () => onScreen()?.text.title.trim() ?? '',
+    readLines: (): readonly Line[] => onScreen()?.text.lines ?? [],
+    flush,
 
-    setTitle: (title: string) => {
-      if (!isLocked) {
-        onScreen()?.setTitle(title);
-      }
+    open: (pageId: string, place?: Place) =>
+      show({pageId, place, isReadOnly: false}),
+
+    openReadOnly: (source: ReadOnlySource) =>
+      show({...source, isReadOnly: true}),
+
+    close: () => {
+      want();
+      onRest();
     },
+
+    /** False if there is any doubt, since the caller may delete the page. */
+    isLeftBlank: async (pageId: string) =>
+      (await flush()) && drafts.isBlank(pageId),
 
     setLocked: (isNowLocked: boolean) => {
       if (isNowLocked !== isLocked) {
         isLocked = isNowLocked;
-        onScreen()?.save();
-        link?.setLocked(isLocked);
+        draftOnScreen()?.save();
+        view?.link.setLocked(isLocked);
       }
     },
 
     retry: () => {
-      deaths = 0;
-      remount();
-      if (wanted && !wanted.draft) {
-        open(wanted.pageId);
+      hasFailed = true;
+      if (wanted) {
+        read(wanted.request);
       }
     },
 
-    /** Writes at once, and resolves when the web view is no longer needed. */
-    leave: async () => {
-      onScreen()?.save();
-      let timer: typeof loadTimer;
-      await new Promise<void>(resolve => {
-        timer = setTimeout(resolve, LEAVE_TIMEOUT_MS);
-        (link?.finish() ?? Promise.resolve()).then(resolve);
-      });
-      clearTimeout(timer);
-      onScreen()?.save();
-    },
-
-    close: () => {
-      releasePage();
-      stopWatching?.();
-      stopWatching = undefined;
+    leave: flush,
+    setTitle: (title: string) => {
+      const draft = draftOnScreen();
+      if (draft && !isLocked) {
+        view?.link.retitle(draft, title);
+      }
     },
   };
 };

@@ -1,70 +1,143 @@
+/**
+ * Decides which earlier states of a page become versions, and holds them until
+ * they are written. It sees every edit before the draft applies it, so a version
+ * is the page as it was on screen, whether or not that was ever saved.
+ *
+ * A page is kept before the first edit of a visit, and before a run of removals
+ * that takes much of it. A run lasts until something is typed, however many
+ * saves come in between.
+ */
 import {htmlToText} from '../../../common/inlineHtml';
 import type {Line, Splice} from '../../../common/pageLines';
 import {sharedEnds} from '../../../common/sharedEnds';
 import {MAX_VERSIONS} from '../PageVersionService';
 import type {PageText} from '../PageVersionService';
-import {textLength, toPreviews} from '../storedText';
 
-const SPELL_GAP_MS = 5 * 60_000;
-const ALWAYS_MUCH = 500;
-const NEVER_MUCH = 10;
+/** An edit after a pause this long starts a new visit. */
+const VISIT_GAP_MS = 5 * 60_000;
+/** A run that removes this many characters is kept on a page of any size. */
+const BULK_REMOVAL = 100;
+/** Fewer characters than this are a correction, even on an almost empty page. */
+const SMALLEST_KEPT_REMOVAL = 10;
 
-const textOf = (lines: readonly Line[]) =>
-  lines.map(line => htmlToText(line.html)).join('\n');
+export interface HeldVersion extends PageText {
+  /** When the page was last like this, in milliseconds since 1970. */
+  createdAt: number;
+}
 
-/** The characters between what two texts share at their starts and ends. */
-const countReplaced = (before: string, after: string): number => {
-  const {head, tail} = sharedEnds(before, after, Object.is);
-  return before.length - head - tail;
+/** Each line's text, with one character for its end. */
+const textsOf = (lines: readonly Line[]) =>
+  lines.map(line => `${htmlToText(line.html)}\n`);
+
+/** The texts that are left once each of `others` has taken away its match. */
+const withoutMatches = (texts: string[], others: string[]) => {
+  const counts = new Map<string, number>();
+  others.forEach(text => counts.set(text, (counts.get(text) ?? 0) + 1));
+  return texts.filter(text => {
+    const count = counts.get(text) ?? 0;
+    counts.set(text, count - 1);
+    return count <= 0;
+  });
 };
 
-/** Decides which of a page's earlier states are kept, until they are written. */
+const compare = (before: string, after: string) => {
+  const {head, tail} = sharedEnds(before, after, Object.is);
+  return {
+    removed: before.length - head - tail,
+    added: after.length - head - tail,
+  };
+};
+
+/** Counts an edit's characters. Lines that only moved or changed format count for nothing. */
+const measureEdit = (page: PageText, title: string, splice: Splice) => {
+  const {from, removed, lines} = splice;
+  const before = textsOf(page.lines.slice(from, from + removed));
+  const after = textsOf(lines);
+  const inTitle = compare(page.title, title);
+  const inText = compare(
+    withoutMatches(before, after).join(''),
+    withoutMatches(after, before).join(''),
+  );
+  return {
+    removed: inTitle.removed + inText.removed,
+    added: inTitle.added + inText.added,
+  };
+};
+
+/** Reads no more lines than it must, so the cost does not grow with the page. */
+const isShorterThan = ({lines}: PageText, limit: number) =>
+  textsOf(lines.slice(0, limit + 1)).join('').length - 1 < limit;
+
+/** Texts are replaced and never changed, so this need not read them. */
+export const isSameText = (a?: PageText, b?: PageText) =>
+  a?.lines === b?.lines && a?.title === b?.title;
+
+export const hasWords = (lines: readonly Line[]) =>
+  lines.some(line => htmlToText(line.html).trim());
+
 export class VersionKeeper {
-  private readonly waiting = new Map<unknown, PageText>();
-  private removed = 0;
-  private lastSaveAt = -Infinity;
+  /** Oldest first. */
+  held: readonly HeldVersion[] = [];
+  private run?: {before: PageText; removed: number; isKept: boolean};
+  private lastEditAt = -Infinity;
 
-  beginSpell() {
-    this.lastSaveAt = -Infinity;
+  constructor(private readonly now: () => number) {}
+
+  /** The next edit keeps the page as it is now. */
+  startVisit() {
+    this.lastEditAt = -Infinity;
   }
 
-  noteSplice(before: readonly Line[], {from, removed, lines}: Splice) {
-    const replaced = before.slice(from, from + removed);
-    this.removed += countReplaced(textOf(replaced), textOf(lines));
-  }
-
-  /** Called as a save is about to replace the stored text. */
-  noteSave(stored: PageText, now: number) {
-    const isNewSpell = now - this.lastSaveAt >= SPELL_GAP_MS;
-    const removesMuch =
-      this.removed >= ALWAYS_MUCH ||
-      (this.removed >= NEVER_MUCH &&
-        this.removed * 2 >= textLength(stored.lines));
-    if ((isNewSpell || removesMuch) && toPreviews(stored.lines)[0]) {
-      this.keep(stored);
-    }
-    this.lastSaveAt = now;
-    this.removed = 0;
-  }
-
-  /** A later text with the same key takes the place of one still waiting. */
-  keep(text: PageText, key: unknown = text.lines) {
-    this.waiting.set(key, text);
-    if (this.waiting.size > MAX_VERSIONS) {
-      // The oldest stays: it is the page from before the trouble began.
-      this.waiting.delete([...this.waiting.keys()][1]);
-    }
-  }
-
-  list(): PageText[] {
-    return [...this.waiting.values()];
-  }
-
-  markWritten(written: readonly PageText[]) {
-    for (const [key, text] of this.waiting) {
-      if (written.includes(text)) {
-        this.waiting.delete(key);
+  /** Called before `page` is given this title and splice. */
+  noteEdit(page: PageText, title: string, splice: Splice) {
+    if (this.now() - this.lastEditAt >= VISIT_GAP_MS) {
+      this.run = undefined;
+      if (hasWords(page.lines)) {
+        this.keep(page);
       }
+    }
+    this.lastEditAt = this.now();
+
+    const {removed, added} = measureEdit(page, title, splice);
+    if (removed > 0) {
+      this.extendRun(page, removed);
+    }
+    // What was just added is not in the run's version, so it needs a new run.
+    if (added > 0) {
+      this.run = undefined;
+    }
+  }
+
+  keep(text: PageText) {
+    if (this.held.some(held => isSameText(held, text))) {
+      return;
+    }
+    const held = [...this.held, {...text, createdAt: this.now()}];
+    if (held.length > MAX_VERSIONS) {
+      // The first is the page from before saving began to fail, so it stays too.
+      const lengths = held.map(
+        version => textsOf(version.lines).join('').length,
+      );
+      held.splice(lengths[1] === Math.max(...lengths) ? 2 : 1, 1);
+    }
+    this.held = held;
+  }
+
+  markWritten(written: readonly HeldVersion[]) {
+    this.held = this.held.filter(version => !written.includes(version));
+  }
+
+  private extendRun(page: PageText, removed: number) {
+    const run = (this.run ??= {before: page, removed: 0, isKept: false});
+    run.removed += removed;
+    if (
+      !run.isKept &&
+      (run.removed >= BULK_REMOVAL ||
+        (run.removed >= SMALLEST_KEPT_REMOVAL &&
+          isShorterThan(run.before, 2 * run.removed)))
+    ) {
+      run.isKept = true;
+      this.keep(run.before);
     }
   }
 }

@@ -1,48 +1,69 @@
-import {EMPTY_LINE, applySplice} from '../../../common/pageLines';
-import type {ToApp, ToEditor} from '../../../common/protocol';
+/**
+ * The app's end of the bridge to one web view. Messages can be lost, repeated
+ * or late, so the editor numbers them and this takes each number once, in order.
+ *
+ * Every patch names the load that it was made on, and is applied to the text of
+ * that load, never to whichever page is open by then. A load keeps its draft in
+ * memory until the editor confirms a later one, since only then can no more
+ * patches come of it. Nothing arrives from a web view that has been unmounted.
+ */
+import type {ToEditor} from '../../../common/protocol';
 import {createRepeater} from '../../../common/repeat';
-import type {Revised} from '../../../common/syncMessages';
-import type {Draft, Lines} from './Draft';
+import type {
+  Patch,
+  Place,
+  Revised,
+  SyncToApp,
+} from '../../../common/syncMessages';
+import type {PageText} from '../PageVersionService';
+import {toStoredHtml} from '../storedText';
+import {Draft, applyPatch} from './Draft';
 import type {DraftStore, Hold} from './DraftStore';
+import {isSameText} from './VersionKeeper';
 
 const RESEND_LOAD_MS = 500;
 const RESEND_FINISH_MS = 100;
-/** How long a web view that has gone is still listened to. */
-const AFTERLIFE_MS = 5000;
 
-/** One showing of a page, with the text that the editor has for it. */
+/** What the editor can show. Only a Draft can be edited. */
+export interface ShownPage {
+  pageId: string;
+  text: PageText;
+  place: Place;
+}
+
+/** One showing of a page, or of none. */
 interface Load {
   id: number;
-  draft: Draft;
-  hold: Hold;
-  lines?: Lines;
+  page: ShownPage | null;
+  /** The text that the editor has for it. */
+  text?: PageText;
+  hold?: Hold;
   /** The editor will refuse it, or it opens at the wrong place. */
   isStale?: boolean;
 }
 
 export interface LinkOwner {
   post(message: ToEditor): void;
-  onChange(): void;
   /** The editor page started again by itself, and has lost what it had. */
   onRestart(): void;
   /** Whether the user is still at this draft, so that its save can wait. */
   isInUse(draft: Draft): boolean;
 }
 
-/** The app's end of the bridge to one web view. */
 export class ViewLink {
-  /** The load that the editor last confirmed. */
-  shown?: Load;
-  private pending?: Load & {message: ToEditor};
+  /** The load that the editor last confirmed. A new web view shows no page. */
+  private confirmed: Load = {id: 0, page: null};
+  private latest = this.confirmed;
+  /** The message of the latest load, until it is confirmed. */
+  private unconfirmed?: ToEditor;
   private readonly loads = new Map<number, Load>();
   /** Every revision up to this one has been taken, in order. */
   private revision = 0;
   private readonly early = new Map<number, Revised>();
   private lastAllowedRevision: number;
   private instance?: string;
-  private life: 'live' | 'retired' | 'over' = 'live';
   private finishing?: {request: number; revision?: number};
-  private onFinished: (() => void)[] = [];
+  private onFinished: ((isConfirmed: boolean) => void)[] = [];
   private requests = 0;
   private readonly loader = createRepeater(RESEND_LOAD_MS, () =>
     this.postLoad(),
@@ -59,8 +80,8 @@ export class ViewLink {
     this.lastAllowedRevision = isLocked ? 0 : Infinity;
   }
 
-  private get latest() {
-    return this.pending ?? this.shown;
+  get shown() {
+    return this.confirmed.page;
   }
 
   /** A later message has come, so an earlier one is known to be on its way. */
@@ -68,37 +89,56 @@ export class ViewLink {
     return this.early.size > 0;
   }
 
-  isShowing(draft: Draft) {
-    return !this.pending && this.shown?.draft === draft;
+  isShowing(page: ShownPage | null) {
+    return !this.unconfirmed && this.shown === page;
   }
 
-  /** Loads the draft, unless the editor has or is getting exactly its text. */
-  show(draft: Draft) {
+  /** Loads the page, unless the editor has or is getting exactly its text. */
+  show(page: ShownPage | null) {
     const {latest} = this;
     const isCurrent =
-      latest?.draft === draft &&
-      latest.lines === draft.lines &&
+      latest.page === page &&
+      isSameText(latest.text, page?.text) &&
       !latest.isStale;
     if (isCurrent || !this.instance) {
       return;
     }
-    const id = this.drafts.nextLoadId();
-    const {pageId, lines, html, place} = draft;
-    const {revision} = this;
-    this.pending = {
-      id,
-      draft,
-      lines,
-      hold: this.drafts.hold(pageId),
-      message: {type: 'load', pageId, loadId: id, revision, html, place},
-    };
-    this.loads.set(id, this.pending);
+    const id = latest.id + 1;
+    const hold =
+      page instanceof Draft ? this.drafts.hold(page.pageId) : undefined;
+    this.latest = {id, page, text: page?.text, hold};
+    this.loads.set(id, this.latest);
+    this.unconfirmed = page
+      ? {
+          type: 'load',
+          loadId: id,
+          pageId: page.pageId,
+          revision: this.revision,
+          title: page.text.title,
+          html: toStoredHtml(page.text.lines),
+          place: page.place,
+          isReadOnly: !hold,
+        }
+      : {type: 'close', loadId: id};
     this.loader.restart();
     this.postLoad();
   }
 
-  markStale(draft: Draft) {
-    if (this.latest?.draft === draft) {
+  retitle(draft: Draft, title: string) {
+    const after = {...draft.text, title};
+    const patch = {title, from: 0, removed: 0, lines: [], place: draft.place};
+    if (this.latest.page === draft && this.latest.text) {
+      this.latest.text = {...this.latest.text, title};
+    }
+    draft.edit(
+      {type: 'patch', loadId: 0, revision: 0, ...patch},
+      draft.text,
+      after,
+    );
+  }
+
+  markStale(page: ShownPage) {
+    if (this.latest.page === page) {
       this.latest.isStale = true;
     }
   }
@@ -113,55 +153,57 @@ export class ViewLink {
     }
   }
 
-  /** Ends any composition, and resolves once all that was typed has arrived. */
-  finish(): Promise<void> {
+  /**
+   * Ends any composition. Resolves true once all that was typed has arrived, or
+   * false if the web view goes first.
+   */
+  finish(): Promise<boolean> {
     return new Promise(resolve => {
       this.onFinished.push(resolve);
-      if (this.latest) {
+      const canEdit =
+        this.lastAllowedRevision > this.revision &&
+        [...this.loads.values()].some(load => load.hold);
+      if (canEdit) {
         this.finishing = {request: ++this.requests};
         this.finisher.restart();
         this.postFinish();
       } else {
-        this.endFinish();
+        this.endFinish(true);
       }
     });
   }
 
-  /** The web view has gone, but what it sent may still be crossing. */
-  retire() {
-    this.life = 'retired';
+  /** The web view has gone. Letting go of its drafts saves them. */
+  end() {
     this.loader.stop();
-    this.endFinish();
-    if (this.loads.size > 0) {
-      setTimeout(() => {
-        this.life = 'over';
-        this.releaseLoadsBefore(Infinity);
-      }, AFTERLIFE_MS);
-    }
+    this.endFinish(false);
+    this.releaseLoadsBefore(Infinity);
   }
 
-  receive(message: ToApp) {
-    if (this.life === 'over') {
-      return;
-    }
-    if (message.type === 'ready') {
-      this.instance ??= message.instance;
-      if (this.instance !== message.instance) {
-        this.owner.onRestart();
+  receive(message: SyncToApp) {
+    switch (message.type) {
+      case 'ready':
+        this.instance ??= message.instance;
+        if (this.instance !== message.instance) {
+          return this.owner.onRestart();
+        }
+        // The editor repeats `ready` until it hears something.
+        return this.acknowledge();
+      case 'place': {
+        const page = this.loads.get(message.loadId)?.page;
+        return page instanceof Draft ? page.setPlace(message.place) : undefined;
       }
-    } else if (message.type === 'loaded' || message.type === 'patch') {
-      this.takeInOrder(message);
-    } else if (message.type === 'place') {
-      this.loads.get(message.loadId)?.draft.setPlace(message.place);
-    } else if (message.type !== 'finished') {
-      return;
-    } else if (this.finishing && this.finishing.request === message.request) {
-      this.finishing.revision ??= message.revision;
+      case 'finished':
+        if (this.finishing?.request === message.request) {
+          this.finishing.revision ??= message.revision;
+        }
+        break;
+      default:
+        this.takeInOrder(message);
     }
     if (this.revision >= (this.finishing?.revision ?? Infinity)) {
-      this.endFinish();
+      this.endFinish(true);
     }
-    this.owner.onChange();
   }
 
   private takeInOrder(message: Revised) {
@@ -171,59 +213,45 @@ export class ViewLink {
     for (let next; (next = this.early.get(this.revision + 1));) {
       this.early.delete(++this.revision);
       const load = this.loads.get(next.loadId);
-      if (load?.draft.pageId !== next.pageId) {
-        continue;
-      }
-      if (next.type === 'loaded') {
-        this.confirm(load, next.lines);
-      } else {
+      if (load && next.type === 'patch') {
         this.patch(load, next);
+      } else if (load) {
+        this.confirm(load);
       }
     }
-    const {pageId, loadId} = message;
-    this.post({type: 'ack', pageId, loadId, revision: this.revision});
+    this.acknowledge();
   }
 
-  private confirm(load: Load, foreignLines?: Lines) {
-    if (!load.lines && foreignLines?.length) {
-      load.lines = foreignLines;
-      load.draft.seed(foreignLines);
-    }
-    if (!load.lines) {
-      return;
-    }
-    this.shown = load;
-    if (this.pending === load) {
-      this.pending = undefined;
+  private confirm(load: Load) {
+    this.confirmed = load;
+    if (load === this.latest) {
+      this.unconfirmed = undefined;
       this.loader.stop();
     }
-    // Messages are taken in order, so nothing more can come of earlier loads.
     this.releaseLoadsBefore(load.id);
   }
 
-  private patch(load: Load, patch: Extract<Revised, {type: 'patch'}>) {
-    const {draft, lines: before} = load;
-    if (!before) {
+  private patch(load: Load, patch: Patch) {
+    const {page, text: before} = load;
+    if (!page || !before) {
       return;
     }
-    const spliced = applySplice(before, patch);
-    const after = spliced.length > 0 ? spliced : [EMPTY_LINE];
-    load.lines = after;
-    const isOutOfStep = patch.from + patch.removed > before.length;
+    const after = applyPatch(before, patch);
+    load.text = after;
+    const isOutOfStep = patch.from + patch.removed > before.lines.length;
     if (isOutOfStep || load !== this.latest) {
-      this.markStale(draft);
+      this.markStale(page);
     }
-    if (patch.revision <= this.lastAllowedRevision) {
-      const {loadId, place} = patch;
-      draft.edit({loadId, before, after, splice: patch, place});
-      if (this.isLocked || this.life !== 'live' || !this.owner.isInUse(draft)) {
-        draft.save();
+    if (page instanceof Draft && patch.revision <= this.lastAllowedRevision) {
+      page.edit(patch, before, after);
+      if (this.isLocked || !this.owner.isInUse(page)) {
+        page.save();
       }
     }
   }
 
-  private endFinish() {
-    if (this.isLocked && this.life === 'live') {
+  private endFinish(isConfirmed: boolean) {
+    if (this.isLocked) {
       this.lastAllowedRevision = Math.min(
         this.lastAllowedRevision,
         this.revision,
@@ -231,22 +259,26 @@ export class ViewLink {
     }
     this.finishing = undefined;
     this.finisher.stop();
-    this.onFinished.splice(0).forEach(resolve => resolve());
+    this.onFinished.splice(0).forEach(resolve => resolve(isConfirmed));
   }
 
   private releaseLoadsBefore(id: number) {
     for (const load of this.loads.values()) {
       if (load.id < id) {
         this.loads.delete(load.id);
-        load.hold.release();
+        load.hold?.release();
       }
     }
   }
 
   private post(message: ToEditor) {
-    if (this.instance && this.life === 'live') {
+    if (this.instance) {
       this.owner.post(message);
     }
+  }
+
+  private acknowledge() {
+    this.post({type: 'ack', loadId: this.latest.id, revision: this.revision});
   }
 
   private postEditable() {
@@ -255,17 +287,15 @@ export class ViewLink {
 
   private postLoad() {
     this.postEditable();
-    if (this.pending) {
-      this.post(this.pending.message);
+    if (this.unconfirmed) {
+      this.post(this.unconfirmed);
     }
   }
 
   private postFinish() {
-    const {latest, finishing} = this;
-    if (latest && finishing) {
-      const {id: loadId, draft} = latest;
-      const {request} = finishing;
-      this.post({type: 'finish', pageId: draft.pageId, loadId, request});
+    if (this.finishing) {
+      const {request} = this.finishing;
+      this.post({type: 'finish', loadId: this.latest.id, request});
     }
   }
 }
