@@ -7,7 +7,7 @@ import {reportError} from '../utils/reportError';
 import BackHeader from './BackHeader';
 import Button from './Button';
 import EmptyState from './EmptyState';
-import OverlayHost from './OverlayHost';
+import {OverlayHost} from './Overlay';
 
 interface ErrorNoticeProps {
   onRetry(): void;

@@ -20,6 +20,8 @@ interface ListRowProps extends PressableProps {
   trailing?: ReactNode;
   /** While it is being dragged. */
   isLifted?: boolean;
+  /** Closer rows with a title of one line, for a list that grows long. */
+  isCompact?: boolean;
 }
 
 const ListRow = ({
@@ -30,15 +32,16 @@ const ListRow = ({
   children,
   trailing,
   isLifted,
+  isCompact,
   ...props
 }: ListRowProps) => {
   const swatch = usePalette().palette.swatches[color];
   return (
     <View
-      className="mb-3 flex-row items-center rounded-xl bg-surface"
+      className={`flex-row items-center rounded-xl bg-surface ${isCompact ? 'mb-2' : 'mb-3'}`}
       style={isLifted ? SHADOWS.raised : SHADOWS.resting}>
       <Tappable
-        className={`flex-1 flex-row items-center gap-4 rounded-xl py-4 pl-4 ${trailing ? '' : 'pr-3'}`}
+        className={`flex-1 flex-row items-center gap-4 rounded-xl pl-4 ${isCompact ? 'py-2.5' : 'py-4'} ${trailing ? '' : 'pr-3'}`}
         {...props}>
         {icon && (
           <View
@@ -48,7 +51,7 @@ const ListRow = ({
           </View>
         )}
         <View className="flex-1 gap-0.5">
-          <Typography variant="name" numberOfLines={2}>
+          <Typography variant="name" numberOfLines={isCompact ? 1 : 2}>
             {title}
           </Typography>
           {children}

@@ -5,7 +5,7 @@ import {useAccessWatch} from '../hooks/useAccessWatch';
 import {useStoreSelector} from '../hooks/useStore';
 import type {Store} from '../store/createStore';
 import ErrorGuard from './ErrorGuard';
-import OverlayHost from './OverlayHost';
+import {OverlayHost} from './Overlay';
 import PaletteProvider from './PaletteProvider';
 
 interface StoreProvidersProps {

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type {RenderItemParams} from 'react-native-draggable-flatlist';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useReturnToRow} from '../../hooks/notebooks/useReturnToRow';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {MEASURES_FROM_CONTENT} from '../../native/browserProps';
 import {useReorderPageMutation} from '../../store/pagesApi';
@@ -37,6 +38,7 @@ const PageList = ({pages}: PageListProps) => {
   const isReadOnly = useIsReadOnly();
   const [reorder] = useReorderPageMutation();
   const [dialog, setDialog] = useState<PageDialog>();
+  const {listProps, measureRow} = useReturnToRow(pages, PADDING);
 
   const handleOpen = useCallback(
     ({id}: PageSummary) => navigation.navigate('PageEditor', {pageId: id}),
@@ -51,15 +53,17 @@ const PageList = ({pages}: PageListProps) => {
 
   const renderRow = useCallback(
     ({item, drag, isActive}: RenderItemParams<PageSummary>) => (
-      <PageRow
-        page={item}
-        isLifted={isActive}
-        onPress={handleOpen}
-        onOptions={isReadOnly ? undefined : handleOptions}
-        onDrag={isReadOnly ? undefined : drag}
-      />
+      <View onLayout={measureRow}>
+        <PageRow
+          page={item}
+          isLifted={isActive}
+          onPress={handleOpen}
+          onOptions={isReadOnly ? undefined : handleOptions}
+          onDrag={isReadOnly ? undefined : drag}
+        />
+      </View>
     ),
-    [handleOpen, handleOptions, isReadOnly],
+    [handleOpen, handleOptions, isReadOnly, measureRow],
   );
 
   return (
@@ -77,6 +81,7 @@ const PageList = ({pages}: PageListProps) => {
           paddingBottom: PADDING + bottom,
         }}
         onDragEnd={({from, to}) => from !== to && handleMove(pages[from], to)}
+        {...listProps}
         {...MEASURES_FROM_CONTENT}
       />
       {dialog && (

@@ -75,6 +75,12 @@ const PageMenu = ({dialog, pages, onMove, onChange}: PageMenuProps) => {
               onPress: () => onChange({page, step: 'rename'}),
             },
             {
+              label: 'Move to top',
+              icon: 'arrow-collapse-up',
+              isDisabled: index === 0,
+              onPress: () => onMove(page, 0),
+            },
+            {
               label: 'Move up',
               icon: 'arrow-up',
               isDisabled: index === 0,

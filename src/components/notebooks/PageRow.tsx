@@ -28,6 +28,7 @@ const PageRow = ({
   const isUnsaved = useIsPageUnsaved(page.id);
   return (
     <ListRow
+      isCompact
       title={label}
       isLifted={isLifted}
       trailing={
@@ -38,21 +39,16 @@ const PageRow = ({
       delayLongPress={HOLD_TO_DRAG_MS}
       onPress={() => onPress(page)}
       onLongPress={onDrag}>
-      {!!preview && (
-        <Typography tone="softInk" numberOfLines={1}>
-          {preview}
-        </Typography>
-      )}
-      <Typography variant="caption" tone="softInk">
+      <Typography variant="caption" tone="softInk" numberOfLines={1}>
+        {isUnsaved && (
+          <Typography variant="caption" tone="danger">
+            Not saved ·{' '}
+          </Typography>
+        )}
         {deletedAt
           ? `Deleted · ${formatWhen(deletedAt)}`
           : formatWhen(updatedAt)}
-        {isUnsaved && ' · '}
-        {isUnsaved && (
-          <Typography variant="caption" tone="danger">
-            Not saved
-          </Typography>
-        )}
+        {!!preview && ` · ${preview}`}
       </Typography>
     </ListRow>
   );

@@ -4,6 +4,7 @@ import BackHeader from '../../components/BackHeader';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import NotebookMenu from '../../components/notebooks/NotebookMenu';
+import NotebookMark from '../../components/notebooks/NotebookMark';
 import PageList from '../../components/notebooks/PageList';
 import ReadState from '../../components/ReadState';
 import type {MenuStep} from '../../components/RecordMenu';
@@ -33,7 +34,9 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
 
   return (
     <View className="flex-1">
-      <BackHeader title={notebook?.name}>
+      <BackHeader
+        title={notebook?.name}
+        leading={notebook && <NotebookMark color={notebook.color} />}>
         {!isReadOnly && (
           <IconButton
             icon="plus"
