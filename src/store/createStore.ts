@@ -3,6 +3,8 @@ import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import type {ServiceContext} from '../services/ServiceContext';
 import {accessSlice} from './accessSlice';
 import {api} from './api';
+import {createEditing} from './editorDrafts';
+import type {StoreContext} from './editorDrafts';
 import {editorSlice} from './editorSlice';
 import {themeSlice} from './themeSlice';
 import {showToast, toastsSlice} from './toastsSlice';
@@ -20,13 +22,21 @@ export type StoreState = ReturnType<typeof reducer>;
 export const createStore = (
   context: ServiceContext,
   preloadedState?: Partial<StoreState>,
-) =>
-  configureStore({
+) => {
+  // The drafts report to the store, and the store's thunks use the drafts.
+  const dispatch = (action: UnknownAction): void => {
+    store.dispatch(action);
+  };
+  const extraArgument: StoreContext = {
+    ...context,
+    ...createEditing(context, dispatch),
+  };
+  const store = configureStore({
     reducer,
     preloadedState,
     middleware: getDefaults =>
       getDefaults({
-        thunk: {extraArgument: context},
+        thunk: {extraArgument},
         // A toast's action is a callback.
         serializableCheck: {
           ignoredActions: [showToast.type],
@@ -34,12 +44,14 @@ export const createStore = (
         },
       }).concat(api.middleware),
   });
+  return store;
+};
 
 export type Store = ReturnType<typeof createStore>;
 
 export type Thunk<Result = void> = ThunkAction<
   Result,
   StoreState,
-  ServiceContext,
+  StoreContext,
   UnknownAction
 >;

@@ -18,7 +18,6 @@ import type {
   PageVersion,
   SearchResults,
 } from '../types/notebooks';
-import {writingDraft} from './editorDrafts';
 import {notebooksApi} from './notebooksApi';
 import {reading, writing} from './serviceCalls';
 
@@ -95,12 +94,12 @@ export const pagesApi = notebooksApi.injectEndpoints({
       invalidatesTags: ['Pages'],
     }),
     renamePage: build.mutation<void, {pageId: string; title: string}>({
-      queryFn: writingDraft((drafts, {pageId, title}) =>
+      queryFn: writing(({drafts}, {pageId, title}) =>
         drafts.renamePage(pageId, title),
       ),
     }),
-    restoreVersion: build.mutation<void, VersionOfPage>({
-      queryFn: writingDraft((drafts, {pageId, versionId}) =>
+    restoreVersion: build.mutation({
+      queryFn: writing(({drafts}, {pageId, versionId}: VersionOfPage) =>
         drafts.restoreVersion(pageId, versionId),
       ),
     }),

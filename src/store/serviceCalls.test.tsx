@@ -35,7 +35,11 @@ test.each([
   service.mockRejectedValue(error);
   await act(() => store.dispatch(endpoints.save.initiate('a')));
   await act(() => store.dispatch(endpoints.save.initiate('b')));
-  expect(service).toHaveBeenLastCalledWith(context, 'b', expect.any(Function));
+  expect(service).toHaveBeenLastCalledWith(
+    expect.objectContaining(context),
+    'b',
+    expect.any(Function),
+  );
   expect(screen.getAllByText(message)).toHaveLength(1);
 });
 

@@ -1,15 +1,15 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
-import type {ServiceContext} from '../services/ServiceContext';
 import {SAVE_FAILED_MESSAGE, explainFailure} from '../services/write';
 import type {Failure} from './api';
 import type {Store} from './createStore';
+import type {StoreContext} from './editorDrafts';
 import {showToast} from './toastsSlice';
 
 export const READ_FAILED_MESSAGE = "Couldn't read this from your device.";
 
 /** `dispatch` is for a call whose outcome is also kept outside the query cache. */
 type ServiceCall<Arg, Result> = (
-  context: ServiceContext,
+  context: StoreContext,
   arg: Arg,
   dispatch: Store['dispatch'],
 ) => Promise<Result>;
@@ -22,7 +22,7 @@ const endpoint =
     {extra, dispatch, endpoint: name}: BaseQueryApi,
   ): Promise<{data: Result} | {error: Failure}> => {
     try {
-      const result = await call(extra as ServiceContext, arg, dispatch);
+      const result = await call(extra as StoreContext, arg, dispatch);
       // RTK Query takes undefined data for a fault.
       return {data: (result ?? null) as Result};
     } catch (error) {
