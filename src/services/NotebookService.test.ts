@@ -3,6 +3,7 @@ import {
   countNotebookContents,
   createNotebook,
   deleteNotebook,
+  deleteNotebookForGood,
   listNotebooks,
   recolorNotebook,
   renameNotebook,
@@ -53,6 +54,7 @@ test('a delete takes what it said it would, and needs access', async () => {
   await expect(deleteNotebook(context, id)).rejects.toThrow(READ_ONLY_MESSAGE);
   clock.time = today;
   await deleteNotebook(context, id);
+  await deleteNotebookForGood(context, id);
   for (const table of ['pages', 'page_contents', 'page_search']) {
     expect(sqlite.prepare(`SELECT * FROM ${table}`).all()).toEqual([]);
   }

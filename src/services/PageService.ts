@@ -1,8 +1,8 @@
-import {z} from 'zod';
 import type {Statement} from '../database/transaction';
 import type {PageNeighbours, PageSummary} from '../types/notebooks';
 import {DELETED_PAGES, slotAmongAll, slotAmongListed} from './deletedPages';
 import {requireNotebook} from './NotebookService';
+import {planNewPage} from './PageContentService';
 import {closeSlot, openSlot, planReorder} from './positions';
 import type {Ordering, Slot} from './positions';
 import {timestamp} from './ServiceContext';
@@ -39,7 +39,8 @@ export const listDeletedPages = (context: ServiceContext, notebookId: string) =>
     [notebookId],
   );
 
-const readPageSummary = async (
+/** Reads a deleted page too. */
+export const readPageSummary = async (
   context: ServiceContext,
   pageId: string,
 ): Promise<PageSummary | null> => {
@@ -67,24 +68,74 @@ export const readNeighbours = async (
   return neighbours ?? null;
 };
 
+/**
+ * Makes room for pages at the end of a notebook, or at its top if it is set so.
+ * They take the positions from `position` on, once the statements have run.
+ */
+export const planRoomForPages = async (
+  context: ServiceContext,
+  notebookId: string,
+  count: number,
+): Promise<{position: number; statements: Statement[]}> => {
+  const {addsAtTop, pageCount} = await requireNotebook(context, notebookId);
+  const top = {parentId: notebookId, position: 0};
+  return addsAtTop
+    ? {
+        position: 0,
+        statements: [
+          openSlot(PAGES, top, count),
+          openSlot(DELETED_PAGES, top, count),
+        ],
+      }
+    : {position: pageCount, statements: []};
+};
+
 export const addPage = async (context: ServiceContext, notebookId: string) => {
   const id = context.newId();
   await write(context, {
-    schema: z.string(),
-    input: notebookId,
     plan: async () => {
-      const {pageCount} = await requireNotebook(context, notebookId);
+      const {position, statements} = await planRoomForPages(
+        context,
+        notebookId,
+        1,
+      );
+      const updatedAt = timestamp(context);
       return [
-        {
-          sql: 'INSERT INTO pages (id, notebook_id, position, updated_at) VALUES (?, ?, ?, ?)',
-          params: [id, notebookId, pageCount, timestamp(context)],
-        },
-        {sql: 'INSERT INTO page_contents (page_id) VALUES (?)', params: [id]},
-        {sql: 'INSERT INTO page_search (page_id) VALUES (?)', params: [id]},
+        ...statements,
+        ...planNewPage({id, notebookId, position, updatedAt}),
       ];
     },
   });
   return id;
+};
+
+const requirePage = async (context: ServiceContext, pageId: string) => {
+  const page = await readPageSummary(context, pageId);
+  if (!page) {
+    throw new Refusal(PAGE_MISSING_MESSAGE);
+  }
+  const slot: Slot = {parentId: page.notebookId, position: page.position};
+  return {slot, state: page.deletedAt ? 'deleted' : 'listed'};
+};
+
+/** Closes the gaps that a listed page leaves when it goes from its notebook. */
+const planLeaving = async (context: ServiceContext, slot: Slot) => [
+  closeSlot(PAGES, slot),
+  closeSlot(DELETED_PAGES, await slotAmongAll(context.db, slot)),
+];
+
+/** Removes a listed or deleted page, with its text and versions. */
+export const planPageRemoval = async (
+  context: ServiceContext,
+  pageId: string,
+): Promise<Statement[]> => {
+  const {slot, state} = await requirePage(context, pageId);
+  return [
+    ...(state === 'listed'
+      ? await planLeaving(context, slot)
+      : [closeSlot(DELETED_PAGES, slot)]),
+    {sql: 'DELETE FROM pages WHERE id = ?', params: [pageId]},
+  ];
 };
 
 /** A page that is not in the expected state is left alone, as after a second tap. */
@@ -95,16 +146,9 @@ const changePage = (
   plan: (slot: Slot) => Statement[] | Promise<Statement[]>,
 ) =>
   write(context, {
-    schema: z.string(),
-    input: pageId,
     plan: async () => {
-      const page = await readPageSummary(context, pageId);
-      if (!page) {
-        throw new Refusal(PAGE_MISSING_MESSAGE);
-      }
-      return (page.deletedAt ? 'deleted' : 'listed') === expected
-        ? plan({parentId: page.notebookId, position: page.position})
-        : [];
+      const {slot, state} = await requirePage(context, pageId);
+      return state === expected ? plan(slot) : [];
     },
   });
 
@@ -126,13 +170,17 @@ export const movePageToNotebook = (
     if (slot.parentId === notebookId) {
       return [];
     }
-    const {pageCount} = await requireNotebook(context, notebookId);
+    const {position, statements} = await planRoomForPages(
+      context,
+      notebookId,
+      1,
+    );
     return [
-      closeSlot(PAGES, slot),
-      closeSlot(DELETED_PAGES, await slotAmongAll(context.db, slot)),
+      ...(await planLeaving(context, slot)),
+      ...statements,
       {
         sql: 'UPDATE pages SET notebook_id = ?, position = ? WHERE id = ?',
-        params: [notebookId, pageCount, pageId],
+        params: [notebookId, position, pageId],
       },
     ];
   });
@@ -163,7 +211,6 @@ export const restorePage = (context: ServiceContext, pageId: string) =>
   });
 
 export const deletePageForGood = (context: ServiceContext, pageId: string) =>
-  changePage(context, pageId, 'deleted', slot => [
-    closeSlot(DELETED_PAGES, slot),
-    {sql: 'DELETE FROM pages WHERE id = ?', params: [pageId]},
-  ]);
+  changePage(context, pageId, 'deleted', () =>
+    planPageRemoval(context, pageId),
+  );

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {htmlToLines} from '../../common/pageHtml';
 import type {Line} from '../../common/pageLines';
+import {bodyOf, bodyToHtml, linesOf} from '../database/pages/pageBody';
+import type {PageBody} from '../database/pages/pageBody';
 import type {Statement} from '../database/transaction';
 import type {PageVersion} from '../types/notebooks';
 import {timestamp} from './ServiceContext';
@@ -21,10 +23,32 @@ export interface PageText {
   lines: readonly CachingLine[];
 }
 
+/** A page as it once was. */
+export interface NewVersion {
+  title: string;
+  body: PageBody;
+  /** When the page was like this, as an ISO string. By default, now. */
+  createdAt?: string;
+}
+
+/** Whether the page already has a version with this title and text. */
+export const readHasVersion = async (
+  context: ServiceContext,
+  pageId: string,
+  {title, body}: NewVersion,
+) => {
+  const rows = await context.db.query(
+    'SELECT 1 FROM page_versions WHERE page_id = ? AND title = ? AND content_html = ?',
+    [pageId, title, bodyToHtml(body)],
+  );
+  return rows.length > 0;
+};
+
 /** Newest first. */
 export const listVersions = (context: ServiceContext, pageId: string) =>
   context.db.query<PageVersion>(
-    `SELECT id, created_at AS createdAt, title, first_line AS preview
+    `SELECT id, created_at AS createdAt, title, first_line AS preview,
+       length(content_html) - length(replace(content_html, ' ', '')) + 1 AS wordCount
      FROM page_versions WHERE page_id = ? ORDER BY id DESC`,
     [pageId],
   );
@@ -37,12 +61,18 @@ export const readVersion = async (
   context: ServiceContext,
   pageId: string,
   versionId: number,
-): Promise<{title: string; lines: Line[]} | null> => {
+): Promise<{title: string; lines: Line[]; body: PageBody} | null> => {
   const [row] = await context.db.query<{title: string; html: string}>(
     'SELECT title, content_html AS html FROM page_versions WHERE id = ? AND page_id = ?',
     [versionId, pageId],
   );
-  return row ? {title: row.title, lines: readLinesOf(row.html)} : null;
+  return row
+    ? {
+        title: row.title,
+        lines: readLinesOf(row.html),
+        body: bodyOf(readLinesOf(row.html)),
+      }
+    : null;
 };
 
 /**
@@ -53,8 +83,15 @@ export const readVersion = async (
 export const planVersion = (
   context: ServiceContext,
   pageId: string,
-  {title, lines}: PageText,
+  version: PageText | NewVersion,
 ): Statement[] => {
+  const {title} = version;
+  const lines =
+    'body' in version
+      ? linesOf(version.body).map(line => ({...line}))
+      : version.lines;
+  const createdAt =
+    ('body' in version && version.createdAt) || timestamp(context);
   const html = toStoredHtml(lines);
   const [firstLine] = toPreviews(lines);
   const ofPage = 'SELECT id FROM page_versions WHERE page_id = ?';
@@ -67,7 +104,7 @@ export const planVersion = (
     {
       sql: `INSERT INTO page_versions (page_id, created_at, title, first_line, html_length, content_html)
             VALUES (?, ?, ?, ?, ?, ?)`,
-      params: [pageId, timestamp(context), title, firstLine, html.length, html],
+      params: [pageId, createdAt, title, firstLine, html.length, html],
     },
     {
       sql: `DELETE FROM page_versions WHERE page_id = ? AND id NOT IN (

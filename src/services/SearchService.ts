@@ -1,7 +1,12 @@
 import {foldText} from '../../common/foldText';
 import {storable} from '../../common/storable';
 import type {ColorName} from '../types/colors';
-import type {SearchResult, SearchResults} from '../types/notebooks';
+import type {
+  FoundPages,
+  PageSearch,
+  SearchResult,
+  SearchResults,
+} from '../types/notebooks';
 import {LABEL_AND_PREVIEW} from './PageService';
 import type {ServiceContext} from './ServiceContext';
 import {cutSnippet, findFirst} from './snippet';
@@ -15,6 +20,7 @@ interface Hit {
   notebookColor: ColorName;
   label: string;
   preview: string;
+  updatedAt: string;
 }
 
 // The pages are ranked first, so that reading their text stops at the limit.
@@ -24,7 +30,7 @@ const FIND_PAGES = `
     SELECT id, instr(folded_title, ?) > 0 AS isInTitle FROM pages
     WHERE deleted_at IS NULL ORDER BY isInTitle DESC, updated_at DESC LIMIT -1)
   SELECT pages.id AS pageId, notebook_id AS notebookId, name AS notebookName,
-    color AS notebookColor, ${LABEL_AND_PREVIEW}
+    color AS notebookColor, updated_at AS updatedAt, ${LABEL_AND_PREVIEW}
   FROM ranked
     CROSS JOIN page_search ON page_id = ranked.id
     CROSS JOIN pages ON pages.id = ranked.id
@@ -81,4 +87,22 @@ export const searchPages = async (
     return {...hit, labelMatch, ...cutSnippet(row.text, match), place};
   });
   return {results, hasMore: found.length > MAX_RESULTS};
+};
+
+export const findPages = async (
+  context: ServiceContext,
+  {query, notebookId}: PageSearch,
+): Promise<FoundPages> => {
+  const {results} = await searchPages(context, query);
+  return {
+    results: results
+      .filter(page => page.notebookId === (notebookId ?? page.notebookId))
+      .map(({labelMatch, snippetMatch, place, ...page}) => ({
+        ...page,
+        labelMarks: labelMatch ? [labelMatch] : [],
+        snippetMarks: snippetMatch ? [snippetMatch] : [],
+        match: place && {place, find: query},
+      })),
+    nextOffset: null,
+  };
 };

@@ -29,7 +29,7 @@ export const countSiblings = async (
 const shift = (
   {table, siblings}: Ordering,
   parentId: string,
-  step: 1 | -1,
+  step: number,
   first: number,
   last = Number.MAX_SAFE_INTEGER,
 ): Statement => ({
@@ -38,9 +38,12 @@ const shift = (
   params: [step, parentId, first, last],
 });
 
-/** Makes room at a slot. Runs before the row is put there. */
-export const openSlot = (ordering: Ordering, slot: Slot): Statement =>
-  shift(ordering, slot.parentId, 1, slot.position);
+/** Makes room for `count` rows at a slot. Runs before they are put there. */
+export const openSlot = (
+  ordering: Ordering,
+  slot: Slot,
+  count = 1,
+): Statement => shift(ordering, slot.parentId, count, slot.position);
 
 /** Closes the gap that a row leaves. */
 export const closeSlot = (ordering: Ordering, slot: Slot): Statement =>

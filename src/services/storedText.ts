@@ -1,26 +1,13 @@
-import sanitizeHtml from 'sanitize-html';
 import {foldText} from '../../common/foldText';
-import {MARK_TAGS, htmlToText} from '../../common/inlineHtml';
+import {htmlToText} from '../../common/inlineHtml';
 import {linesToHtml} from '../../common/pageHtml';
 import {normaliseLines} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
-import {storable} from '../../common/storable';
+import {sanitiseInline} from '../utils/sanitiseInline';
 
 const PREVIEW_LENGTH = 120;
 
-const INLINE_ONLY: sanitizeHtml.IOptions = {
-  allowedTags: [...MARK_TAGS, 'br'],
-  allowedAttributes: {},
-  parseStyleAttributes: false,
-};
-
-/** A line's inline HTML, reduced to the toolbar's marks and to storable text. */
-export const sanitiseInline = (html: string): string => {
-  const text = storable(html);
-  // With none of these characters, sanitize-html would return its input.
-  const clean = /[<>&]/.test(text) ? sanitizeHtml(text, INLINE_ONLY) : text;
-  return clean.replace(/\r\n?|\n/g, '<br />');
-};
+export {sanitiseInline};
 
 /**
  * A line that remembers what has been worked out from it. Lines never change,

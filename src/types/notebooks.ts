@@ -17,6 +17,9 @@ export interface Notebook {
   name: string;
   color: ColorName;
   createdAt: string;
+  deletedAt: string | null;
+  /** New pages go first, not last. */
+  addsAtTop: boolean;
   pageCount: number;
 }
 
@@ -54,6 +57,36 @@ export interface PageVersion {
   createdAt: string;
   title: string;
   preview: string;
+  wordCount: number;
+}
+
+export interface PageSearch {
+  query: string;
+  /** Searches that notebook alone. */
+  notebookId?: string;
+  /** The `nextOffset` of the results before. */
+  offset?: number;
+}
+
+export interface FoundPage {
+  pageId: string;
+  notebookId: string;
+  notebookName: string;
+  notebookColor: ColorName;
+  updatedAt: string;
+  label: string;
+  labelMarks: TextRange[];
+  /** Never repeats the label, and may be empty. */
+  snippet: string;
+  snippetMarks: TextRange[];
+  /** Where to open the page, and what to find there; null when only the title matches. */
+  match: {place: Place; find: string} | null;
+}
+
+export interface FoundPages {
+  results: FoundPage[];
+  /** Null when there are no more. */
+  nextOffset: number | null;
 }
 
 export interface SearchResult {
@@ -62,6 +95,7 @@ export interface SearchResult {
   notebookName: string;
   notebookColor: ColorName;
   label: string;
+  updatedAt: string;
   labelMatch: TextRange | null;
   snippet: string;
   snippetMatch: TextRange | null;
