@@ -22,6 +22,7 @@ jest.mock('@react-native-documents/picker', () => {
   return jest.requireActual('@react-native-documents/picker');
 });
 jest.mock('react-native-haptic-feedback', () => require('./fakes/haptics'));
+jest.mock('react-native-localize', () => require('./fakes/localize'));
 jest.mock('react-native-share', () => require('./fakes/share'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('./fakes/asyncStorage'),
