@@ -1,4 +1,3 @@
-import {nestLines} from './pageLines';
 import type {LineShape} from './pageLines';
 
 export interface LineNumber {
@@ -9,21 +8,27 @@ export interface LineNumber {
 }
 
 /** The number of each of the normalised lines, in their order. */
-export const numberLines = (lines: readonly LineShape[]): LineNumber[] =>
-  nestLines<LineShape, LineNumber[]>(lines, {
-    line: () => [{level: 0}],
-    item: (_item, children) => children.flat(),
-    list: ({kind, start = 1}, items) =>
-      kind === 'number'
-        ? items.flatMap((numbers, index) =>
-            numbers.map(({count, level}, at) => ({
-              count: at === 0 ? start + index : count,
-              level: level + 1,
-            })),
-          )
-        : items.flat(),
-    quote: children => children.flat(),
-  }).flat();
+export const numberLines = (lines: readonly LineShape[]): LineNumber[] => {
+  // The number of the latest item at each depth.
+  const path: LineNumber[] = [];
+  return lines.map(({item, isQuoted}, index) => {
+    if (!item || !isQuoted !== !lines[index - 1]?.isQuoted) {
+      path.length = 0;
+    }
+    if (!item) {
+      return {level: 0};
+    }
+    const previous = path[item.depth - 1]?.count ?? 0;
+    const level = path[item.depth - 2]?.level ?? 0;
+    const number =
+      item.kind === 'number'
+        ? {count: item.start ?? previous + 1, level: level + 1}
+        : {level};
+    path.length = item.depth - 1;
+    path.push(number);
+    return number;
+  });
+};
 
 /** 1 is a, 26 is z and 27 is aa. */
 const toLetters = (count: number): string =>

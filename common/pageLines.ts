@@ -1,5 +1,6 @@
 export const MAX_PAGE_LENGTH = 2_000_000;
 export const MAX_LIST_DEPTH = 8;
+export const MAX_LIST_START = 999_999_999;
 export const PAGE_TOO_LARGE_MESSAGE =
   'That would take the page past its limit of 2,000,000 characters, formatting included. Nothing was changed.';
 

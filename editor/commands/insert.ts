@@ -3,7 +3,7 @@ import type {Command, EditorState} from 'prosemirror-state';
 import {runsToHtml} from '../../common/inlineHtml';
 import type {MarkTag} from '../../common/inlineHtml';
 import {EMPTY_LINE} from '../../common/pageLines';
-import type {Line} from '../../common/pageLines';
+import type {Line, LineItem, LineShape} from '../../common/pageLines';
 import {storable} from '../../common/storable';
 import type {DocLine} from '../model/docLines';
 import {lineToNode} from '../model/lineNodes';
@@ -13,28 +13,40 @@ import {isCaret, lineCommand} from './lineCommand';
 import {isPlain} from './lineFormats';
 import {caretMarks} from './marks';
 
-/** An arriving line with its own format. An item goes as deep as the item that it is put beside. */
-export const toDocLine = (line: Line, beside: DocLine): DocLine => {
-  const {kind, isQuoted, item} = line;
+/**
+ * Arriving lines with their own formats. Items go as deep as the item that they
+ * are put beside, and a numbered one takes its count even if it replaces it.
+ */
+export const toDocLines = (
+  lines: readonly Line[],
+  beside: LineShape,
+): DocLine[] => {
   const levelsAbove = (beside.item?.depth ?? 1) - 1;
-  return {
-    kind,
-    node: lineToNode({...line, html: storable(line.html)}),
-    isQuoted: !!isQuoted,
-    item:
-      item && levelsAbove > 0
-        ? {kind: item.kind, depth: item.depth + levelsAbove}
-        : item,
+  const placeItem = (item: LineItem, index: number) => {
+    if (
+      index === 0 &&
+      item.kind === 'number' &&
+      beside.item?.kind === 'number'
+    ) {
+      return beside.item;
+    }
+    return levelsAbove > 0
+      ? {kind: item.kind, depth: item.depth + levelsAbove}
+      : {...item};
   };
+  return lines.map((line, index) => ({
+    kind: line.kind,
+    node: lineToNode({...line, html: storable(line.html)}),
+    isQuoted: !!line.isQuoted,
+    item: line.item && placeItem(line.item, index),
+  }));
 };
 
 /** Text that arrives inside a list or quote becomes part of it. */
-const settleInto = (target: DocLine, line: Line): DocLine => {
-  const own = toDocLine(line, target);
-  return isPlain(line)
-    ? {...shapeAfter(target), node: own.node}
-    : {...own, isQuoted: own.isQuoted || target.isQuoted};
-};
+const settleInto = (target: DocLine, line: DocLine): DocLine =>
+  isPlain(line)
+    ? {...shapeAfter(target), node: line.node}
+    : {...line, isQuoted: line.isQuoted || target.isQuoted};
 
 /**
  * Puts lines in place of the selection. Plain text runs on from the text on
@@ -46,7 +58,7 @@ export const replaceSelected = (
 ): LineEdit => {
   const cut = cutSelection(span);
   const {before, line, head, tail, after} = cut;
-  const middle = incoming.map(each => settleInto(line, each));
+  const middle = toDocLines(incoming, line).map(each => settleInto(line, each));
   const last = middle.length - 1;
   const {content} = middle[last].node;
 

@@ -2,6 +2,7 @@ import type {Command, EditorState} from 'prosemirror-state';
 import type {ItemKind, LineKind, LineShape} from '../../common/pageLines';
 import type {DocLine} from '../model/docLines';
 import {applyLineEdit, selectedSpan} from '../model/lineSpan';
+import {changeSelectedMarks} from '../model/rewriteText';
 import {
   coverageOf,
   lineCommand,
@@ -82,7 +83,7 @@ export const tickBoxes = lineCommand(
 export const clearFormatting: Command = (state, dispatch) => {
   const span = selectedSpan(state);
   const lines = selectedLines(span);
-  const hasMarks = selectedMarks(state).some(marks => marks.length > 0);
+  const hasMarks = selectedMarks(state).some.length > 0;
   if (!hasMarks && lines.every(isPlain)) {
     return false;
   }
@@ -96,8 +97,7 @@ export const clearFormatting: Command = (state, dispatch) => {
       const edit = mapSelectedLines(span, line => ({...line, ...PLAIN}));
       applyLineEdit(tr, span, edit);
     }
-    tr.removeMark(tr.selection.from, tr.selection.to);
-    dispatch(tr.setStoredMarks([]));
+    dispatch(changeSelectedMarks(tr, () => []).setStoredMarks([]));
   }
   return true;
 };

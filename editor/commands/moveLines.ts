@@ -106,8 +106,10 @@ const moveLines =
     const [start, middle, end] = [plan.start, plan.middle, plan.end].map(
       line => line - span.firstLine,
     );
-    const upper = span.lines.slice(start, middle);
-    const lower = span.lines.slice(middle, end);
+    const take = (from: number, to: number, hasMoved: boolean): DocLine[] =>
+      span.lines.slice(from, to).map(line => ({...line, hasMoved}));
+    const upper = take(start, middle, direction === 'down');
+    const lower = take(middle, end, direction === 'up');
     // The edges of sections stay put, so that little is redrawn.
     [upper[0], lower[0]] = [
       {...upper[0], opensSection: lower[0].opensSection},
@@ -131,6 +133,7 @@ const moveLines =
       lines,
       caret: follow(selection.head),
       anchor: follow(selection.anchor),
+      keepsNumbers: plan.isSection,
     });
     dispatch(tr.setStoredMarks(storedMarks).scrollIntoView());
     return true;

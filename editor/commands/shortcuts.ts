@@ -2,78 +2,9 @@ import {undo} from 'prosemirror-history';
 import {Plugin} from 'prosemirror-state';
 import type {Command, EditorState, Transaction} from 'prosemirror-state';
 import {ReplaceStep} from 'prosemirror-transform';
-import type {MarkTag} from '../../common/inlineHtml';
-import {applyLineEdit, selectedSpan} from '../model/lineSpan';
-import {schema} from '../model/schema';
-import {withContent} from './cutLines';
-import {asOwnUndoStep, mapSelectedLines} from './lineCommand';
-import {headingFormat, listFormat, quoteFormat} from './lineFormats';
-import type {LineFormat} from './lineFormats';
-
-const LINE_SHORTCUTS = new Map<string, LineFormat>([
-  ['# ', headingFormat('h1')],
-  ['## ', headingFormat('h2')],
-  ['### ', headingFormat('h3')],
-  ['- ', listFormat('bullet')],
-  ['* ', listFormat('bullet')],
-  ['1. ', listFormat('number')],
-  ['[] ', listFormat('unchecked')],
-  ['[ ] ', listFormat('unchecked')],
-  ['[x] ', listFormat('checked')],
-  ['> ', quoteFormat],
-]);
-
-// The fences hug their text and don't open mid-word, so arithmetic stays as is.
-const MARK_SHORTCUT =
-  /(?:^|[^\p{Cased}\d_*~])(\*{1,3}|~~)([^\s*~](?:[^*~\n]*[^\s*~])?)\1$/u;
-const FENCE_MARKS: Record<string, MarkTag[]> = {
-  '*': ['em'],
-  '**': ['strong'],
-  '***': ['strong', 'em'],
-  '~~': ['s'],
-};
-
-const lineShortcut = (state: EditorState, typed: string) => {
-  const format = LINE_SHORTCUTS.get(typed.replace('\u00a0', ' '));
-  if (!format) {
-    return null;
-  }
-  const span = selectedSpan(state);
-  const line = span.lines[span.from.line];
-  const formatted = format.add(line);
-  // "1. " in a heading, or "# " in an item, is meant as text.
-  const isMeantAsText =
-    format.isOn(line) ||
-    (line.kind !== 'p' && formatted.item) ||
-    (line.item && formatted.item?.kind === line.item.kind) ||
-    (line.item && !formatted.item);
-  if (isMeantAsText) {
-    return null;
-  }
-  const {lines} = mapSelectedLines(span, () =>
-    withContent(formatted, line.node.content.cut(typed.length)),
-  );
-  const caret = {line: span.from.line, offset: 0};
-  return applyLineEdit(state.tr, span, {lines, caret});
-};
-
-const markShortcut = (state: EditorState, typed: string) => {
-  const match = /[*~]$/.test(typed) && MARK_SHORTCUT.exec(typed);
-  if (!match) {
-    return null;
-  }
-  const [, fence, text] = match;
-  const end = state.selection.from - fence.length;
-  const start = end - text.length;
-  const {tr} = state;
-  for (const tag of FENCE_MARKS[fence]) {
-    tr.addMark(start, end, schema.marks[tag].create());
-  }
-  return tr
-    .delete(end, end + fence.length)
-    .delete(start - fence.length, start)
-    .setStoredMarks(state.selection.$from.marks());
-};
+import {asOwnUndoStep} from './lineCommand';
+import {lineShortcut} from './lineShortcuts';
+import {markShortcut} from './markShortcuts';
 
 /** Formats the text before the caret, if it spells a shortcut. */
 export const applyShortcut = (state: EditorState): Transaction | null => {

@@ -14,6 +14,10 @@ import {schema} from './schema';
 export interface DocLine extends LineShape {
   node: Node;
   opensSection?: boolean;
+  /** Set by an edit on a line that it moves, which then takes the count of the list it joins. */
+  hasMoved?: boolean;
+  /** Set by an edit on a list's first item, to make the list count from 1. */
+  restartsCount?: boolean;
 }
 
 export interface PlacedLine extends DocLine {

@@ -5,9 +5,10 @@ import type {EditorState, Transaction} from 'prosemirror-state';
 import {ReplaceStep} from 'prosemirror-transform';
 import type {Place} from '../../common/syncMessages';
 import {buildSections} from './buildSections';
-import {linesBefore, sectionLines} from './docLines';
+import {linesBefore, linesOfSections} from './docLines';
 import type {DocLine} from './docLines';
 import {placeAt, positionOf, sectionIndexAt} from './places';
+import {renumber} from './renumber';
 
 /**
  * The lines around a range, and the range as places among them. Every change of
@@ -30,6 +31,8 @@ export interface LineEdit {
   caret?: Place;
   /** The selection's other end, if it is not at the caret. */
   anchor?: Place;
+  /** Set when whole lists only change places, and keep the numbers that they show. */
+  keepsNumbers?: boolean;
 }
 
 export const spanBetween = (doc: Node, from: number, to: number): LineSpan => {
@@ -42,9 +45,7 @@ export const spanBetween = (doc: Node, from: number, to: number): LineSpan => {
     return {line: line - firstLine, offset};
   };
   return {
-    lines: doc.children
-      .slice(firstSection, lastSection + 1)
-      .flatMap(sectionLines),
+    lines: linesOfSections(doc.children.slice(firstSection, lastSection + 1)),
     from: inSpan(from),
     to: inSpan(to),
     isWholePage:
@@ -82,14 +83,15 @@ export const stepTo = (tr: Transaction, target: Node) => {
 export const applyLineEdit = (
   tr: Transaction,
   span: LineSpan,
-  {lines, caret, anchor = caret}: LineEdit,
+  {lines, caret, anchor = caret, keepsNumbers}: LineEdit,
 ): Transaction => {
   const {doc, selection, storedMarks} = tr;
-  const sections = [
-    ...doc.children.slice(0, span.firstSection),
-    ...buildSections(lines),
-    ...doc.children.slice(span.lastSection + 1),
-  ];
+  const above = doc.children.slice(0, span.firstSection);
+  const below = doc.children.slice(span.lastSection + 1);
+  const edited = keepsNumbers
+    ? {lines, below}
+    : renumber(span.lines, lines, {above, below});
+  const sections = above.concat(buildSections(edited.lines), edited.below);
   stepTo(tr, doc.copy(Fragment.fromArray(sections)));
 
   const positionAfter = (before: number, place?: Place) =>
