@@ -1,4 +1,7 @@
 import {expect} from '@playwright/test';
+import {bodyOf} from '../../src/database/pages/pageBody';
+import {planNewPage, readPageHtml} from '../../src/services/PageContentService';
+import {readLinesOf} from '../../src/services/readLinesOf';
 import type {App} from './App';
 
 export interface SeedPage {
@@ -29,30 +32,34 @@ export class Editor {
 
   /**
    * Stores a notebook whose id is its name, with pages whose ids are the name
-   * and their number: `Notes-1`. They are not searchable until they are edited.
+   * and their number: `Notes-1`.
    */
   async seed(pages: SeedPage[], name = 'Notes') {
     const {app} = this;
     const then = '2026-01-05T09:30:00.000Z';
-    const rows = JSON.stringify(pages);
-    const id = "?1 || '-' || (key + 1)";
     await app.sql(
       "INSERT INTO notebooks (id, name, color, created_at) VALUES (?1, ?1, 'slate', ?2)",
       [name, then],
     );
-    await app.sql(
-      `INSERT INTO pages (id, notebook_id, title, position, updated_at)
-       SELECT ${id}, ?1, coalesce(value ->> 'title', ''), key, ?3 FROM json_each(?2)`,
-      [name, rows, then],
+    const statements = pages.flatMap(({title, html}, position) =>
+      planNewPage({
+        id: `${name}-${position + 1}`,
+        notebookId: name,
+        position,
+        updatedAt: then,
+        title,
+        body: html ? bodyOf(readLinesOf(html)) : undefined,
+      }),
     );
-    await app.sql(
-      `INSERT INTO page_contents (page_id, content_html)
-       SELECT ${id}, coalesce(value ->> 'html', '') FROM json_each(?2)`,
-      [name, rows],
-    );
-    await app.sql(
-      `INSERT INTO page_search (page_id) SELECT ${id} FROM json_each(?2)`,
-      [name, rows],
+    await app.page.evaluate(
+      request =>
+        new Promise((resolve, reject) => {
+          const {port1, port2} = new MessageChannel();
+          port1.onmessage = ({data}) =>
+            data.error ? reject(new Error(data.error)) : resolve(null);
+          window.databaseWorker.postMessage(request, [port2]);
+        }),
+      {statements},
     );
   }
 
@@ -125,13 +132,13 @@ export class Editor {
 
   /** By default the first page of the first notebook. */
   async stored(pageId?: string) {
-    const [row] = await this.app.sql(
-      `SELECT title, content_html AS html, updated_at AS updatedAt
-       FROM pages JOIN page_contents ON page_id = id
-       WHERE id = coalesce(?, id) ORDER BY pages.rowid LIMIT 1`,
+    const query = (sql, params) => this.app.sql(sql, params);
+    const [{id, ...row}] = await query(
+      `SELECT id, title, updated_at AS updatedAt FROM pages
+       WHERE id = coalesce(?, id) ORDER BY rowid LIMIT 1`,
       [pageId ?? null],
     );
-    return row;
+    return {...row, html: await readPageHtml({db: {query}}, id)};
   }
 
   /** Waits for the autosave to store exactly `html`. */
