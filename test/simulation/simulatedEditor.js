@@ -2,9 +2,19 @@ import {AllSelection, Selection} from 'prosemirror-state';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
 import {COMMANDS} from '../../editor/commands/commandTable';
 import {deleteSelection, insertText} from '../../editor/commands/insert';
+import {pressBackspace} from '../../editor/commands/lineKeys';
 import {docToLines, spliceBetween} from '../../editor/model/docLines';
 import {createPageState} from '../../editor/model/pageState';
 import {createPageSync} from '../../editor/sync/pageSync';
+
+/** Inside a line the browser deletes, one character at a time. */
+const backspace = (state, dispatch) => {
+  if (!pressBackspace(state, dispatch)) {
+    const {empty, from, to, $from} = state.selection;
+    const last = Array.from($from.nodeBefore?.text?.slice(-2) ?? ' ').at(-1);
+    dispatch(state.tr.delete(empty ? from - last.length : from, to));
+  }
+};
 
 /**
  * The editor page without its DOM: the real state, commands and sync. A composed
@@ -37,6 +47,13 @@ export const createSimulatedEditor = (post, observer = {}) => {
       command(state, dispatch);
     }
   };
+  /** Lets the witness know that the user meant to remove text. */
+  const remove = command =>
+    run(() => {
+      editor.isRemoving = true;
+      command(state, dispatch);
+      editor.isRemoving = false;
+    });
   const select = choose =>
     run(() => dispatch(state.tr.setSelection(choose(state.doc))));
 
@@ -75,7 +92,8 @@ export const createSimulatedEditor = (post, observer = {}) => {
     type: text => run(insertText(text)),
     compose: text => run(() => (composed = text)),
     command: name => run(COMMANDS[name].run),
-    deleteSelection: () => run(deleteSelection),
+    deleteSelection: () => remove(deleteSelection),
+    backspace: () => remove(backspace),
     selectAll: () => select(doc => new AllSelection(doc)),
     /** Puts the caret a fraction of the way through the page. */
     moveCaret: fraction =>

@@ -8,10 +8,16 @@ import {savePage} from '../../src/services/PageContentService';
 import {addPage} from '../../src/services/PageService';
 import {createServiceContext} from '../../src/services/ServiceContext';
 import {executeOn, openTestDatabase} from '../testDatabase';
+import {recordDisk} from './recordDisk';
 import {createSimulatedEditor} from './simulatedEditor';
 
 export const wait = ms => jest.advanceTimersByTimeAsync(ms);
 const sleep = ms => new Promise(resolve => setTimeout(resolve, ms));
+const writeHtml = (context, pageId, html) =>
+  savePage(context, pageId, {
+    lines: htmlToLines(html),
+    place: {line: 0, offset: 0},
+  });
 
 /**
  * The app below React, with its waiting web view, on real SQLite and Jest's fake
@@ -27,25 +33,28 @@ export const startPhone = async (pageHtmls, observer = {}) => {
   const pageIds = [];
   for (const html of pageHtmls) {
     const id = await addPage(setUp, notebookId);
-    await savePage(setUp, id, {
-      lines: htmlToLines(html),
-      place: {line: 0, offset: 0},
-    });
+    await writeHtml(setUp, id, html);
     pageIds.push(id);
   }
 
-  const execute = executeOn(sqlite);
+  const prepared = new Map();
+  const execute = executeOn({
+    prepare: sql =>
+      prepared.get(sql) ?? prepared.set(sql, sqlite.prepare(sql)).get(sql),
+  });
   const disk = connectionOver((sql, params) => {
     if (sql === 'COMMIT' && phone.isDiskFailing) {
       throw new Error('disk I/O error');
     }
     return execute(sql, params);
   });
+  const record = await recordDisk({...setUp, db: disk}, pageIds);
   const transact = async statements => {
     if (phone.writeDelay) {
       await sleep(phone.writeDelay);
     }
     await disk.transact(statements);
+    await record.update(statements);
     phone.commits += 1;
   };
 
@@ -86,11 +95,6 @@ export const startPhone = async (pageHtmls, observer = {}) => {
     phone.view.handle.detach();
   };
 
-  const selectPage = sqlite.prepare(
-    `SELECT title, content_html AS html, updated_at AS updatedAt
-     FROM pages JOIN page_contents ON page_id = id WHERE id = ?`,
-  );
-
   const phone = {
     sqlite,
     notebookId,
@@ -101,6 +105,7 @@ export const startPhone = async (pageHtmls, observer = {}) => {
     isExpired: false,
     commits: 0,
     toasts: [],
+    log: jest.spyOn(console, 'warn').mockReset().mockImplementation(),
     savedPageIds: [],
 
     /** Also stands for a kill: nothing but the database is left. */
@@ -143,6 +148,17 @@ export const startPhone = async (pageHtmls, observer = {}) => {
       return Date.now() - start;
     },
 
+    /** SQLite itself refuses to grow by more than `spareBlocks` of 4 KB. */
+    fillDisk: (spareBlocks = 0) => {
+      sqlite.exec('VACUUM');
+      const used = sqlite.pragma('page_count', {simple: true});
+      sqlite.pragma(`max_page_count = ${used + spareBlocks}`);
+    },
+    freeDisk: () => sqlite.pragma('max_page_count = 1000000'),
+
+    /** Changes a page behind its draft's back, as an import does. */
+    overwrite: (pageId, html) => writeHtml(phone.context, pageId, html),
+
     killView: () => phone.view.handle.died(),
 
     setExpired: isExpired => {
@@ -155,15 +171,9 @@ export const startPhone = async (pageHtmls, observer = {}) => {
     },
 
     screen: () => phone.session.getSnapshot(),
-    stored: pageId => selectPage.get(pageId),
-    /** Oldest first. */
-    versions: pageId =>
-      sqlite
-        .prepare(
-          'SELECT content_html FROM page_versions WHERE page_id = ? ORDER BY id',
-        )
-        .pluck()
-        .all(pageId),
+    stored: record.stored,
+    versions: record.versions,
+    everKept: record.everKept,
   };
   phone.launch();
   return phone;

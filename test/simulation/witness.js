@@ -2,6 +2,41 @@ const SAVE_MS = 2000;
 const KILL_LOSS_MS = 3000;
 /** The longest that a fair bridge takes, resends included. */
 const CROSSING_MS = 1000;
+/** The longest that any one message is on its way. */
+const LONGEST_DELAY_MS = 3000;
+
+/** A page's characters, with one for each end of a line. */
+const charactersOf = html =>
+  html
+    .replace(/<\/(p|h\d)>|<br \/>/g, '\n')
+    .replace(/<.*?>/g, '')
+    .replace(/&\w+;/g, '&')
+    .slice(0, -1);
+
+const isBulk = (before, after) => {
+  const {length} = charactersOf(before.html);
+  const removed = length - charactersOf(after.html).length;
+  return (
+    /\S/.test(charactersOf(before.html)) &&
+    (removed >= 100 || (removed >= 10 && removed * 2 > length))
+  );
+};
+
+/**
+ * The text, and those that it came from without growing. The run of removals
+ * may have begun at any of them.
+ */
+const withFullerForms = text => {
+  const count = ({html}) => charactersOf(html).length;
+  const forms = [text];
+  for (let at = text; at.previous; at = at.previous) {
+    if (count(at.previous) < count(at)) {
+      break;
+    }
+    forms.push(at.previous);
+  }
+  return forms;
+};
 
 /**
  * Watches from outside. It records every text that an editor ever showed and
@@ -9,7 +44,9 @@ const CROSSING_MS = 1000;
  */
 export const createWitness = () => {
   let texts = [];
-  const restoredPageIds = new Set();
+  let bulkRemovals = [];
+  const titles = new Map();
+  const restoreTimes = new Map();
   const watchOf = view =>
     (view.watch ??= {sent: new Map(), arrived: new Set(), inOrder: 0});
 
@@ -23,27 +60,54 @@ export const createWitness = () => {
     return found;
   };
 
+  /** Follows a row of removing keys, and notes when it has taken much. */
+  const followRemoval = (watch, text, isRemoving) => {
+    // Backspace first takes a line's formats off, which removes no text.
+    const isFormatOnly =
+      charactersOf(text.html) === charactersOf(text.previous.html);
+    if (!isRemoving || (isFormatOnly && !watch.removal)) {
+      watch.removal = undefined;
+      return;
+    }
+    const {openedAt} = watch;
+    const removal = (watch.removal ??= {before: text.previous, openedAt});
+    if (!removal.after && isBulk(removal.before, text)) {
+      removal.after = text;
+      bulkRemovals.push(removal);
+    }
+  };
+
   const observer = {
     onOpen: ({view, page}) => {
-      watchOf(view).parents = matching(page.pageId, [page.html]);
-      if (view.watch.parents.length === 0) {
+      const parents = matching(page.pageId.split('/')[0], [page.html]);
+      if (parents.length === 0) {
         throw new Error(`A page opened with text it never had: ${page.html}`);
       }
+      Object.assign(watchOf(view), {
+        parents,
+        previous: {html: page.html},
+        removal: undefined,
+        openedAt: Date.now(),
+      });
     },
-    onPost: (editor, {type, revision}) => {
+    onPost: (editor, {type, revision, title}) => {
       const watch = type === 'patch' && watchOf(editor.view);
       if (watch && !watch.sent.has(revision)) {
         const {view, page} = editor;
         const text = {
           pageId: page.pageId,
           html: editor.html(),
+          title,
           parents: watch.parents,
+          previous: watch.previous,
           view,
           typedAt: Date.now(),
         };
         texts.push(text);
         watch.sent.set(revision, text);
         watch.parents = [text];
+        watch.previous = text;
+        followRemoval(watch, text, editor.isRemoving);
       }
     },
     onArrival: (view, {type, revision}) => {
@@ -55,7 +119,10 @@ export const createWitness = () => {
         const text = watch.sent.get(++watch.inOrder);
         if (text) {
           text.reachedAt = Date.now();
-          text.hasOutlivedView = !view.isMounted;
+          // A restore may rightly replace a title.
+          if (text.title && !restoreTimes.has(text.pageId)) {
+            titles.set(text.pageId, text);
+          }
         }
       }
     },
@@ -64,11 +131,12 @@ export const createWitness = () => {
   /** Fails unless each text that `isDue` picks, or a later form of it, is stored. */
   const expectStored = (phone, promise, isDue) => {
     for (const pageId of phone.pageIds) {
-      const {html} = phone.stored(pageId);
+      const {title, html} = phone.stored(pageId);
       const onPage = lineage(pageId, [html]);
       if (onPage.size === 0) {
         throw new Error(`A page holds text that it never had: ${html}`);
       }
+      let inVersions;
       for (const text of texts) {
         if (
           text.pageId !== pageId ||
@@ -78,14 +146,33 @@ export const createWitness = () => {
         ) {
           continue;
         }
-        // Only text that crossed a restore or a newer web view may be a version.
-        const mayBeVersion =
-          text.hasOutlivedView || restoredPageIds.has(pageId);
-        if (
-          !mayBeVersion ||
-          !lineage(pageId, phone.everKept(pageId)).has(text)
-        ) {
+        // Only a restore may move text from the page to a version.
+        const kept = restoreTimes.has(pageId) ? phone.everKept(pageId) : [];
+        if (!(inVersions ??= lineage(pageId, kept)).has(text)) {
           throw new Error(`${promise}\nTyped:  ${text.html}\nStored: ${html}`);
+        }
+      }
+      const titled = titles.get(pageId);
+      if (titled && isDue(titled) && titled.title !== title) {
+        throw new Error(
+          `${promise}\nTitle:  ${titled.title}\nStored: ${title}`,
+        );
+      }
+    }
+  };
+
+  /** Fails unless what each due bulk removal took is in a stored version. */
+  const expectRecoverable = (phone, isDue) => {
+    for (const {before, after, openedAt} of bulkRemovals) {
+      // Keys pressed on text that a restore has replaced remove nothing from the page.
+      const isCrossed =
+        restoreTimes.get(after.pageId) >= openedAt - LONGEST_DELAY_MS;
+      if (!isCrossed && isDue(after)) {
+        const kept = phone.everKept(after.pageId);
+        if (!withFullerForms(before).some(({html}) => kept.includes(html))) {
+          throw new Error(
+            `Removed text can't be got back.\nBefore: ${before.html}\nAfter:  ${after.html}\nKept:   ${kept.join('\n        ')}`,
+          );
         }
       }
     }
@@ -96,37 +183,43 @@ export const createWitness = () => {
   return {
     observer,
     expectStored,
+    expectRecoverable,
     hasReached,
+    countBulkRemovals: () => bulkRemovals.length,
     notePage: (pageId, html) => texts.push({pageId, html, parents: []}),
-    noteRestore: pageId => restoredPageIds.add(pageId),
+    /** Returns what to call when the restore has ended. */
+    noteRestore: pageId => {
+      titles.delete(pageId);
+      restoreTimes.set(pageId, Infinity);
+      return () => restoreTimes.set(pageId, Date.now());
+    },
     /** After a kill, what is stored is all that there is. */
     noteKill: () => {
       texts = texts.map(({pageId, html}) => ({pageId, html, parents: []}));
+      bulkRemovals = [];
+      titles.clear();
     },
 
     /** The database at any moment is what a kill at that moment would leave. */
     judge: (phone, {isFair, isActive, isSoundSince}) => {
       const now = Date.now();
-      const screen = phone.session?.getSnapshot();
+      const screen = phone.screen();
       const pending = phone.drafts.readUnsaved();
-      const isShownSaved = ({pageId}) =>
-        screen?.pageId === pageId
+      const isShownSaved = text =>
+        hasReached(text) &&
+        (screen.pageId === text.pageId
           ? screen.status === 'saved'
-          : !pending.some(draft => draft.pageId === pageId);
+          : !pending.some(draft => draft.pageId === text.pageId));
       const isOnSoundDisk = text => text.typedAt >= isSoundSince;
+      const isOverdue = text =>
+        isOnSoundDisk(text) && now - text.reachedAt >= (isActive ? SAVE_MS : 0);
 
       expectStored(
         phone,
         'Saved was shown for text that is not stored.',
-        text => hasReached(text) && isShownSaved(text),
+        isShownSaved,
       );
-      expectStored(
-        phone,
-        'Text was in the app too long unsaved.',
-        text =>
-          isOnSoundDisk(text) &&
-          now - text.reachedAt >= (isActive ? SAVE_MS : 0),
-      );
+      expectStored(phone, 'Text was in the app too long unsaved.', isOverdue);
       expectStored(
         phone,
         'A kill would lose more than 3 seconds.',
@@ -136,6 +229,7 @@ export const createWitness = () => {
           now - text.typedAt >= KILL_LOSS_MS &&
           (text.view.goneAt ?? now) - text.typedAt >= CROSSING_MS,
       );
+      expectRecoverable(phone, text => isShownSaved(text) || isOverdue(text));
     },
   };
 };

@@ -154,7 +154,7 @@ export class Draft {
     this.text = text;
     this.place = place;
     this.stored = {...text, place};
-    this.versions.startVisit();
+    this.versions.noteReplacement();
     this.clearFailure();
     this.saveSoon();
   }

@@ -81,6 +81,7 @@ export const createEditorSession = (
   let hasFailed = false;
   let isCovered = false;
   let isLocked = false;
+  let isReceiving = false;
   let loadTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** While turning pages, the old one stays until the new one is confirmed. */
@@ -89,6 +90,10 @@ export const createEditorSession = (
     const page = onScreen();
     return page instanceof Draft ? page : undefined;
   };
+
+  /** Any other draft was saved when it was left, and is on each later patch. */
+  const saveWanted = () =>
+    wanted?.page instanceof Draft ? wanted.page.save() : undefined;
 
   const readPhase = (): EditorSnapshot['phase'] => {
     if (!wanted) {
@@ -124,6 +129,10 @@ export const createEditorSession = (
   };
 
   const update = () => {
+    // One message can free many patches, which should cost one load at most.
+    if (isReceiving) {
+      return;
+    }
     const page = wanted ? wanted.page : null;
     if (page !== undefined) {
       view?.link.show(page);
@@ -150,7 +159,7 @@ export const createEditorSession = (
 
   const dropView = () => {
     const link = view?.link;
-    draftOnScreen()?.save();
+    saveWanted();
     view = undefined;
     link?.end();
   };
@@ -166,7 +175,7 @@ export const createEditorSession = (
   /** Each page gets a fresh count of deaths, and a fresh web view after a failure. */
   const want = (next?: Wanted) => {
     const last = wanted;
-    draftOnScreen()?.save();
+    saveWanted();
     isCovered ||= !next || next.request.isReadOnly || !last?.hold;
     wanted = next;
     last?.hold?.release();
@@ -238,7 +247,12 @@ export const createEditorSession = (
         // Listeners come first, so that the colours are sent before the page.
         router.deliver(message);
         if (isSyncMessage(message)) {
-          link.receive(message);
+          isReceiving = true;
+          try {
+            link.receive(message);
+          } finally {
+            isReceiving = false;
+          }
           update();
         }
       }),
@@ -257,9 +271,9 @@ export const createEditorSession = (
    */
   const flush = async (): Promise<boolean> => {
     const saveAll = async () => {
-      draftOnScreen()?.save();
+      saveWanted();
       const isConfirmed = !hasFailed && (await view?.link.finish()) !== false;
-      await draftOnScreen()?.save();
+      await saveWanted();
       return isConfirmed;
     };
     let timer: typeof loadTimer;
@@ -303,7 +317,7 @@ export const createEditorSession = (
     setLocked: (isNowLocked: boolean) => {
       if (isNowLocked !== isLocked) {
         isLocked = isNowLocked;
-        draftOnScreen()?.save();
+        saveWanted();
         view?.link.setLocked(isLocked);
       }
     },

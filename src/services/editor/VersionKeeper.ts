@@ -88,13 +88,16 @@ export class VersionKeeper {
     this.lastEditAt = -Infinity;
   }
 
+  /** The page was given other text, of which the run so far says nothing. */
+  noteReplacement() {
+    this.run = undefined;
+    this.startVisit();
+  }
+
   /** Called before `page` is given this title and splice. */
   noteEdit(page: PageText, title: string, splice: Splice) {
-    if (this.now() - this.lastEditAt >= VISIT_GAP_MS) {
-      this.run = undefined;
-      if (hasWords(page.lines)) {
-        this.keep(page);
-      }
+    if (this.now() - this.lastEditAt >= VISIT_GAP_MS && hasWords(page.lines)) {
+      this.keep(page);
     }
     this.lastEditAt = this.now();
 
