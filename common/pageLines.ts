@@ -1,4 +1,6 @@
 export const MAX_PAGE_LENGTH = 2_000_000;
+/** In code points. */
+export const MAX_TITLE_LENGTH = 120;
 export const MAX_LIST_DEPTH = 8;
 export const MAX_LIST_START = 999_999_999;
 export const PAGE_TOO_LARGE_MESSAGE =
