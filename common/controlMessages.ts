@@ -97,7 +97,12 @@ export const controlToApp = [
     part: pagePart,
   }),
   // `current` counts from 1, and is 0 when nothing matches.
-  z.object({type: z.literal('found'), count: z.int(), current: z.int()}),
+  z.object({
+    type: z.literal('found'),
+    query: z.string(),
+    count: z.int(),
+    current: z.int(),
+  }),
   z.object({type: z.literal('replaced'), count: z.int()}),
   // `current` is the index of the heading that the reader is under, or -1.
   z.object({
@@ -108,7 +113,6 @@ export const controlToApp = [
   z.object({type: z.literal('wordCount'), count: z.int()}),
   // The address that holds the caret or was tapped; null once there is none.
   z.object({type: z.literal('link'), address: z.nullable(z.string())}),
-  z.object({type: z.literal('addressesKept'), count: z.int()}),
   z.object({
     type: z.literal('simplified'),
     parts: z.array(z.enum(['links', 'images', 'tables'])),

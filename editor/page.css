@@ -31,16 +31,74 @@ blockquote {
   padding: 0;
 }
 
+.title {
+  position: relative;
+  margin: 0.25rem 20px 0;
+  font-size: 1.7rem;
+  font-weight: 700;
+  line-height: 1.18;
+}
+
+/* The copy gives the field its height, and shows the matches of a find. */
+.title > * {
+  box-sizing: border-box;
+  padding: 0.3rem 0;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+.title > div {
+  color: transparent;
+}
+
+.title > div::after {
+  content: '\200b';
+}
+
+.title > textarea {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  border: 0;
+  border-radius: 0;
+  outline: none;
+  overflow: hidden;
+  resize: none;
+  background: none;
+  color: inherit;
+  font: inherit;
+}
+
+.title.has-matches > div {
+  color: inherit;
+}
+
+.title.has-matches > textarea {
+  color: transparent;
+}
+
+.title > textarea::placeholder,
+[aria-placeholder] p::before {
+  color: var(--softInk);
+  font-style: italic;
+  font-weight: 400;
+  opacity: 1;
+}
+
+/* With a title of one line, it fills the window and no more. */
 .ProseMirror {
   box-sizing: border-box;
-  min-height: 100vh;
-  padding-block: 10px 96px;
+  min-height: calc(100vh - 2.9rem);
+  padding-block: 0 96px;
   outline: none;
   tab-size: 4;
 }
 
-/* Gaps are padding, never margin, so that a section's edge doesn't change them. */
+/* It holds its margins in, as it does while skipped, so that it keeps one height. */
 .section {
+  display: flow-root;
   padding-inline: 20px;
 }
 
@@ -54,40 +112,60 @@ html.is-opening .section:not(.is-live) {
   background: var(--selection);
 }
 
+/*
+ * A list may be cut between sections, so it has no gap of its own. Paragraphs
+ * keep more room above than below, which ties a list to the line that leads in.
+ */
 p {
-  padding-block: 0.2em;
+  padding-block: 0.55em 0.25em;
+}
+
+li p {
+  padding-block: 0.1em;
 }
 
 h1,
 h2,
 h3 {
-  padding-block: 0.6em 0.15em;
+  padding-block: 0.85rem 0.1rem;
   line-height: 1.25;
 }
 
+:is(h1, h2, h3) + p {
+  padding-top: 0.2em;
+}
+
 h1 {
-  font-size: 1.5em;
+  font-size: 1.38em;
 }
 
 h2 {
-  font-size: 1.28em;
+  font-size: 1.2em;
 }
 
 h3 {
-  font-size: 1.1em;
+  font-size: 1.06em;
 }
 
 [aria-placeholder] p::before {
   content: 'Start writing';
   position: absolute;
-  color: var(--softInk);
   pointer-events: none;
 }
 
 blockquote {
+  margin-block: 0.75rem 0.45rem;
   padding-inline-start: 0.8em;
   border-inline-start: 3px solid var(--accent);
   color: var(--softInk);
+}
+
+blockquote > :is(p, h1, h2, h3) {
+  padding-block: 0.3rem;
+}
+
+.continues-quote {
+  margin-top: -1.2rem;
 }
 
 /* The indent is the item's, not the list's, so each takes its own side. */
@@ -177,4 +255,10 @@ li[data-checked='true'] > div > p {
 .match.is-current {
   background: var(--accent);
   color: var(--surface);
+}
+
+.address {
+  color: var(--accent);
+  text-decoration: underline;
+  overflow-wrap: anywhere;
 }

@@ -33,6 +33,7 @@ export class HostedEditor {
   loadId = 0;
   lines = [];
   padding = '';
+  title = '';
 
   constructor(browser, padding = '') {
     this.browser = browser;
@@ -53,7 +54,7 @@ export class HostedEditor {
   }
 
   /** Loads HTML between the padding, with the caret at a place within it. */
-  async load(html, place = {line: 0, offset: 0}, pageId = 'page') {
+  async load(html, place = {line: 0, offset: 0}, pageId = 'page', more = {}) {
     const page = this.padding + html + this.padding;
     const above = this.padding ? htmlToLines(this.padding).length : 0;
     this.lines = htmlToLines(page);
@@ -65,8 +66,10 @@ export class HostedEditor {
       pageId,
       loadId: this.loadId,
       revision: (await this.last('patch'))?.revision ?? 0,
+      title: this.title,
       html: page,
       place: {...place, line: place.line + above},
+      ...more,
     });
   }
 
@@ -75,6 +78,13 @@ export class HostedEditor {
     const end = {line: htmlToLines(html).length - 1, offset: 1e6};
     await this.load(html, place ?? end);
     await this.tell({type: 'focus'});
+  }
+
+  /** Loads a page and starts editing at the end of its title. */
+  async editTitle(title = '', html = '<p></p>') {
+    this.title = title;
+    await this.load(html);
+    await this.tell({type: 'focus', part: 'title'});
   }
 
   command(name) {
@@ -128,10 +138,7 @@ export class HostedEditor {
     for (const message of posted) {
       if (message.loadId === this.loadId && message.revision > revision) {
         revision = message.revision;
-        lines =
-          message.type === 'patch'
-            ? applySplice(lines, message)
-            : (message.lines ?? lines);
+        lines = message.type === 'patch' ? applySplice(lines, message) : lines;
       }
     }
     const html = linesToHtml(lines);
@@ -148,6 +155,28 @@ export class HostedEditor {
     );
     const text = (this.padding + html + this.padding).replace(/<[^>]+>/g, '');
     expect(shown.replace(/[&<>]/g, '')).toBe(text.replace(/&\w+;/g, ''));
+  }
+
+  /** Checks the title both as the app would store it and as its field shows it. */
+  async expectTitle(title) {
+    const read = () =>
+      this.browser.evaluate(
+        ({loadId, loaded}) => [
+          window.posted
+            .filter(each => each.loadId === loadId && 'title' in each)
+            .pop()?.title ?? loaded,
+          document.querySelector('textarea').value,
+        ],
+        {loadId: this.loadId, loaded: this.title},
+      );
+    await expect.poll(read).toEqual([title, title]);
+  }
+
+  /** The accessible name of what has the focus. */
+  focused() {
+    return this.browser.evaluate(() =>
+      document.activeElement.getAttribute('aria-label'),
+    );
   }
 
   /** Whether the first element that matches, or else the caret's line, is on screen. */

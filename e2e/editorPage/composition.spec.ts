@@ -2,6 +2,7 @@ import {devices, expect} from '@playwright/test';
 import {h1, li, open, p, ul} from '../../editor/__tests__/storedTags';
 import {FILLER} from './HostedEditor';
 import {test} from './inChromium';
+import {NEARLY_FULL} from './titleFlows';
 
 test.use({userAgent: devices['Pixel 7'].userAgent});
 
@@ -130,3 +131,27 @@ for (const [size, padding] of Object.entries({short: '', long: FILLER})) {
     });
   });
 }
+
+test("a word composed past the title's limit is saved, and ends up once", async ({
+  editor,
+  ime,
+}) => {
+  await editor.editTitle(`${NEARLY_FULL} `, p('old'));
+  for (const stage of ['bes', 'besi', 'beside']) {
+    await ime.compose(stage);
+  }
+  await editor.expectStored(p('beside') + p('old'));
+  await ime.commit('besides');
+  await ime.commit(' that');
+  await editor.expectTitle(NEARLY_FULL);
+  await editor.expectStored(p('besides that') + p('old'));
+});
+
+test('Undo in mid-word takes it out of the title', async ({editor, ime}) => {
+  await editor.editTitle('Plan');
+  await ime.compose('n');
+  await ime.compose('ning');
+  await editor.command('undo');
+  await ime.commit('s');
+  await editor.expectTitle('Plans');
+});

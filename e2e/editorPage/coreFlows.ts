@@ -10,6 +10,8 @@ import {
   ul,
 } from '../../editor/__tests__/storedTags';
 import {FILLER} from './HostedEditor';
+import {revisingFlows} from './revisingFlows';
+import {titleFlows} from './titleFlows';
 
 const flows = {
   async 'shortcuts, Enter and Tab write a whole page'(editor) {
@@ -82,7 +84,9 @@ const flows = {
         '<b style="font-weight:normal"><h5>a</h5><ul><li><a href="https://example.com">b</a></li>' +
         '<ul><li><span style="font-style:italic">c</span></li></ul></ul></b>',
     });
-    await editor.expectStored('<h3>a</h3>' + ul(li('b', ul(li('<em>c</em>')))));
+    await editor.expectStored(
+      '<h3>a</h3>' + ul(li('b (https://example.com)', ul(li('<em>c</em>')))),
+    );
     expect((await editor.last('simplified')).parts).toEqual(['links']);
   },
 
@@ -150,7 +154,7 @@ const flows = {
   },
 };
 
-/** Registers the flows that every engine must pass, on a short and a long page. */
+/** Registers the flows that every engine must pass. Those above run on a long page too. */
 export const describeCoreFlows = test => {
   for (const [size, padding] of Object.entries({short: '', long: FILLER})) {
     test.describe(`on a ${size} page`, () => {
@@ -161,5 +165,11 @@ export const describeCoreFlows = test => {
         });
       }
     });
+  }
+  for (const [title, flow] of Object.entries({
+    ...titleFlows,
+    ...revisingFlows,
+  })) {
+    test(title, ({editor}) => flow(editor));
   }
 };

@@ -36,8 +36,31 @@ for (const phone of ['Pixel 7', 'iPhone 14']) {
         h1('a') + ul(open('b'), open('c')) + quote(p('df')),
       );
     });
+
+    test('Enter and Backspace cross between title and text', async ({
+      editor,
+    }) => {
+      await editor.editTitle('Plan');
+      await editor.type('{Enter}{Backspace}s{Enter}a');
+      await editor.expectTitle('Plans');
+      await editor.expectStored(p('a'));
+    });
   });
 }
+
+test('a held Backspace stops at the start of the text', async ({
+  editor,
+  page,
+}) => {
+  editor.title = 'Plan';
+  await editor.edit(p('ab'));
+  for (let repeat = 0; repeat < 6; repeat += 1) {
+    await page.keyboard.down('Backspace');
+    await editor.nextFrame();
+  }
+  await editor.expectStored(p(''));
+  await editor.expectTitle('Plan');
+});
 
 test('a tap ticks a box without focus or movement', async ({editor, page}) => {
   const gap = p('gap').repeat(40);
@@ -96,6 +119,17 @@ test('the caret stays above a keyboard that opens', async ({editor, page}) => {
   await expect.poll(() => editor.isInView()).toBe(true);
 });
 
+test('a toast does not pull back a reader who scrolled away', async ({
+  editor,
+  page,
+}) => {
+  await editor.edit(p('line').repeat(80));
+  await page.evaluate(() => scrollTo(0, 0));
+  await page.setViewportSize({width: 390, height: 700});
+  await editor.nextFrame();
+  expect(await page.evaluate(() => scrollY)).toBe(0);
+});
+
 test('only an empty page has the placeholder', async ({editor, page}) => {
   const placeholder = () =>
     page
@@ -127,6 +161,9 @@ test('the page follows the theme and the text size', async ({editor, page}) => {
     'rgb(30, 33, 36)',
   );
   await expect(page.locator('p')).toHaveCSS('font-size', '27px');
+  // iOS would zoom in on anything smaller.
+  await editor.setAppearance({fontScale: 0.8});
+  await expect(page.locator('p')).toHaveCSS('font-size', '16px');
 });
 
 test('a screen reader gets all of a long page', async ({editor, page}) => {

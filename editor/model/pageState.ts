@@ -8,12 +8,17 @@ import {lineToNode} from './lineNodes';
 import {schema} from './schema';
 import {sizeLimit} from './sizeLimit';
 import {tidyStructure} from './tidyStructure';
+import {titlePlugin} from './title';
 
 const UNDO_DEPTH = 500;
 
-/** A page's document, undo history and rules. It needs no DOM. */
-export const createPageState = (lines: readonly Line[]): EditorState =>
+/** A page's title, document, undo history and rules. It needs no DOM. */
+export const createPageState = (
+  lines: readonly Line[],
+  title = '',
+): EditorState =>
   EditorState.create({
+    title,
     doc: schema.nodes.doc.create(
       null,
       buildSections(lines.map(line => ({...line, node: lineToNode(line)}))),
@@ -23,6 +28,8 @@ export const createPageState = (lines: readonly Line[]): EditorState =>
       sizeLimit,
       tidyStructure,
       shortcuts,
+      // Find reads the title, so it comes after it.
+      titlePlugin,
       findPlugin,
     ],
   });

@@ -2,6 +2,7 @@ import {redoDepth, undoDepth} from 'prosemirror-history';
 import type {EditorState} from 'prosemirror-state';
 import {linesToHtml} from '../../common/pageHtml';
 import {docToLines} from './docLines';
+import {titleOf} from './title';
 
 const KEPT_PAGES = 8;
 
@@ -17,11 +18,17 @@ export const createRecentStates = () => {
         states.delete(oldest);
       }
     },
-    /** Nothing, if the page's text has changed since by another route. */
-    take: (pageId: string, html: string): EditorState | undefined => {
+    /** Nothing, if the page has changed since by another route. */
+    take: (
+      pageId: string,
+      title: string,
+      html: string,
+    ): EditorState | undefined => {
       const state = states.get(pageId);
       states.delete(pageId);
-      return state && linesToHtml(docToLines(state.doc)) === html
+      return state &&
+        titleOf(state).trim() === title.trim() &&
+        linesToHtml(docToLines(state.doc)) === html
         ? state
         : undefined;
     },

@@ -4,7 +4,7 @@ import type {MarkTag} from '../../common/inlineHtml';
 
 const CHARACTERS_PER_ROW = 42;
 const ROW_HEIGHT_EM = 1.5;
-const LINE_PADDING_EM = 0.4;
+const LINE_PADDING_EM = 0.55;
 
 /** A guess, which stands for a section until the browser has laid it out. */
 const heightInEm = (node: Node): number =>

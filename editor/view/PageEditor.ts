@@ -1,221 +1,174 @@
+/**
+ * Shows one page at a time, or none, and routes the app's controls to it. The
+ * web view outlives its pages, so closing one leaves nothing of it on screen or
+ * in the states that the app was last told.
+ */
 import {TextSelection} from 'prosemirror-state';
-import type {EditorState, Transaction} from 'prosemirror-state';
-import type {EditorView} from 'prosemirror-view';
-import type {ControlToApp, ControlToEditor} from '../../common/controlMessages';
+import type {
+  ControlToApp,
+  ControlToEditor,
+  PagePart,
+} from '../../common/controlMessages';
 import {htmlToLines} from '../../common/pageHtml';
 import {EMPTY_LINE} from '../../common/pageLines';
-import type {Line} from '../../common/pageLines';
-import {COMMANDS} from '../commands/commandTable';
-import {docToLines, spliceBetween} from '../model/docLines';
 import {findText, stepFind} from '../model/findMatches';
 import {forgetLineHtml} from '../model/lineNodes';
+import {outlineOf, wordCountOf} from '../model/pageFacts';
 import {createPageState} from '../model/pageState';
-import {placeAt, positionOf} from '../model/places';
+import {positionOf} from '../model/places';
 import {createRecentStates} from '../model/recentStates';
-import {readForeignHtml} from '../paste/readForeignHtml';
 import type {PageSync, PageToOpen, Surface} from '../sync/pageSync';
 import {applyAppearance} from './appearance';
-import {pasteText} from './clipboard';
-import {foundState, onlyChanges, toolbarState} from './controlStates';
-import {createPageView, endComposition} from './pageView';
-import {
-  centreCaret,
-  isCaretInView,
-  positionAtCentre,
-  revealOpenedPage,
-} from './scrolling';
+import {NO_PAGE_STATES, onlyChangedStates} from './controlStates';
+import {closeFind, replace, showMatch} from './findControls';
+import {readingPosition, revealOpenedPage} from './scrolling';
+import {ShownPage} from './ShownPage';
+import {warmUp} from './warmUp';
 
-/** How long the caret or the scroll rests before its place is reported. */
-const PLACE_DELAY_MS = 150;
+/** Long enough for a page that is wanted at once to come first. */
+const WARM_UP_DELAY_MS = 50;
 
-const linesOfForeignHtml = (html: string): Line[] => {
-  const {lines} = readForeignHtml(html);
-  return lines.length > 0 ? lines : [EMPTY_LINE];
-};
-
-/** Shows one page at a time, and obeys the app's controls. */
 export class PageEditor implements Surface {
-  private shown?: {pageId: string; view: EditorView};
+  private page?: ShownPage;
+  private pageId?: string;
   private isEditable = false;
-  private isFocusWanted = false;
-  private placeTimer?: number;
+  /** Asked for before the page had loaded. */
+  private wantedFocus?: PagePart;
+  private windowSize = {width: innerWidth, height: innerHeight};
   private readonly recentStates = createRecentStates();
-  private readonly reportState: (message: ControlToApp) => void;
+  private readonly report: (message: ControlToApp) => void;
 
   constructor(
-    private readonly report: (message: ControlToApp) => void,
+    post: (message: ControlToApp) => void,
     private readonly sync: () => PageSync,
   ) {
-    this.reportState = onlyChanges(report);
-    window.addEventListener('scroll', () => this.reportPlaceSoon());
-    // The keyboard has come or gone.
-    window.addEventListener('resize', () => this.keepCaretInView());
+    this.report = onlyChangedStates(post);
+    window.addEventListener('scroll', () => this.page?.reportPlaceSoon());
+    window.addEventListener('resize', () => this.handleResize());
     for (const type of ['focusin', 'focusout']) {
       // Later, so that a blur with a focus straight after it is not reported.
       window.addEventListener(type, () => setTimeout(() => this.reportFocus()));
     }
+    const isWaiting = () => this.pageId === undefined;
+    setTimeout(() => isWaiting() && warmUp(isWaiting), WARM_UP_DELAY_MS);
   }
 
-  open({pageId, html, place}: PageToOpen): Line[] | undefined {
-    this.close();
-    const ownLines = htmlToLines(html);
+  open({pageId, title, html, place, isReadOnly}: PageToOpen) {
+    const {wantedFocus} = this;
+    this.removePage();
     const state =
-      this.recentStates.take(pageId, html) ??
-      createPageState(ownLines ?? linesOfForeignHtml(html));
+      this.recentStates.take(pageId, title, html) ??
+      createPageState(htmlToLines(html) ?? [EMPTY_LINE], title);
     const caret = TextSelection.create(state.doc, positionOf(state.doc, place));
-    const view = createPageView(
+    const {reportChange, reportPlace} = this.sync();
+    const page = new ShownPage(
       state.apply(findText(state, '').setSelection(caret)),
       {
-        isEditable: () => this.isEditable,
-        onUpdate: (before, updated) => this.handleUpdate(before, updated),
+        isEditable: () => this.isEditable && !isReadOnly,
         report: this.report,
+        reportChange,
+        reportPlace,
       },
     );
-    this.shown = {pageId, view};
+    this.page = page;
+    this.pageId = pageId;
 
-    revealOpenedPage(view);
-    if (this.isFocusWanted) {
-      this.focus();
+    revealOpenedPage(page.view);
+    if (wantedFocus) {
+      page.focus(wantedFocus);
     }
-    this.reportControls(view);
+    page.reportControls();
     this.reportFocus();
-    return ownLines ? undefined : docToLines(state.doc);
+  }
+
+  close() {
+    this.removePage();
+    NO_PAGE_STATES.forEach(this.report);
   }
 
   settle() {
-    if (this.shown) {
-      endComposition(this.shown.view);
-      if (this.placeTimer !== undefined) {
-        this.reportPlace();
-      }
-    }
+    this.page?.settle();
   }
 
   receive(message: ControlToEditor) {
-    const view = this.shown?.view;
+    const {page} = this;
     switch (message.type) {
       case 'appearance':
         applyAppearance(message.appearance);
-        return this.keepCaretInView();
+        return page?.keepCaretInView();
       case 'editable':
-        return this.setEditable(message.isEditable);
+        page?.settle();
+        this.isEditable = message.isEditable;
+        page?.refresh();
+        return this.reportFocus();
       case 'focus':
-        return this.focus();
+        this.wantedFocus = page ? undefined : (message.part ?? 'text');
+        return page?.focus(message.part);
       case 'blur':
-        this.isFocusWanted = false;
-        return view?.dom.blur();
+        this.wantedFocus = undefined;
+        return page?.blur();
+      default:
+        return page && this.receiveForPage(page, message);
+    }
+  }
+
+  private receiveForPage(page: ShownPage, message: ControlToEditor) {
+    const {view} = page;
+    switch (message.type) {
       case 'command':
-        return this.edit(editable =>
-          COMMANDS[message.name].run(editable.state, editable.dispatch),
-        );
+        return page.runCommand(message.name);
       case 'pasteText':
-        return this.edit(editable =>
-          pasteText(editable, message.text, this.report),
-        );
+        return page.pasteText(message.text);
       case 'find':
-        return this.showMatch(state => findText(state, message.query));
+        return showMatch(
+          page,
+          findText(view.state, message.query, message.orWords),
+        );
       case 'findStep':
-        return this.showMatch(state => stepFind(state, message.step));
+        return showMatch(page, stepFind(view.state, message.step));
+      case 'closeFind':
+        return closeFind(page);
+      case 'replace':
+        return replace(page, message.text, message.isAll, this.report);
+      case 'askOutline':
+        return this.report({
+          type: 'outline',
+          ...outlineOf(view.state.doc, readingPosition(view)),
+        });
+      case 'goToLine':
+        return page.goToLine(message.line);
+      case 'askWordCount':
+        return this.report({
+          type: 'wordCount',
+          count: wordCountOf(view.state.doc),
+        });
     }
   }
 
-  private close() {
-    if (this.shown) {
-      this.recentStates.keep(this.shown.pageId, this.shown.view.state);
-      this.shown.view.destroy();
+  private removePage() {
+    const {page, pageId} = this;
+    this.page = this.wantedFocus = undefined;
+    if (page && pageId) {
+      this.recentStates.keep(pageId, page.view.state);
+      page.destroy();
       forgetLineHtml();
+      this.report({type: 'link', address: null});
     }
   }
 
-  private setEditable(isEditable: boolean) {
-    this.settle();
-    this.isEditable = isEditable;
-    if (this.shown) {
-      const {view} = this.shown;
-      view.updateState(view.state);
-      this.reportControls(view);
-    }
-  }
-
-  private focus() {
-    // Enter in the title can come before the page has loaded.
-    this.isFocusWanted = !this.shown;
-    if (this.shown && this.isEditable) {
-      this.shown.view.focus();
-      centreCaret(this.shown.view);
-    }
-  }
-
-  private edit(change: (view: EditorView) => void) {
-    if (this.shown && this.isEditable) {
-      const {view} = this.shown;
-      endComposition(view);
-      if (!view.hasFocus()) {
-        this.focus();
-      }
-      change(view);
-    }
-  }
-
-  private showMatch(find: (state: EditorState) => Transaction) {
-    if (this.shown) {
-      const {view} = this.shown;
-      const tr = find(view.state);
-      view.dispatch(tr);
-      if (tr.selectionSet) {
-        if (!view.hasFocus()) {
-          // The view doesn't own a selection made earlier, which would stay painted.
-          getSelection()?.removeAllRanges();
-        }
-        centreCaret(view);
-      }
-    }
-  }
-
-  private keepCaretInView() {
-    const view = this.shown?.view;
-    if (view?.hasFocus()) {
-      view.dispatch(view.state.tr.scrollIntoView());
-    }
-  }
-
-  private handleUpdate(before: EditorState, view: EditorView) {
-    const {doc, selection} = view.state;
-    const splice = doc !== before.doc && spliceBetween(before.doc, doc);
-    if (splice) {
-      this.sync().reportChange(splice, placeAt(doc, selection.head));
-    }
-    // A tick changes the page without the caret, which may be far away.
-    if (!splice || selection.eq(before.selection)) {
-      this.reportPlaceSoon();
-    }
-    this.reportControls(view);
-  }
-
-  private reportControls({state}: EditorView) {
-    this.reportState(toolbarState(state, this.isEditable));
-    this.reportState(foundState(state));
+  /**
+   * A keyboard, panel or toast changes the height, and must not pull back a
+   * reader who has scrolled away. A new width moves all the text.
+   */
+  private handleResize() {
+    const {width, height} = this.windowSize;
+    this.windowSize = {width: innerWidth, height: innerHeight};
+    this.page?.keepCaretInView(width === innerWidth ? height : undefined);
   }
 
   private reportFocus() {
-    const isFocused = !!this.shown?.view.hasFocus();
-    this.reportState({type: 'focusChanged', isFocused, part: 'text'});
-  }
-
-  private reportPlaceSoon() {
-    clearTimeout(this.placeTimer);
-    this.placeTimer = setTimeout(() => this.reportPlace(), PLACE_DELAY_MS);
-  }
-
-  /** The caret if it is in view; otherwise what the reader has scrolled to. */
-  private reportPlace() {
-    clearTimeout(this.placeTimer);
-    this.placeTimer = undefined;
-    const view = this.shown?.view;
-    if (view) {
-      const {doc, selection} = view.state;
-      const read = isCaretInView(view) ? undefined : positionAtCentre(view);
-      this.sync().reportPlace(placeAt(doc, read ?? selection.head));
-    }
+    const isFocused = !!this.page?.hasFocus();
+    const part = this.page?.part ?? 'text';
+    this.report({type: 'focusChanged', isFocused, part});
   }
 }

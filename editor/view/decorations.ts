@@ -1,8 +1,9 @@
 import type {EditorState} from 'prosemirror-state';
 import {Decoration, DecorationSet} from 'prosemirror-view';
 import {continuedLists} from '../model/continuedLists';
-import {findPlugin} from '../model/findMatches';
+import {findPlugin, isInTitle} from '../model/findMatches';
 import {sectionIndexAt} from '../model/places';
+import {schema} from '../model/schema';
 
 /** From about 15,000 words, the browser may skip sections that are off screen. */
 const LONG_PAGE_SIZE = 90_000;
@@ -34,13 +35,17 @@ const liveSections = ({doc, selection}: EditorState): Decoration[] => {
   return decorations;
 };
 
+export const matchClass = (isCurrent: boolean) =>
+  isCurrent ? 'match is-current' : 'match';
+
 const matchMarks = (state: EditorState): Decoration[] => {
   const {matches = [], current = 0} = findPlugin.getState(state) ?? {};
   return matches
     .slice(Math.max(current - MARKED_MATCHES, 0), current + MARKED_MATCHES)
+    .filter(match => !isInTitle(match))
     .map(match =>
       Decoration.inline(match.from, match.to, {
-        class: match === matches[current] ? 'match is-current' : 'match',
+        class: matchClass(match === matches[current]),
       }),
     );
 };
@@ -50,9 +55,27 @@ const listNumbers = ({doc}: EditorState): Decoration[] =>
     Decoration.node(from, to, {start: String(start)}),
   );
 
+/** A quote that spans sections is drawn without a gap between its parts. */
+const continuedQuotes = ({doc}: EditorState): Decoration[] => {
+  const {quote} = schema.nodes;
+  const decorations: Decoration[] = [];
+  doc.forEach(({firstChild, nodeSize}, start, index) => {
+    if (
+      firstChild?.type === quote &&
+      doc.maybeChild(index - 1)?.lastChild?.type === quote
+    ) {
+      decorations.push(
+        Decoration.node(start, start + nodeSize, {class: 'continues-quote'}),
+      );
+    }
+  });
+  return decorations;
+};
+
 export const pageDecorations = (state: EditorState): DecorationSet =>
   DecorationSet.create(state.doc, [
     ...liveSections(state),
     ...listNumbers(state),
+    ...continuedQuotes(state),
     ...matchMarks(state),
   ]);

@@ -2,13 +2,16 @@ import {keydownHandler} from 'prosemirror-keymap';
 import {TextSelection} from 'prosemirror-state';
 import type {Command} from 'prosemirror-state';
 import type {EditorProps, EditorView} from 'prosemirror-view';
+import type {CommandName} from '../../common/controlMessages';
 import {COMMANDS, inOneUndoStep} from '../commands/commandTable';
+import {backspaceToTitle, goToTitle} from '../commands/editTitle';
 import {deleteSelection, insertText, LINE_ENDING} from '../commands/insert';
 import {selectedLines} from '../commands/lineCommand';
 import {tickBoxes} from '../commands/lineFormats';
 import {pressBackspace, pressDelete, pressEnter} from '../commands/lineKeys';
-import {applyShortcut} from '../commands/shortcuts';
+import {applyShortcut, undoShortcut} from '../commands/shortcuts';
 import {selectedSpan} from '../model/lineSpan';
+import {revealSelection} from './scrolling';
 
 const selectAll: Command = (state, dispatch) => {
   const {doc} = state;
@@ -28,14 +31,45 @@ const pressTab: Command = (state, dispatch) => {
   return true;
 };
 
-const handleKeyDown = keydownHandler({
+/** Runs a toolbar command. Lines that it moves stay in view, all of them if they fit. */
+export const runInView = (view: EditorView, name: CommandName): boolean => {
+  const hasRun = COMMANDS[name].run(view.state, view.dispatch);
+  if (hasRun && (name === 'moveUp' || name === 'moveDown')) {
+    revealSelection(view);
+  }
+  return hasRun;
+};
+
+const backspace: Command = (state, dispatch) =>
+  undoShortcut(state, dispatch) ||
+  backspaceToTitle(state, dispatch) ||
+  pressBackspace(state, dispatch);
+
+/** Keeps the key from the browser, which would move the caret when the lines can't. */
+const moveKey =
+  (name: 'moveUp' | 'moveDown'): Command =>
+  (_state, _dispatch, view) => {
+    if (view) {
+      runInView(view, name);
+    }
+    return true;
+  };
+
+/** The keys of the history, which the title's field obeys too. */
+export const HISTORY_KEYS = {
+  'Mod-z': COMMANDS.undo.run,
+  'Mod-y': COMMANDS.redo.run,
+  'Mod-Shift-z': COMMANDS.redo.run,
+};
+
+const runKey = keydownHandler({
   Enter: pressEnter,
   'Shift-Enter': COMMANDS.lineBreak.run,
   'Mod-Enter': inOneUndoStep(tickBoxes),
-  Backspace: pressBackspace,
-  'Shift-Backspace': pressBackspace,
-  'Mod-Backspace': pressBackspace,
-  'Alt-Backspace': pressBackspace,
+  Backspace: backspace,
+  'Shift-Backspace': backspace,
+  'Mod-Backspace': backspace,
+  'Alt-Backspace': backspace,
   Delete: pressDelete,
   'Mod-Delete': pressDelete,
   'Alt-Delete': pressDelete,
@@ -57,14 +91,21 @@ const handleKeyDown = keydownHandler({
   'Mod-Shift-9': COMMANDS.checkbox.run,
   'Mod-Shift-b': COMMANDS.quote.run,
   'Mod-\\': COMMANDS.clear.run,
-  'Mod-z': COMMANDS.undo.run,
-  'Mod-y': COMMANDS.redo.run,
-  'Mod-Shift-z': COMMANDS.redo.run,
+  'Alt-ArrowUp': moveKey('moveUp'),
+  'Alt-ArrowDown': moveKey('moveDown'),
+  ArrowLeft: goToTitle,
+  ArrowUp: goToTitle,
+  ...HISTORY_KEYS,
 });
 
+/** A Backspace that is held down stops at the start of the text, and spares the title. */
+const handleKeyDown = (view: EditorView, event: KeyboardEvent) =>
+  (event.repeat && event.key === 'Backspace' && backspaceToTitle(view.state)) ||
+  runKey(view, event);
+
 const INPUT_COMMANDS: Record<string, Command | undefined> = {
-  deleteContentBackward: pressBackspace,
-  deleteWordBackward: pressBackspace,
+  deleteContentBackward: backspace,
+  deleteWordBackward: backspace,
   deleteContentForward: pressDelete,
   deleteWordForward: pressDelete,
   formatBold: COMMANDS.bold.run,

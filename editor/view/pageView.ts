@@ -6,12 +6,18 @@ import {blockViews} from './blockViews';
 import {clipboardProps} from './clipboard';
 import {createComposedLines} from './composedLines';
 import {isLongPage, pageDecorations} from './decorations';
+import {draggingProps} from './dragging';
 import {keyboardProps} from './keyboard';
-import {CARET_MARGIN, handlePressBelowText} from './scrolling';
+import {
+  CARET_MARGIN,
+  handlePressBelowText,
+  revealItem,
+  undoneTick,
+} from './scrolling';
 
 interface PageViewOwner {
   isEditable(): boolean;
-  onUpdate(before: EditorState, view: EditorView): void;
+  onUpdate(before: EditorState): void;
   report(message: ControlToApp): void;
 }
 
@@ -31,6 +37,7 @@ export const createPageView = (
   owner: PageViewOwner,
 ): EditorView => {
   const composedLines = createComposedLines();
+  let isShowingTick = false;
   const view: EditorView = new EditorView(document.body, {
     state,
     editable: owner.isEditable,
@@ -48,10 +55,13 @@ export const createPageView = (
       ...(isBlank(current) &&
         owner.isEditable() && {'aria-placeholder': 'Start writing'}),
     }),
+    // A tap ticks a box without the caret, which may be screens away.
+    handleScrollToSelection: () => isShowingTick,
     handleDOMEvents: {mousedown: handlePressBelowText},
     plugins: [
       new Plugin({props: keyboardProps()}),
       new Plugin({props: composedLines.props}),
+      new Plugin({props: draggingProps}),
       new Plugin({
         props: clipboardProps(owner.report, () => endComposition(view)),
       }),
@@ -62,12 +72,17 @@ export const createPageView = (
       }
       const before = view.state;
       const after = before.apply(tr);
+      const tick = undoneTick(tr);
+      isShowingTick = tick !== undefined;
       view.updateState(after);
       if (after === before) {
         // Only the size limit turns a transaction down.
         owner.report({type: 'tooLarge'});
       } else {
-        owner.onUpdate(before, view);
+        owner.onUpdate(before);
+      }
+      if (tick !== undefined) {
+        revealItem(view, tick);
       }
     },
   });

@@ -11,6 +11,7 @@ test.each([
   ['안녕하세요 세계', 2],
   ['你好，世界。', 4],
   ['お茶とcake𠮷', 5],
+  ['วันนี้ฉันไปตลาดกับแม่', 6],
 ])('%j has %i words', (text, count) => {
   expect(countWords(text)).toBe(count);
 });
