@@ -1,6 +1,11 @@
 import {useCallback, useState} from 'react';
-import type {ComponentProps, ComponentType, ReactNode} from 'react';
-import {FlatList} from 'react-native';
+import type {
+  ComponentProps,
+  ComponentType,
+  ReactElement,
+  ReactNode,
+} from 'react';
+import {FlatList, View} from 'react-native';
 import type {ZodType} from 'zod';
 import {useIsReadOnly} from '../hooks/useIsReadOnly';
 import type {ColorName} from '../types/colors';
@@ -22,10 +27,14 @@ interface RecordsTabProps<Item extends NamedRecord> {
   schema: ZodType<string>;
   /** Has the create dialog ask for a colour too. */
   initialColor?: ColorName;
+  /** Shown in the header, before the plus. */
+  buttons?: ReactNode;
   /** Shown under the header. */
   top?: ReactNode;
   /** Shown in place of the records. */
   replacement?: ReactNode;
+  /** Shown after the records. */
+  foot?: ReactElement;
   Row: ComponentType<RowProps<Item>>;
   renderMenu(item: Item, steps: MenuSteps): ReactNode;
   /** Resolves with the new record's id, unless it fails. */
@@ -42,8 +51,10 @@ const RecordsTab = <Item extends NamedRecord>({
   empty,
   schema,
   initialColor,
+  buttons,
   top,
   replacement,
+  foot,
   Row,
   renderMenu,
   onCreate,
@@ -70,17 +81,23 @@ const RecordsTab = <Item extends NamedRecord>({
 
   const renderRecords = (items: Item[]) =>
     items.length === 0 ? (
-      <EmptyState
-        {...empty}
-        title={`No ${noun}s yet`}
-        action={isReadOnly ? undefined : {label: 'Create', onPress: handleNew}}
-      />
+      <>
+        <EmptyState
+          {...empty}
+          title={`No ${noun}s yet`}
+          action={
+            isReadOnly ? undefined : {label: 'Create', onPress: handleNew}
+          }
+        />
+        {foot && <View className="p-4">{foot}</View>}
+      </>
     ) : (
       <FlatList
         data={items}
         windowSize={LIST_WINDOW}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={top ? 'px-4 py-3' : 'p-4'}
+        ListFooterComponent={foot}
         renderItem={({item}) => (
           <Row
             item={item}
@@ -93,10 +110,9 @@ const RecordsTab = <Item extends NamedRecord>({
 
   return (
     <>
-      <TabHeader
-        title={title}
-        add={{label: `New ${noun}`, onPress: handleNew}}
-      />
+      <TabHeader title={title} add={{label: `New ${noun}`, onPress: handleNew}}>
+        {buttons}
+      </TabHeader>
       {top}
       {replacement || <ReadState query={query}>{renderRecords}</ReadState>}
       {isCreating && (

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useIsReadOnly} from '../hooks/useIsReadOnly';
 import HeaderBar from './HeaderBar';
 import IconButton from './IconButton';
@@ -8,9 +9,11 @@ interface TabHeaderProps {
   title: string;
   /** The plus button, which read-only mode hides. */
   add?: {label: string; onPress(): void};
+  /** Other buttons that add something, shown before the plus. */
+  children?: ReactNode;
 }
 
-const TabHeader = ({title, add}: TabHeaderProps) => {
+const TabHeader = ({title, add, children}: TabHeaderProps) => {
   const isReadOnly = useIsReadOnly();
   return (
     <>
@@ -22,6 +25,7 @@ const TabHeader = ({title, add}: TabHeaderProps) => {
           className="flex-1 px-2.5">
           {title}
         </Typography>
+        {!isReadOnly && children}
         {add && !isReadOnly && (
           <IconButton
             icon="plus"

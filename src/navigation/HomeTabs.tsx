@@ -2,11 +2,13 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 import ErrorGuard from '../components/ErrorGuard';
+import {useStoreDispatch} from '../hooks/useStore';
 import BoardsScreen from '../screens/boards/BoardsScreen';
 import FocusScreen from '../screens/focus/FocusScreen';
 import ListsScreen from '../screens/lists/ListsScreen';
 import NotebooksScreen from '../screens/notebooks/NotebooksScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import {rememberTab, useLastTabQuery} from '../store/tabsApi';
 import type {TabRoutes} from './routes';
 import TabBar from './TabBar';
 
@@ -19,17 +21,35 @@ const guardTab = ({children}: {children: ReactNode}) => (
   <ErrorGuard around="tab">{children}</ErrorGuard>
 );
 
-const HomeTabs = () => (
-  <Tab.Navigator
-    tabBar={renderTabBar}
-    screenLayout={guardTab}
-    screenOptions={{headerShown: false}}>
-    <Tab.Screen name="Boards" component={BoardsScreen} />
-    <Tab.Screen name="Lists" component={ListsScreen} />
-    <Tab.Screen name="Notebooks" component={NotebooksScreen} />
-    <Tab.Screen name="Focus" component={FocusScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
-  </Tab.Navigator>
-);
+const SCREENS = {
+  Boards: BoardsScreen,
+  Lists: ListsScreen,
+  Notebooks: NotebooksScreen,
+  Focus: FocusScreen,
+  Settings: SettingsScreen,
+};
+const NAMES = Object.keys(SCREENS) as (keyof TabRoutes)[];
+
+/** Opens on the tab that was last used, and on the first if there is none. */
+const HomeTabs = () => {
+  const dispatch = useStoreDispatch();
+  const {data: lastTab, isLoading} = useLastTabQuery();
+  return (
+    !isLoading && (
+      <Tab.Navigator
+        initialRouteName={NAMES.find(name => name === lastTab)}
+        tabBar={renderTabBar}
+        screenLayout={guardTab}
+        screenListeners={({route}) => ({
+          focus: () => dispatch(rememberTab(route.name)),
+        })}
+        screenOptions={{headerShown: false}}>
+        {NAMES.map(name => (
+          <Tab.Screen key={name} name={name} component={SCREENS[name]} />
+        ))}
+      </Tab.Navigator>
+    )
+  );
+};
 
 export default HomeTabs;

@@ -2,10 +2,14 @@ import {
   countNotebookContents,
   createNotebook,
   deleteNotebook,
+  deleteNotebookForGood,
+  listDeletedNotebooks,
   listNotebooks,
   readNotebook,
   recolorNotebook,
   renameNotebook,
+  restoreNotebook,
+  setAddsAtTop,
 } from '../services/NotebookService';
 import type {ColorName} from '../types/colors';
 import type {Notebook, NotebookContents} from '../types/notebooks';
@@ -21,6 +25,10 @@ export const notebooksApi = api
     endpoints: build => ({
       notebooks: build.query<Notebook[], void>({
         queryFn: reading(listNotebooks),
+        providesTags: ['Notebooks'],
+      }),
+      deletedNotebooks: build.query<Notebook[], void>({
+        queryFn: reading(listDeletedNotebooks),
         providesTags: ['Notebooks'],
       }),
       notebook: build.query<Notebook | null, string>({
@@ -52,6 +60,24 @@ export const notebooksApi = api
         ),
         invalidatesTags: ['Notebooks', 'Pages'],
       }),
+      setAddsAtTop: build.mutation<void, {id: string; addsAtTop: boolean}>({
+        queryFn: writing((context, {id, addsAtTop}) =>
+          setAddsAtTop(context, id, addsAtTop),
+        ),
+        invalidatesTags: ['Notebooks'],
+      }),
+      restoreNotebook: build.mutation<void, string>({
+        queryFn: writing(restoreNotebook),
+        invalidatesTags: ['Notebooks', 'Pages'],
+      }),
+      deleteNotebookForGood: build.mutation<void, string>({
+        queryFn: writing(async (context, id) => {
+          await deleteNotebookForGood(context, id);
+          // A draft that finds its page gone stops trying to save.
+          context.drafts.flushAll();
+        }),
+        invalidatesTags: ['Notebooks', 'Pages'],
+      }),
       deleteNotebook: build.mutation<void, string>({
         queryFn: writing(deleteNotebook),
         invalidatesTags: ['Notebooks', 'Pages'],
@@ -61,10 +87,12 @@ export const notebooksApi = api
 
 export const {
   useNotebooksQuery,
+  useDeletedNotebooksQuery,
   useNotebookQuery,
   useNotebookContentsQuery,
   useCreateNotebookMutation,
   useRenameNotebookMutation,
   useRecolorNotebookMutation,
-  useDeleteNotebookMutation,
+  useSetAddsAtTopMutation,
+  useDeleteNotebookForGoodMutation,
 } = notebooksApi;

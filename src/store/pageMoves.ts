@@ -1,42 +1,77 @@
-import type {Notebook, PageSummary} from '../types/notebooks';
+import {dropPageIfBlank as dropQuickPage} from '../services/notebooks/QuickPageService';
+import type {Notebook} from '../types/notebooks';
+import {reportError} from '../utils/reportError';
 import type {Thunk} from './createStore';
 import {pagesApi} from './pagesApi';
 import {showToast} from './toastsSlice';
 
-// Thunks rather than hooks, as a toast's Undo outlives the screen that made it.
-const {deletePage, restorePage, movePage} = pagesApi.endpoints;
+// Deleting, restoring and moving, each with the toast that tells of it. They are
+// thunks rather than hooks, as a toast's Undo outlives the screen that made it.
+const {endpoints} = pagesApi;
 
-export const deletePageWithUndo =
-  ({id, label}: PageSummary): Thunk<Promise<void>> =>
+type Change<Result> = Thunk<PromiseLike<{data: Result} | {error: unknown}>>;
+
+/** Resolves to whether the change was made. A failure has its own toast. */
+const announced =
+  <Result>(
+    change: Change<Result>,
+    describe: (result: Result) => string,
+    undo?: Change<unknown>,
+  ): Thunk<Promise<boolean>> =>
   async dispatch => {
-    const {error} = await dispatch(deletePage.initiate(id));
-    if (!error) {
-      const onPress = () => dispatch(restorePage.initiate(id));
-      dispatch(
-        showToast({
-          message: `Deleted “${label}”`,
-          action: {label: 'Undo', onPress},
-        }),
-      );
+    const outcome = await dispatch(change);
+    if ('error' in outcome) {
+      return false;
     }
+    const action = undo && {label: 'Undo', onPress: () => dispatch(undo)};
+    dispatch(showToast({message: describe(outcome.data), action}));
+    return true;
   };
 
-export const restoreDeletedPage =
-  ({id, label}: PageSummary): Thunk<Promise<void>> =>
-  async dispatch => {
-    const {error} = await dispatch(restorePage.initiate(id));
-    if (!error) {
-      dispatch(showToast({message: `Restored “${label}”`}));
-    }
-  };
+export const deletePageWithUndo = (pageId: string) =>
+  announced(
+    endpoints.deletePage.initiate(pageId),
+    label => `Deleted “${label}”`,
+    endpoints.restorePage.initiate(pageId),
+  );
 
-export const sendPageToNotebook =
-  (page: PageSummary, notebook: Notebook): Thunk<Promise<void>> =>
-  async dispatch => {
-    const {error} = await dispatch(
-      movePage.initiate({pageId: page.id, notebookId: notebook.id}),
-    );
-    if (!error) {
-      dispatch(showToast({message: `Moved to “${notebook.name}”`}));
+export const deleteNotebookWithUndo = ({id, name}: Notebook) =>
+  announced(
+    endpoints.deleteNotebook.initiate(id),
+    () => `Deleted “${name}”`,
+    endpoints.restoreNotebook.initiate(id),
+  );
+
+export const restoreDeletedNotebook = ({id, name}: Notebook) =>
+  announced(endpoints.restoreNotebook.initiate(id), () => `Restored “${name}”`);
+
+export const sendPageToNotebook = (pageId: string, {id, name}: Notebook) =>
+  announced(
+    endpoints.movePage.initiate({pageId, notebookId: id}),
+    () => `Moved to “${name}”`,
+  );
+
+/** A page of a deleted notebook comes back with its notebook. */
+export const restoreDeletedPage = (pageId: string) =>
+  announced(
+    endpoints.restorePage.initiate(pageId),
+    name => `Restored “${name}”`,
+  );
+
+/** For a page that has been left. Only one made by New page is ever dropped. */
+export const dropPageIfBlank =
+  (pageId: string): Thunk<Promise<void>> =>
+  async (dispatch, _getState, context) => {
+    try {
+      // The draft is asked first, as its text may not have been stored yet.
+      if (
+        (await context.session.isLeftBlank(pageId)) &&
+        (await dropQuickPage(context, pageId))
+      ) {
+        dispatch(pagesApi.util.invalidateTags(['Pages', 'Notebooks']));
+      }
+    } catch (error) {
+      // The page stays until the next launch drops it.
+      reportError('Dropping a blank page', error);
     }
   };

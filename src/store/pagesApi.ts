@@ -1,4 +1,6 @@
 import type {Line} from '../../common/pageLines';
+import {addQuickPage} from '../services/notebooks/QuickPageService';
+import {readNotebook, restoreNotebook} from '../services/NotebookService';
 import {
   addPage,
   deletePage,
@@ -7,16 +9,19 @@ import {
   listPages,
   movePageToNotebook,
   readNeighbours,
+  readPageSummary,
   reorderPage,
+  requirePageSummary,
   restorePage,
 } from '../services/PageService';
 import {listVersions, readVersion} from '../services/PageVersionService';
-import {searchPages} from '../services/SearchService';
+import {findPages} from '../services/SearchService';
 import type {
+  FoundPages,
   PageNeighbours,
+  PageSearch,
   PageSummary,
   PageVersion,
-  SearchResults,
 } from '../types/notebooks';
 import {notebooksApi} from './notebooksApi';
 import {reading, writing} from './serviceCalls';
@@ -32,16 +37,33 @@ export const pagesApi = notebooksApi.injectEndpoints({
       queryFn: reading(listPages),
       providesTags: ['Pages'],
     }),
+    pageSummary: build.query<PageSummary | null, string>({
+      queryFn: reading(readPageSummary),
+      providesTags: ['Pages'],
+      keepUnusedDataFor: 0,
+    }),
     deletedPages: build.query<PageSummary[], string>({
-      queryFn: reading(listDeletedPages),
+      // All the pages of a deleted notebook count as deleted.
+      queryFn: reading(async (context, notebookId) => [
+        ...((await readNotebook(context, notebookId))?.deletedAt
+          ? await listPages(context, notebookId)
+          : []),
+        ...(await listDeletedPages(context, notebookId)),
+      ]),
       providesTags: ['Pages'],
     }),
     neighbours: build.query<PageNeighbours | null, string>({
       queryFn: reading(readNeighbours),
       providesTags: ['Pages'],
     }),
-    searchPages: build.query<SearchResults, string>({
-      queryFn: reading(searchPages),
+    searchPages: build.infiniteQuery<FoundPages, PageSearch, number>({
+      queryFn: reading((context, {queryArg, pageParam}) =>
+        findPages(context, {...queryArg, offset: pageParam}),
+      ),
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: ({nextOffset}) => nextOffset,
+      },
       providesTags: ['Pages'],
       keepUnusedDataFor: 0,
     }),
@@ -57,6 +79,10 @@ export const pagesApi = notebooksApi.injectEndpoints({
     }),
     addPage: build.mutation<string, string>({
       queryFn: writing(addPage),
+      invalidatesTags: PAGES_AND_COUNTS,
+    }),
+    addQuickPage: build.mutation<string, void>({
+      queryFn: writing(addQuickPage),
       invalidatesTags: PAGES_AND_COUNTS,
     }),
     reorderPage: build.mutation<void, PageInNotebook & {to: number}>({
@@ -81,16 +107,34 @@ export const pagesApi = notebooksApi.injectEndpoints({
       ),
       invalidatesTags: PAGES_AND_COUNTS,
     }),
-    deletePage: build.mutation<void, string>({
-      queryFn: writing(deletePage),
+    /** Gives the page's label, read now because the lists lag behind an open editor. */
+    deletePage: build.mutation<string, string>({
+      queryFn: writing(async (context, pageId) => {
+        await deletePage(context, pageId);
+        return (await requirePageSummary(context, pageId)).label;
+      }),
       invalidatesTags: PAGES_AND_COUNTS,
     }),
-    restorePage: build.mutation<void, string>({
-      queryFn: writing(restorePage),
+    /** Gives the name of what came back: the page, or its deleted notebook with it. */
+    restorePage: build.mutation<string, string>({
+      queryFn: writing(async (context, pageId) => {
+        await restorePage(context, pageId);
+        const page = await requirePageSummary(context, pageId);
+        const notebook = await readNotebook(context, page.notebookId);
+        if (!notebook?.deletedAt) {
+          return page.label;
+        }
+        await restoreNotebook(context, notebook.id);
+        return notebook.name;
+      }),
       invalidatesTags: PAGES_AND_COUNTS,
     }),
     deletePageForGood: build.mutation<void, string>({
-      queryFn: writing(deletePageForGood),
+      queryFn: writing(async (context, pageId) => {
+        await deletePageForGood(context, pageId);
+        // A draft that finds its page gone stops trying to save.
+        context.drafts.flushAll();
+      }),
       invalidatesTags: ['Pages'],
     }),
     renamePage: build.mutation<void, {pageId: string; title: string}>({
@@ -110,10 +154,12 @@ export const {
   usePagesQuery,
   useDeletedPagesQuery,
   useNeighboursQuery,
-  useSearchPagesQuery,
+  usePageSummaryQuery,
+  useSearchPagesInfiniteQuery,
   useVersionsQuery,
   useVersionQuery,
   useAddPageMutation,
+  useAddQuickPageMutation,
   useReorderPageMutation,
   useRenamePageMutation,
   useDeletePageForGoodMutation,

@@ -1,23 +1,24 @@
+import {Fragment} from 'react';
 import {Text} from 'react-native';
 import type {TextRange} from '../../../common/foldText';
 
 interface MarkedTextProps {
   text: string;
-  match: TextRange | null;
+  /** In order, and not overlapping. */
+  marks: readonly TextRange[];
 }
 
 /** Goes inside a Typography, whose type it keeps. */
-const MarkedText = ({text, match}: MarkedTextProps) =>
-  match ? (
-    <>
-      {text.slice(0, match.from)}
-      <Text className="bg-highlight text-ink">
-        {text.slice(match.from, match.to)}
-      </Text>
-      {text.slice(match.to)}
-    </>
-  ) : (
-    text
-  );
+const MarkedText = ({text, marks}: MarkedTextProps) => (
+  <>
+    {marks.map(({from, to}, index) => (
+      <Fragment key={from}>
+        {text.slice(marks[index - 1]?.to, from)}
+        <Text className="bg-highlight text-ink">{text.slice(from, to)}</Text>
+      </Fragment>
+    ))}
+    {text.slice(marks.at(-1)?.to)}
+  </>
+);
 
 export default MarkedText;

@@ -1,37 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {useDrafts} from '../../hooks/editor/useDrafts';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useStoreDispatch} from '../../hooks/useStore';
 import {
-  useDeleteNotebookMutation,
-  useNotebookContentsQuery,
   useRecolorNotebookMutation,
   useRenameNotebookMutation,
+  useSetAddsAtTopMutation,
 } from '../../store/notebooksApi';
+import {deleteNotebookWithUndo} from '../../store/pageMoves';
 import {notebookNameSchema} from '../../types/notebooks';
-import type {Notebook, NotebookContents} from '../../types/notebooks';
-import {countOf} from '../../utils/countOf';
+import type {Notebook} from '../../types/notebooks';
 import ColorPicker from '../ColorPicker';
 import RecordMenu from '../RecordMenu';
 import type {MenuSteps} from '../RecordMenu';
 import SheetModal from '../SheetModal';
-
-const describeLoss = (contents?: NotebookContents) => {
-  if (!contents) {
-    return "All its pages go with it. This can't be undone.";
-  }
-  const {pages, deletedPages, unsavedPages} = contents;
-  if (pages + deletedPages === 0) {
-    return 'It has no pages.';
-  }
-  const deleted = deletedPages
-    ? ` and ${countOf(deletedPages, 'deleted page')}`
-    : '';
-  const unsaved = unsavedPages
-    ? `, with changes to ${countOf(unsavedPages, 'page')} not yet saved`
-    : '';
-  return `It holds ${countOf(pages, 'page')}${deleted}${unsaved}. This can't be undone.`;
-};
 
 interface NotebookMenuProps extends MenuSteps {
   notebook: Notebook;
@@ -44,14 +26,13 @@ const NotebookMenu = ({
   onStep,
   onDeleted,
 }: NotebookMenuProps) => {
-  const {id} = notebook;
+  const {id, addsAtTop} = notebook;
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
-  const {unsavedPageIds} = useDrafts().getSnapshot();
-  const {data: contents} = useNotebookContentsQuery({id, unsavedPageIds});
+  const dispatch = useStoreDispatch();
   const [rename] = useRenameNotebookMutation();
   const [recolor] = useRecolorNotebookMutation();
-  const [remove] = useDeleteNotebookMutation();
+  const [setAddsAtTop] = useSetAddsAtTopMutation();
 
   if (step === 'recolor') {
     return (
@@ -79,17 +60,24 @@ const NotebookMenu = ({
           icon: 'palette-outline',
           onPress: () => onStep('recolor'),
         },
+        !isReadOnly && {
+          label: 'Add new pages at the top',
+          icon: 'arrow-collapse-up',
+          isChosen: addsAtTop,
+          onPress: () => setAddsAtTop({id, addsAtTop: !addsAtTop}),
+        },
         {
           label: 'Deleted pages',
           icon: 'delete-restore',
           onPress: () => navigation.navigate('DeletedPages', {notebookId: id}),
         },
       ]}
-      warning={describeLoss(contents)}
       step={step}
       onStep={onStep}
       onRename={name => rename({id, name})}
-      onDelete={() => remove(id)}
+      onDelete={async () => ({
+        error: !(await dispatch(deleteNotebookWithUndo(notebook))),
+      })}
       onDeleted={onDeleted}
     />
   );

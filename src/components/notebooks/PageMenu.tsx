@@ -1,13 +1,10 @@
 import {useDrafts} from '../../hooks/editor/useDrafts';
-import {useStoreDispatch} from '../../hooks/useStore';
-import {useNotebooksQuery} from '../../store/notebooksApi';
-import {deletePageWithUndo, sendPageToNotebook} from '../../store/pageMoves';
 import {useRenamePageMutation} from '../../store/pagesApi';
 import {pageTitleSchema} from '../../types/notebooks';
 import type {PageSummary} from '../../types/notebooks';
-import {countOf} from '../../utils/countOf';
 import MenuModal from '../MenuModal';
 import NameModal from '../NameModal';
+import {NotebookPicker, useMoveAndDelete} from './usePageActions';
 
 /** Which of a page's dialogs is open. */
 export interface PageDialog {
@@ -26,11 +23,11 @@ interface PageMenuProps {
 /** A page row's menu, and the dialogs that it leads to. */
 const PageMenu = ({dialog, pages, onMove, onChange}: PageMenuProps) => {
   const {page, step} = dialog;
-  const dispatch = useStoreDispatch();
   const drafts = useDrafts();
   const [rename] = useRenamePageMutation();
-  const {data: notebooks = []} = useNotebooksQuery();
-  const others = notebooks.filter(({id}) => id !== page.notebookId);
+  const moveAndDelete = useMoveAndDelete(page, {
+    onMove: () => onChange({page, step: 'move'}),
+  });
   const index = pages.findIndex(({id}) => id === page.id);
   const handleClose = () => onChange(undefined);
 
@@ -50,19 +47,7 @@ const PageMenu = ({dialog, pages, onMove, onChange}: PageMenuProps) => {
       );
     }
     case 'move':
-      return (
-        <MenuModal
-          title="Move to notebook"
-          onClose={handleClose}
-          actions={others.map(notebook => ({
-            label: notebook.name,
-            detail: countOf(notebook.pageCount, 'page'),
-            icon: 'notebook-outline',
-            color: notebook.color,
-            onPress: () => dispatch(sendPageToNotebook(page, notebook)),
-          }))}
-        />
-      );
+      return <NotebookPicker page={page} onClose={handleClose} />;
     case 'menu':
       return (
         <MenuModal
@@ -92,18 +77,7 @@ const PageMenu = ({dialog, pages, onMove, onChange}: PageMenuProps) => {
               isDisabled: index === pages.length - 1,
               onPress: () => onMove(page, index + 1),
             },
-            {
-              label: 'Move to notebook',
-              icon: 'file-move-outline',
-              isDisabled: others.length === 0,
-              onPress: () => onChange({page, step: 'move'}),
-            },
-            {
-              label: 'Delete',
-              icon: 'trash-can-outline',
-              isDestructive: true,
-              onPress: () => dispatch(deletePageWithUndo(page)),
-            },
+            ...moveAndDelete,
           ]}
         />
       );

@@ -5,10 +5,11 @@ import TextField from '../TextField';
 
 interface SearchFieldProps {
   value: string;
+  autoFocus?: boolean;
   onChange(value: string): void;
 }
 
-const SearchField = ({value, onChange}: SearchFieldProps) => (
+const SearchField = ({value, autoFocus, onChange}: SearchFieldProps) => (
   <View className="mx-4 mb-1 mt-4 flex-row items-center rounded-xl border border-line bg-surface pl-3">
     <Icon name="magnify" size={22} />
     <TextField
@@ -16,6 +17,7 @@ const SearchField = ({value, onChange}: SearchFieldProps) => (
       label="Search pages"
       placeholder="Search pages"
       value={value}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

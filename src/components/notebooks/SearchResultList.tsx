@@ -1,62 +1,68 @@
-import {useEffect, useState} from 'react';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {memo, useEffect, useState} from 'react';
 import {FlatList} from 'react-native';
-import {useSearchPagesQuery} from '../../store/pagesApi';
+import {useSearchPagesInfiniteQuery} from '../../store/pagesApi';
+import type {PageSearch} from '../../types/notebooks';
 import EmptyState from '../EmptyState';
 import {LIST_WINDOW} from '../listWindow';
 import ReadState from '../ReadState';
-import Typography from '../Typography';
 import SearchResultRow from './SearchResultRow';
 
 // A phone searches on the thread that handles typing, so it waits for a gap.
 const TYPING_GAP_MS = 120;
 
+const Results = memo(({query, notebookId}: PageSearch) => {
+  const search = useSearchPagesInfiniteQuery(
+    query ? {query, notebookId} : skipToken,
+  );
+  // The last query's results stay in sight until those of the new one are ready.
+  const [shownQuery, setShownQuery] = useState(query);
+  if (search.currentData && shownQuery !== query) {
+    setShownQuery(query);
+  }
+
+  return (
+    <ReadState query={search}>
+      {({pages}) =>
+        pages[0].results.length === 0 ? (
+          <EmptyState
+            icon="text-search"
+            title="No pages found"
+            message="Try fewer words or another spelling."
+          />
+        ) : (
+          <FlatList
+            // A new list starts at the top.
+            key={shownQuery}
+            data={pages.flatMap(page => page.results)}
+            windowSize={LIST_WINDOW}
+            keyExtractor={result => result.pageId}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="px-4 py-3"
+            renderItem={({item}) => <SearchResultRow result={item} />}
+            onEndReached={() => search.hasNextPage && search.fetchNextPage()}
+          />
+        )
+      }
+    </ReadState>
+  );
+});
+
 interface SearchResultListProps {
   typed: string;
+  /** Searches that notebook alone. */
+  notebookId?: string;
 }
 
-const SearchResultList = ({typed}: SearchResultListProps) => {
-  const [query, setQuery] = useState(typed);
-  const search = useSearchPagesQuery(query);
+const SearchResultList = ({typed, notebookId}: SearchResultListProps) => {
+  const [query, setQuery] = useState('');
 
   useEffect(() => {
     const timer = setTimeout(() => setQuery(typed), TYPING_GAP_MS);
     return () => clearTimeout(timer);
   }, [typed]);
 
-  return (
-    <ReadState query={search}>
-      {({results, hasMore}) =>
-        results.length === 0 ? (
-          <EmptyState
-            icon="text-search"
-            title="No pages found"
-            message="Try a shorter word or another spelling."
-          />
-        ) : (
-          <FlatList
-            data={results}
-            windowSize={LIST_WINDOW}
-            keyExtractor={result => result.pageId}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="px-4 py-3"
-            renderItem={({item}) => (
-              <SearchResultRow result={item} query={query} />
-            )}
-            ListFooterComponent={
-              hasMore ? (
-                <Typography
-                  variant="caption"
-                  tone="softInk"
-                  className="text-center">
-                  {`These are the first ${results.length}. Type more to narrow them down.`}
-                </Typography>
-              ) : null
-            }
-          />
-        )
-      }
-    </ReadState>
-  );
+  return <Results query={query} notebookId={notebookId} />;
 };
 
 export default SearchResultList;

@@ -1,39 +1,37 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {useFormatWhen} from '../../hooks/useFormatWhen';
 import {usePalette} from '../../hooks/usePalette';
 import {dismissKeyboard} from '../../native/keyboard';
-import type {SearchResult} from '../../types/notebooks';
+import type {FoundPage} from '../../types/notebooks';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import Typography from '../Typography';
 import MarkedText from './MarkedText';
 
 interface SearchResultRowProps {
-  result: SearchResult;
-  query: string;
+  result: FoundPage;
 }
 
-const SearchResultRow = ({result, query}: SearchResultRowProps) => {
-  const {pageId, label, snippet, place} = result;
+const SearchResultRow = ({result}: SearchResultRowProps) => {
+  const {pageId, label, snippet, match} = result;
   const navigation = useNavigation();
+  const formatWhen = useFormatWhen();
   const {swatches} = usePalette().palette;
 
   const handlePress = () => {
     dismissKeyboard();
-    navigation.navigate(
-      'PageEditor',
-      place ? {pageId, place, find: query} : {pageId},
-    );
+    navigation.navigate('PageEditor', {pageId, ...match});
   };
 
   return (
     <ListRow
-      title={<MarkedText text={label} match={result.labelMatch} />}
+      title={<MarkedText text={label} marks={result.labelMarks} />}
       onPress={handlePress}>
-      {!!snippet && snippet !== label && (
+      {!!snippet && (
         <Typography tone="softInk" numberOfLines={3}>
-          <MarkedText text={snippet} match={result.snippetMatch} />
+          <MarkedText text={snippet} marks={result.snippetMarks} />
         </Typography>
       )}
       <View className="mt-0.5 flex-row items-center gap-1.5">
@@ -46,9 +44,12 @@ const SearchResultRow = ({result, query}: SearchResultRowProps) => {
           variant="caption"
           tone="softInk"
           numberOfLines={1}
-          className="flex-1">
+          className="shrink">
           {result.notebookName}
         </Typography>
+        <Typography
+          variant="caption"
+          tone="softInk">{`· ${formatWhen(result.updatedAt)}`}</Typography>
       </View>
     </ListRow>
   );

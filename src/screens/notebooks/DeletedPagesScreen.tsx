@@ -11,6 +11,7 @@ import ReadState from '../../components/ReadState';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
+import {useNotebookQuery} from '../../store/notebooksApi';
 import {restoreDeletedPage} from '../../store/pageMoves';
 import {
   useDeletePageForGoodMutation,
@@ -18,25 +19,38 @@ import {
 } from '../../store/pagesApi';
 import type {PageSummary} from '../../types/notebooks';
 
-const DeletedPagesScreen = ({route}: ScreenProps<'DeletedPages'>) => {
+const DeletedPagesScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'DeletedPages'>) => {
+  const {notebookId} = route.params;
   const dispatch = useStoreDispatch();
   const {bottom} = useSafeAreaInsets();
   const isReadOnly = useIsReadOnly();
-  const query = useDeletedPagesQuery(route.params.notebookId);
+  const query = useDeletedPagesQuery(notebookId);
+  const {data: notebook} = useNotebookQuery(notebookId);
+  // A deleted notebook is restored or deleted whole, from its own row.
+  const hasMenus = !isReadOnly && !notebook?.deletedAt;
   const [deleteForGood] = useDeletePageForGoodMutation();
   const [chosen, setChosen] = useState<PageSummary>();
-  const [doomed, setDoomed] = useState<PageSummary>();
+  const [toDelete, setToDelete] = useState<PageSummary>();
 
   const renderRow = useCallback(
     ({item}: {item: PageSummary}) => (
-      <PageRow page={item} onPress={setChosen} onOptions={setChosen} />
+      <PageRow
+        page={item}
+        onPress={({id}) => navigation.navigate('DeletedPage', {pageId: id})}
+        onOptions={hasMenus ? setChosen : undefined}
+      />
     ),
-    [],
+    [hasMenus, navigation],
   );
 
   return (
     <View className="flex-1">
-      <BackHeader title="Deleted pages" />
+      <BackHeader
+        title={notebook?.deletedAt ? notebook.name : 'Deleted pages'}
+      />
       <ReadState query={query}>
         {pages =>
           pages.length > 0 ? (
@@ -64,26 +78,24 @@ const DeletedPagesScreen = ({route}: ScreenProps<'DeletedPages'>) => {
             {
               label: 'Restore',
               icon: 'restore',
-              isDisabled: isReadOnly,
-              onPress: () => dispatch(restoreDeletedPage(chosen)),
+              onPress: () => dispatch(restoreDeletedPage(chosen.id)),
             },
             {
               label: 'Delete for good',
               icon: 'delete-forever-outline',
               isDestructive: true,
-              isDisabled: isReadOnly,
-              onPress: () => setDoomed(chosen),
+              onPress: () => setToDelete(chosen),
             },
           ]}
         />
       )}
-      {doomed && (
+      {toDelete && (
         <ConfirmModal
-          title={`Delete “${doomed.label}” for good?`}
+          title={`Delete “${toDelete.label}” for good?`}
           message="Its text and its earlier versions can't be brought back."
           actionLabel="Delete"
-          onConfirm={() => deleteForGood(doomed.id)}
-          onClose={() => setDoomed(undefined)}
+          onConfirm={() => deleteForGood(toDelete.id)}
+          onClose={() => setToDelete(undefined)}
         />
       )}
     </View>

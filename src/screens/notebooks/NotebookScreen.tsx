@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import BackHeader from '../../components/BackHeader';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
+import NotebookHeader from '../../components/notebooks/NotebookHeader';
 import NotebookMenu from '../../components/notebooks/NotebookMenu';
-import NotebookMark from '../../components/notebooks/NotebookMark';
 import PageList from '../../components/notebooks/PageList';
 import ReadState from '../../components/ReadState';
 import type {MenuStep} from '../../components/RecordMenu';
@@ -34,9 +33,14 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
 
   return (
     <View className="flex-1">
-      <BackHeader
-        title={notebook?.name}
-        leading={notebook && <NotebookMark color={notebook.color} />}>
+      <NotebookHeader notebookId={notebookId}>
+        {!!query.data?.length && (
+          <IconButton
+            icon="magnify"
+            label="Search this notebook"
+            onPress={() => navigation.navigate('NotebookSearch', {notebookId})}
+          />
+        )}
         {!isReadOnly && (
           <IconButton
             icon="plus"
@@ -50,7 +54,7 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
           label="Notebook menu"
           onPress={() => setStep('menu')}
         />
-      </BackHeader>
+      </NotebookHeader>
       <ReadState query={query}>
         {pages =>
           pages.length > 0 ? (

@@ -1,16 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import IconButton from '../../components/IconButton';
+import DeletedNotebooksRow from '../../components/notebooks/DeletedNotebooksRow';
 import NotebookMenu from '../../components/notebooks/NotebookMenu';
 import NotebookRow from '../../components/notebooks/NotebookRow';
 import SearchField from '../../components/notebooks/SearchField';
 import SearchResultList from '../../components/notebooks/SearchResultList';
+import UnsavedNotice from '../../components/notebooks/UnsavedNotice';
 import RecordsTab from '../../components/RecordsTab';
+import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {KeyboardAvoidingView} from '../../native/keyboard';
 import {
   useCreateNotebookMutation,
   useNotebooksQuery,
 } from '../../store/notebooksApi';
+import {useAddQuickPageMutation} from '../../store/pagesApi';
 import {COLOR_NAMES} from '../../types/colors';
 import {notebookNameSchema} from '../../types/notebooks';
 
@@ -20,6 +25,7 @@ const NotebooksScreen = () => {
   const navigation = useNavigation();
   const query = useNotebooksQuery();
   const [create] = useCreateNotebookMutation();
+  const [addQuickPage] = useAddQuickPageMutation();
   const [search, setSearch] = useState('');
   const typed = search.trim();
   const count = query.data?.length ?? 0;
@@ -33,6 +39,14 @@ const NotebooksScreen = () => {
     [navigation],
   );
 
+  const handleNewPage = useSingleFlight(async () => {
+    const {data: pageId} = await addQuickPage();
+    if (pageId) {
+      setSearch('');
+      navigation.navigate('PageEditor', {pageId, isQuick: true});
+    }
+  });
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <RecordsTab
@@ -45,7 +59,21 @@ const NotebooksScreen = () => {
         }}
         schema={notebookNameSchema}
         initialColor={COLOR_NAMES[count % COLOR_NAMES.length]}
-        top={count > 0 && <SearchField value={search} onChange={setSearch} />}
+        buttons={
+          <IconButton
+            icon="square-edit-outline"
+            tone="accent"
+            label="New page"
+            onPress={handleNewPage}
+          />
+        }
+        top={
+          <>
+            <UnsavedNotice />
+            {count > 0 && <SearchField value={search} onChange={setSearch} />}
+          </>
+        }
+        foot={<DeletedNotebooksRow />}
         replacement={typed !== '' && <SearchResultList typed={typed} />}
         Row={NotebookRow}
         renderMenu={(notebook, steps) => (
