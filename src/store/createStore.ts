@@ -1,10 +1,11 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import {TimerWatch} from '../services/focus/TimerWatch';
 import type {ServiceContext} from '../services/ServiceContext';
 import {accessSlice} from './accessSlice';
 import {api} from './api';
 import {createEditing} from './editorDrafts';
-import type {StoreContext} from './editorDrafts';
+import type {StoreContext as EditingContext} from './editorDrafts';
 import {editorSlice} from './editorSlice';
 import {themeSlice} from './themeSlice';
 import {showToast, toastsSlice} from './toastsSlice';
@@ -19,6 +20,9 @@ const reducer = combineSlices(
 
 export type StoreState = ReturnType<typeof reducer>;
 
+/** What thunks and endpoints are given: the services' context, and what outlives every screen. */
+export type StoreContext = EditingContext & {timerWatch: TimerWatch};
+
 export const createStore = (
   context: ServiceContext,
   preloadedState?: Partial<StoreState>,
@@ -30,6 +34,7 @@ export const createStore = (
   const extraArgument: StoreContext = {
     ...context,
     ...createEditing(context, dispatch),
+    timerWatch: new TimerWatch(context),
   };
   const store = configureStore({
     reducer,

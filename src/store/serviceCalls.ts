@@ -1,8 +1,7 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 import {SAVE_FAILED_MESSAGE, explainFailure} from '../services/write';
 import type {Failure} from './api';
-import type {Store} from './createStore';
-import type {StoreContext} from './editorDrafts';
+import type {Store, StoreContext} from './createStore';
 import {showToast} from './toastsSlice';
 
 export const READ_FAILED_MESSAGE = "Couldn't read this from your device.";
