@@ -2,6 +2,8 @@ import type {ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStoreDispatch} from '../hooks/useStore';
+import {readAllAgain} from '../store/api';
 import {useExportAllMutation} from '../store/settingsApi';
 import {reportError} from '../utils/reportError';
 import BackHeader from './BackHeader';
@@ -55,14 +57,19 @@ interface ErrorGuardProps {
  * Shows a notice in place of children that throw while rendering. The store and
  * the drafts live above every guard, so unsaved text outlives the screen.
  */
-const ErrorGuard = ({around, children}: ErrorGuardProps) => (
-  <ErrorBoundary
-    onError={error => reportError('Showing a screen', error)}
-    fallbackRender={({resetErrorBoundary}) =>
-      FRAMES[around](<ErrorNotice onRetry={resetErrorBoundary} />)
-    }>
-    {children}
-  </ErrorBoundary>
-);
+const ErrorGuard = ({around, children}: ErrorGuardProps) => {
+  const dispatch = useStoreDispatch();
+  return (
+    <ErrorBoundary
+      // What was read may be what broke the screen, so it is read afresh.
+      onReset={() => dispatch(readAllAgain())}
+      onError={error => reportError('Showing a screen', error)}
+      fallbackRender={({resetErrorBoundary}) =>
+        FRAMES[around](<ErrorNotice onRetry={resetErrorBoundary} />)
+      }>
+      {children}
+    </ErrorBoundary>
+  );
+};
 
 export default ErrorGuard;

@@ -1,4 +1,5 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+import type {Thunk} from './createStore';
 
 export interface Failure {
   message: string;
@@ -9,3 +10,9 @@ export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
   endpoints: () => ({}),
 });
+
+/** Has every screen read its data again, and forgets what no screen is showing. */
+export const readAllAgain = (): Thunk => (dispatch, getState) => {
+  const tags = Object.keys(getState().api.provided.tags);
+  dispatch(api.util.invalidateTags(tags as never[]));
+};

@@ -2,6 +2,7 @@ import type {Line} from '../../common/pageLines';
 import {addQuickPage} from '../services/notebooks/QuickPageService';
 import {readNotebook, restoreNotebook} from '../services/NotebookService';
 import {
+  PAGE_MISSING_MESSAGE,
   addPage,
   deletePage,
   deletePageForGood,
@@ -11,11 +12,12 @@ import {
   readNeighbours,
   readPageSummary,
   reorderPage,
-  requirePageSummary,
   restorePage,
 } from '../services/PageService';
 import {listVersions, readVersion} from '../services/PageVersionService';
 import {findPages} from '../services/SearchService';
+import type {ServiceContext} from '../services/ServiceContext';
+import {Refusal} from '../services/write';
 import type {
   FoundPages,
   PageNeighbours,
@@ -25,6 +27,14 @@ import type {
 } from '../types/notebooks';
 import {notebooksApi} from './notebooksApi';
 import {reading, writing} from './serviceCalls';
+
+const requirePageSummary = async (context: ServiceContext, pageId: string) => {
+  const page = await readPageSummary(context, pageId);
+  if (!page) {
+    throw new Refusal(PAGE_MISSING_MESSAGE);
+  }
+  return page;
+};
 
 type PageInNotebook = {pageId: string; notebookId: string};
 type VersionOfPage = {pageId: string; versionId: number};
