@@ -199,6 +199,29 @@ test('a report reaches only those who listen for its type', async () => {
   expect(listener.mock.calls).toEqual([[{type: 'tooLarge'}]]);
 });
 
+test('a page that could not be read is read again on Retry', async () => {
+  const phone = await startPhone(['<p>A</p>']);
+  jest.spyOn(phone.context.db, 'query').mockRejectedValueOnce(new Error('I/O'));
+  phone.session.open(phone.pageIds[0]);
+  await wait(50);
+  expect(phone.screen().phase).toBe('failed');
+  phone.session.retry();
+  await wait(50);
+  expect(phone.editor.html()).toBe('<p>A</p>');
+});
+
+test('leaving a page that failed to load still saves a very late patch', async () => {
+  const phone = await startEditing('<p>A</p>', '<p>B</p>');
+  phone.route = delaying('patch', 15_000);
+  phone.editor.type('1');
+  phone.session.open(phone.pageIds[1]);
+  await wait(11_000);
+  expect(phone.screen().phase).toBe('failed');
+  expect(await phone.leave()).toBe(0);
+  await wait(5000);
+  expect(phone.stored(phone.pageIds[0]).html).toBe('<p>A1</p>');
+});
+
 describe('the web view', () => {
   test('comes back from two deaths with the latest text and place', async () => {
     const phone = await startEditing('<p>top</p><p>v</p>');

@@ -122,6 +122,10 @@ export const createDraftStore = (
       ),
     };
     entries.set(pageId, entry);
+    // Whoever asked hears of a failed read, and the next to ask reads again.
+    entry.reading.catch(
+      () => entries.get(pageId) === entry && entries.delete(pageId),
+    );
     return entry;
   };
 
@@ -142,11 +146,11 @@ export const createDraftStore = (
 
   const withDraft = async <Result>(
     pageId: string,
-    use: (draft: Draft | null) => Result | Promise<Result>,
+    task: (draft: Draft | null) => Result | Promise<Result>,
   ) => {
     const held = hold(pageId);
     try {
-      return await use(await held.draft);
+      return await task(await held.draft);
     } finally {
       held.release();
     }

@@ -181,7 +181,8 @@ export const createEditorSession = (
     last?.hold?.release();
     deaths = 0;
     stopLoadTimer();
-    if (hasFailed) {
+    // On closing, a silent web view is left alone, as it may yet deliver a patch.
+    if (hasFailed && (next || !view)) {
       replaceView();
     } else {
       update();
