@@ -1,3 +1,4 @@
+import {bodyOf} from '../src/database/pages/pageBody';
 import {createBoard, readBoard} from '../src/services/BoardService';
 import * as cards from '../src/services/CardService';
 import {addItem, setItemDone} from '../src/services/ChecklistItemService';
@@ -7,7 +8,7 @@ import {addComment} from '../src/services/CommentService';
 import {createNotebook} from '../src/services/NotebookService';
 import {savePage} from '../src/services/PageContentService';
 import * as pages from '../src/services/PageService';
-import {keepVersion, readLinesOf} from '../src/services/PageVersionService';
+import {readLinesOf} from '../src/services/readLinesOf';
 import {addTag} from '../src/services/TagService';
 import {commandTimer, completeDuePhase} from '../src/services/TimerService';
 import {saveTimerSettings} from '../src/services/TimerSettingsService';
@@ -61,15 +62,18 @@ const addNotebooks = async context => {
   const addWritten = async (title, html) => {
     const id = await pages.addPage(context, notebook);
     const place = {line: 0, offset: 1};
-    await savePage(context, id, {title, place, lines: readLinesOf(html)});
+    await savePage(context, id, {
+      title,
+      place,
+      body: bodyOf(readLinesOf(html)),
+    });
     return id;
   };
   await addWritten('', '<p>No title</p>');
   const page = await addWritten('Spring', EVERY_FORMAT);
   await pages.reorderPage(context, page, 0);
-  await keepVersion(context, page, {
-    title: 'Draft',
-    lines: readLinesOf('<p>Earlier</p>'),
+  await savePage(context, page, {
+    versions: [{title: 'Draft', body: bodyOf(readLinesOf('<p>Earlier</p>'))}],
   });
   const deletedPage = await addWritten('Weeds', '<p>Thrown out</p>');
   await pages.deletePage(context, deletedPage);
