@@ -10,8 +10,11 @@ const KEY_CODES: Record<string, string | undefined> = {
   Enter: '\ue007',
   Shift: '\ue008',
   Control: '\ue009',
+  Alt: '\ue00a',
   ArrowLeft: '\ue012',
+  ArrowUp: '\ue013',
   ArrowRight: '\ue014',
+  ArrowDown: '\ue015',
 };
 
 const stroke = (keys: string[]) => [

@@ -7,6 +7,7 @@ import {Fragment} from 'prosemirror-model';
 import type {Command, EditorState, Transaction} from 'prosemirror-state';
 import {TextSelection} from 'prosemirror-state';
 import {runsToHtml} from '../../common/inlineHtml';
+import {MAX_TITLE_LENGTH} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
 import {storable} from '../../common/storable';
 import type {Place} from '../../common/syncMessages';
@@ -18,8 +19,6 @@ import {changeTitle, setCaretInTitle, titleState} from '../model/title';
 import {LINE_ENDING} from './insert';
 import {asOwnUndoStep} from './lineCommand';
 import {isPlain} from './lineFormats';
-
-export const MAX_TITLE_LENGTH = 120;
 
 const WITHIN_LIMIT = new RegExp(`^[^\\n]{0,${MAX_TITLE_LENGTH}}`, 'u');
 const UNSPACED_SCRIPT =
