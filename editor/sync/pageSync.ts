@@ -30,6 +30,8 @@ export interface PageToOpen {
 /** What the sync needs of whatever shows the page. */
 export interface Surface {
   open(page: PageToOpen): void;
+  /** Shows no page. */
+  close(): void;
   /** Ends any composition; its changes are reported before this returns. */
   settle(): void;
 }
@@ -37,7 +39,7 @@ export interface Surface {
 export interface PageSync {
   receive(message: SyncToEditor): void;
   /** `splice` is null when only the title changed. */
-  reportChange(splice: Splice | null, place: Place, title?: string): void;
+  reportChange(splice: Splice | null, place: Place, title: string): void;
   reportPlace(place: Place): void;
 }
 
@@ -95,7 +97,7 @@ export const createPageSync = (
       surface.open({pageId, title, html, place, isReadOnly});
       current = {pageId, title};
     } else {
-      (surface as Surface & {close?(): void}).close?.();
+      surface.close();
     }
     send({type: 'loaded', loadId, revision: ++revision});
   };
@@ -119,9 +121,9 @@ export const createPageSync = (
       if (!current) {
         return;
       }
-      const isRetitled = title !== undefined && title !== current.title;
+      const isRetitled = title !== current.title;
       if (splice || isRetitled) {
-        current.title = title ?? current.title;
+        current.title = title;
         lastEdits.set(current.pageId, ++revision);
         send({
           type: 'patch',

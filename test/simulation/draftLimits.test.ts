@@ -72,13 +72,15 @@ describe('titles', () => {
     expect(phone.editor.title()).toBe('Shopping ');
   });
 
-  test('an overlong one says by how much, and holds up nothing else', async () => {
+  test('an overlong one, which the editor never sends, says by how much, and holds up nothing else', async () => {
     const phone = await startEditing('');
     const [page] = phone.pageIds;
     phone.editor.retitle('😀'.repeat(120));
     await wait(1100);
-    phone.editor.retitle('😀'.repeat(123));
-    phone.editor.type('milk');
+    phone.editor.reportChange(
+      {from: 0, removed: 1, lines: [{kind: 'p', html: 'milk'}]},
+      '😀'.repeat(123),
+    );
     await wait(1100);
     expect(phone.stored(page)).toMatchObject({
       title: '😀'.repeat(120),

@@ -1,4 +1,4 @@
-import {linesToHtml} from '../../common/pageHtml';
+import {bodyToHtml} from '../../src/database/pages/pageBody';
 import {readPage} from '../../src/services/PageContentService';
 import {listVersions, readVersion} from '../../src/services/PageVersionService';
 
@@ -17,14 +17,18 @@ export const recordDisk = async (context, pageIds) => {
       'SELECT updated_at AS updatedAt FROM pages WHERE id = ?',
       [pageId],
     );
-    record.stored = page && {title: page.title, html: page.html, ...row};
+    record.stored = page && {
+      title: page.title,
+      html: bodyToHtml(page.body),
+      ...row,
+    };
     record.versions = [];
     for (const listed of await listVersions(context, pageId)) {
       // SQLite may give a new version the id of one that was deleted.
       const key = JSON.stringify(listed);
       if (!record.everKept.has(key)) {
-        const {lines} = await readVersion(context, pageId, listed.id);
-        record.everKept.set(key, linesToHtml(lines));
+        const {body} = await readVersion(context, pageId, listed.id);
+        record.everKept.set(key, bodyToHtml(body));
       }
       record.versions.unshift(record.everKept.get(key));
     }

@@ -1,10 +1,12 @@
 import {AllSelection, Selection} from 'prosemirror-state';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
 import {COMMANDS} from '../../editor/commands/commandTable';
+import {editTitle} from '../../editor/commands/editTitle';
 import {deleteSelection, insertText} from '../../editor/commands/insert';
 import {pressBackspace} from '../../editor/commands/lineKeys';
 import {docToLines, spliceBetween} from '../../editor/model/docLines';
 import {createPageState} from '../../editor/model/pageState';
+import {titleOf} from '../../editor/model/title';
 import {createPageSync} from '../../editor/sync/pageSync';
 
 /** Inside a line the browser deletes, one character at a time. */
@@ -22,7 +24,6 @@ const backspace = (state, dispatch) => {
  */
 export const createSimulatedEditor = (post, observer = {}) => {
   let state;
-  let title = '';
   let composed = '';
 
   const html = () => linesToHtml(docToLines(state.doc));
@@ -30,9 +31,11 @@ export const createSimulatedEditor = (post, observer = {}) => {
     const before = state;
     state = state.apply(transaction);
     const splice = spliceBetween(before.doc, state.doc);
-    if (splice) {
-      sync.reportChange(splice, {line: splice.from, offset: 0}, title);
-    }
+    sync.reportChange(
+      splice,
+      {line: splice?.from ?? 0, offset: 0},
+      titleOf(state),
+    );
   };
   const settle = () => {
     const text = composed;
@@ -67,8 +70,7 @@ export const createSimulatedEditor = (post, observer = {}) => {
 
   const open = page => {
     close();
-    ({title} = page);
-    state = createPageState(htmlToLines(page.html));
+    state = createPageState(htmlToLines(page.html), page.title);
     state = state.apply(state.tr.setSelection(Selection.atEnd(state.doc)));
     editor.page = page;
     editor.opened += 1;
@@ -79,9 +81,8 @@ export const createSimulatedEditor = (post, observer = {}) => {
     isEditable: false,
     opened: 0,
     html,
-    title: () => title,
-    retitle: text =>
-      run(() => sync.reportChange(null, {line: 0, offset: 0}, (title = text))),
+    title: () => titleOf(state),
+    retitle: text => run(() => dispatch(editTitle(state, text, null))),
     receive: message => {
       if (message.type === 'editable') {
         editor.isEditable = message.isEditable;
@@ -107,7 +108,8 @@ export const createSimulatedEditor = (post, observer = {}) => {
       }),
     reportPlace: place => sync.reportPlace(place),
     /** Sends a change that the commands would never make. */
-    reportChange: splice => sync.reportChange(splice, {line: 0, offset: 0}),
+    reportChange: (splice, title = titleOf(state)) =>
+      sync.reportChange(splice, {line: 0, offset: 0}, title),
   };
   const sync = createPageSync({open, close, settle}, message => {
     observer.onPost?.(editor, message);

@@ -1,6 +1,7 @@
 import {htmlToLines} from '../../common/pageHtml';
 import {readToApp, readToEditor} from '../../common/protocol';
 import {connectionOver} from '../../src/database/Connection';
+import {bodyOf} from '../../src/database/pages/pageBody';
 import {createDraftStore} from '../../src/services/editor/DraftStore';
 import {createEditorSession} from '../../src/services/editor/EditorSession';
 import {createNotebook} from '../../src/services/NotebookService';
@@ -15,7 +16,7 @@ export const wait = ms => jest.advanceTimersByTimeAsync(ms);
 const sleep = ms => new Promise(resolve => setTimeout(resolve, ms));
 const writeHtml = (context, pageId, html) =>
   savePage(context, pageId, {
-    lines: htmlToLines(html),
+    body: bodyOf(htmlToLines(html)),
     place: {line: 0, offset: 0},
   });
 

@@ -120,7 +120,7 @@ export const createWitness = () => {
         if (text) {
           text.reachedAt = Date.now();
           // A restore may rightly replace a title.
-          if (text.title && !restoreTimes.has(text.pageId)) {
+          if (text.title !== undefined && !restoreTimes.has(text.pageId)) {
             titles.set(text.pageId, text);
           }
         }

@@ -9,22 +9,22 @@
  * written later. A rename or restore is written first and taken only if that
  * worked, so a failed one leaves nothing to roll back.
  */
-import {EMPTY_LINE, applySplice} from '../../../common/pageLines';
 import {createRepeater} from '../../../common/repeat';
 import type {Patch, Place} from '../../../common/syncMessages';
 import {NO_ROW_CHANGED} from '../../database/transaction';
 import {pageTitleSchema} from '../../types/notebooks';
 import {reportError} from '../../utils/reportError';
 import {savePage} from '../PageContentService';
-import type {PageText} from '../PageVersionService';
+import type {NewVersion} from '../PageVersionService';
+import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal, explainFailure} from '../write';
+import {TOP_OF_PAGE, isSameText} from './pageText';
+import type {PageText} from './pageText';
 import {createSaveTimer} from './saveTimer';
-import {VersionKeeper, isSameText} from './VersionKeeper';
-import type {HeldVersion} from './VersionKeeper';
+import {VersionKeeper} from './VersionKeeper';
 
 const FIRST_RETRY_MS = 1000;
-export const TOP_OF_PAGE: Place = {line: 0, offset: 0};
 
 export type SaveStatus = 'saved' | 'saving' | 'unsaved';
 
@@ -37,15 +37,6 @@ export interface DraftOwner {
   onSaved(draft: Draft): void;
   onFailure(draft: Draft, message: string): void;
 }
-
-export const applyPatch = (text: PageText, patch: Patch): PageText => {
-  const isTitleOnly = patch.removed === 0 && patch.lines.length === 0;
-  const lines = isTitleOnly ? text.lines : applySplice(text.lines, patch);
-  return {
-    title: patch.title ?? text.title,
-    lines: lines.length > 0 ? lines : [EMPTY_LINE],
-  };
-};
 
 export class Draft {
   /** Why the last save failed. */
@@ -93,11 +84,11 @@ export class Draft {
    * becomes a version.
    */
   edit(patch: Patch, before: PageText, after: PageText) {
-    if (before.lines === this.text.lines) {
+    if (before.body === this.text.body) {
       // A rename stands, unless this patch changes the title too.
       const title = patch.title ?? this.text.title;
       this.versions.noteEdit(this.text, title, patch);
-      this.text = {title, lines: after.lines};
+      this.text = {title, body: after.body};
       this.place = patch.place;
     } else {
       this.versions.keep(after);
@@ -136,7 +127,7 @@ export class Draft {
       const replaced = this.text;
       await this.write(version, TOP_OF_PAGE, [
         ...this.versions.held,
-        {...replaced, createdAt: this.owner.context.now()},
+        {...replaced, createdAt: timestamp(this.owner.context)},
       ]);
       this.adopt(version, TOP_OF_PAGE, replaced);
       this.owner.onSaved(this);
@@ -218,18 +209,18 @@ export class Draft {
   }
 
   private async write(
-    {title, lines}: PageText,
+    {title, body}: PageText,
     place: Place,
-    versions: readonly HeldVersion[],
+    versions: readonly NewVersion[],
   ) {
     const {stored} = this;
     await savePage(this.owner.context, this.pageId, {
       place,
       title: title === stored.title ? undefined : title,
-      lines: lines === stored.lines ? undefined : lines,
+      body: body === stored.body ? undefined : body,
       versions: versions.map(held => ({...held, title: held.title.trim()})),
     });
-    this.stored = {title, lines, place};
+    this.stored = {title, body, place};
     this.versions.markWritten(versions);
   }
 

@@ -4,19 +4,18 @@
  * draft, and every change to its title or text goes through that draft, so an
  * older copy can never be written over a newer one.
  */
+import {bodyToHtml} from '../../database/pages/pageBody';
 import {pageTitleSchema} from '../../types/notebooks';
 import {readPage} from '../PageContentService';
 import {PAGE_MISSING_MESSAGE} from '../PageService';
 import {listVersions, readVersion} from '../PageVersionService';
-import {readLinesOf} from '../readLinesOf';
 import type {ServiceContext} from '../ServiceContext';
-import {toStoredHtml, trustLines} from '../storedText';
 import {Refusal, checkChange} from '../write';
-import {Draft, TOP_OF_PAGE} from './Draft';
+import {Draft} from './Draft';
 import type {DraftOwner, SaveStatus} from './Draft';
+import {TOP_OF_PAGE, hasWords} from './pageText';
+import type {ShownPage} from './pageText';
 import {createSnapshots} from './snapshots';
-import {hasWords} from './VersionKeeper';
-import type {ShownPage} from './ViewLink';
 
 export type {SaveStatus};
 
@@ -106,7 +105,7 @@ export const createDraftStore = (
     const page = await readPage(context, pageId);
     return (
       page && {
-        text: {title: page.title, lines: trustLines(readLinesOf(page.html))},
+        text: {title: page.title, body: page.body},
         place: page.place,
       }
     );
@@ -189,7 +188,7 @@ export const createDraftStore = (
         .map(({pageId, text}) => ({
           pageId,
           title: text.title.trim(),
-          html: toStoredHtml(text.lines),
+          html: bodyToHtml(text.body),
         })),
 
     /** Rejects, with the title unchanged, if it is refused or can't be written. */
@@ -263,7 +262,7 @@ export const createDraftStore = (
           draft.versions.held.length === 0 &&
           (await listVersions(context, pageId)).length === 0 &&
           !draft.text.title.trim() &&
-          !hasWords(draft.text.lines),
+          !hasWords(draft.text.body),
       ),
 
     /** Unlike `subscribe`, tells of every change to a draft or the app's activity. */

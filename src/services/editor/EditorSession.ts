@@ -11,14 +11,15 @@ import type {ControlToEditor} from '../../../common/controlMessages';
 import type {Line} from '../../../common/pageLines';
 import type {ToApp, ToEditor} from '../../../common/protocol';
 import type {Place} from '../../../common/syncMessages';
+import {countText, linesOf} from '../../database/pages/pageBody';
 import {reportError} from '../../utils/reportError';
 import {Draft} from './Draft';
 import type {SaveStatus} from './Draft';
 import type {DraftStore, Hold, ReadOnlySource} from './DraftStore';
 import {createMessageRouter, isSyncMessage} from './messageRouter';
+import type {ShownPage} from './pageText';
 import {createSnapshots} from './snapshots';
 import {ViewLink} from './ViewLink';
-import type {ShownPage} from './ViewLink';
 
 const LOAD_TIMEOUT_MS = 10_000;
 export const FLUSH_TIMEOUT_MS = 8000;
@@ -297,7 +298,8 @@ export const createEditorSession = (
     on: router.on,
     send: (message: ControlToEditor) => view?.post(message),
     readTitle: () => onScreen()?.text.title.trim() ?? '',
-    readLines: (): readonly Line[] => onScreen()?.text.lines ?? [],
+    readLines: (): readonly Line[] => linesOf(onScreen()?.text.body ?? []),
+    countWords: () => countText(onScreen()?.text.body ?? []).words,
     flush,
 
     open: (pageId: string, place?: Place) =>

@@ -10,8 +10,11 @@
 import {htmlToText} from '../../../common/inlineHtml';
 import type {Line, Splice} from '../../../common/pageLines';
 import {sharedEnds} from '../../../common/sharedEnds';
+import {countText, lineCount, sliceLines} from '../../database/pages/pageBody';
 import {MAX_VERSIONS} from '../PageVersionService';
-import type {PageText} from '../PageVersionService';
+import type {NewVersion} from '../PageVersionService';
+import {hasWords, isSameText} from './pageText';
+import type {PageText} from './pageText';
 
 /** An edit after a pause this long starts a new visit. */
 const VISIT_GAP_MS = 5 * 60_000;
@@ -19,11 +22,6 @@ const VISIT_GAP_MS = 5 * 60_000;
 const BULK_REMOVAL = 100;
 /** Fewer characters than this are a correction, even on an almost empty page. */
 const SMALLEST_KEPT_REMOVAL = 10;
-
-export interface HeldVersion extends PageText {
-  /** When the page was last like this, in milliseconds since 1970. */
-  createdAt: number;
-}
 
 /** Each line's text, with one character for its end. */
 const textsOf = (lines: readonly Line[]) =>
@@ -51,7 +49,7 @@ const compare = (before: string, after: string) => {
 /** Counts an edit's characters. Lines that only moved or changed format count for nothing. */
 const measureEdit = (page: PageText, title: string, splice: Splice) => {
   const {from, removed, lines} = splice;
-  const before = textsOf(page.lines.slice(from, from + removed));
+  const before = textsOf(sliceLines(page.body, from, from + removed));
   const after = textsOf(lines);
   const inTitle = compare(page.title, title);
   const inText = compare(
@@ -64,20 +62,13 @@ const measureEdit = (page: PageText, title: string, splice: Splice) => {
   };
 };
 
-/** Reads no more lines than it must, so the cost does not grow with the page. */
-const isShorterThan = ({lines}: PageText, limit: number) =>
-  textsOf(lines.slice(0, limit + 1)).join('').length - 1 < limit;
-
-/** Texts are replaced and never changed, so this need not read them. */
-export const isSameText = (a?: PageText, b?: PageText) =>
-  a?.lines === b?.lines && a?.title === b?.title;
-
-export const hasWords = (lines: readonly Line[]) =>
-  lines.some(line => htmlToText(line.html).trim());
+/** Its characters, with one for each break between lines. */
+const lengthOf = ({body}: PageText) =>
+  countText(body).characters + lineCount(body) - 1;
 
 export class VersionKeeper {
   /** Oldest first. */
-  held: readonly HeldVersion[] = [];
+  held: readonly NewVersion[] = [];
   private run?: {before: PageText; removed: number; isKept: boolean};
   private lastEditAt = -Infinity;
 
@@ -96,7 +87,7 @@ export class VersionKeeper {
 
   /** Called before `page` is given this title and splice. */
   noteEdit(page: PageText, title: string, splice: Splice) {
-    if (this.now() - this.lastEditAt >= VISIT_GAP_MS && hasWords(page.lines)) {
+    if (this.now() - this.lastEditAt >= VISIT_GAP_MS && hasWords(page.body)) {
       this.keep(page);
     }
     this.lastEditAt = this.now();
@@ -115,18 +106,17 @@ export class VersionKeeper {
     if (this.held.some(held => isSameText(held, text))) {
       return;
     }
-    const held = [...this.held, {...text, createdAt: this.now()}];
+    const createdAt = new Date(this.now()).toISOString();
+    const held = [...this.held, {...text, createdAt}];
     if (held.length > MAX_VERSIONS) {
       // The first is the page from before saving began to fail, so it stays too.
-      const lengths = held.map(
-        version => textsOf(version.lines).join('').length,
-      );
+      const lengths = held.map(lengthOf);
       held.splice(lengths[1] === Math.max(...lengths) ? 2 : 1, 1);
     }
     this.held = held;
   }
 
-  markWritten(written: readonly HeldVersion[]) {
+  markWritten(written: readonly NewVersion[]) {
     this.held = this.held.filter(version => !written.includes(version));
   }
 
@@ -137,7 +127,7 @@ export class VersionKeeper {
       !run.isKept &&
       (run.removed >= BULK_REMOVAL ||
         (run.removed >= SMALLEST_KEPT_REMOVAL &&
-          isShorterThan(run.before, 2 * run.removed)))
+          run.removed > lengthOf(run.before) / 2))
     ) {
       run.isKept = true;
       this.keep(run.before);

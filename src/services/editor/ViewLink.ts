@@ -9,27 +9,15 @@
  */
 import type {ToEditor} from '../../../common/protocol';
 import {createRepeater} from '../../../common/repeat';
-import type {
-  Patch,
-  Place,
-  Revised,
-  SyncToApp,
-} from '../../../common/syncMessages';
-import type {PageText} from '../PageVersionService';
-import {toStoredHtml} from '../storedText';
-import {Draft, applyPatch} from './Draft';
+import type {Patch, Revised, SyncToApp} from '../../../common/syncMessages';
+import {bodyToHtml, lineCount} from '../../database/pages/pageBody';
+import {Draft} from './Draft';
 import type {DraftStore, Hold} from './DraftStore';
-import {isSameText} from './VersionKeeper';
+import {applyPatch, isSameText} from './pageText';
+import type {PageText, ShownPage} from './pageText';
 
 const RESEND_LOAD_MS = 500;
 const RESEND_FINISH_MS = 100;
-
-/** What the editor can show. Only a Draft can be edited. */
-export interface ShownPage {
-  pageId: string;
-  text: PageText;
-  place: Place;
-}
 
 /** One showing of a page, or of none. */
 interface Load {
@@ -115,7 +103,7 @@ export class ViewLink {
           pageId: page.pageId,
           revision: this.revision,
           title: page.text.title,
-          html: toStoredHtml(page.text.lines),
+          html: bodyToHtml(page.text.body),
           place: page.place,
           isReadOnly: !hold,
         }
@@ -238,7 +226,7 @@ export class ViewLink {
     }
     const after = applyPatch(before, patch);
     load.text = after;
-    const isOutOfStep = patch.from + patch.removed > before.lines.length;
+    const isOutOfStep = patch.from + patch.removed > lineCount(before.body);
     if (isOutOfStep || load !== this.latest) {
       this.markStale(page);
     }
