@@ -80,6 +80,23 @@ test('two swiped items come back to their places in either order', async ({
   }
 });
 
+test('a pasted list becomes items, and a long press edits one', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-write']);
+  await createList({app, page}, ['Milk']);
+  await page.evaluate(() =>
+    navigator.clipboard.writeText('• oats\n• gren tea\n• figs'),
+  );
+  await field(page).press('ControlOrMeta+v');
+  await longPress(item(page, 'gren tea'));
+  await page.keyboard.type('green tea\n');
+  await expectItems(page, ['oats', 'green tea', 'figs', 'Milk']);
+  await expect(page.getByRole('progressbar')).toHaveText('0%');
+});
+
 test('a mouse swipes without ticking, and a failed delete slides back', async ({
   app,
   page,

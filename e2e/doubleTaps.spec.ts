@@ -76,3 +76,35 @@ for (const gapMs of GAPS_MS) {
     ]);
   });
 }
+
+test('quick ticks down a list all count, and a double tap on an item or on Undo acts once', async ({
+  app,
+  page,
+}) => {
+  const items = page.getByRole('checkbox');
+  const ticked = page.getByRole('checkbox', {checked: true});
+  await app.openTab('Lists');
+  await app.button('New list').tap();
+  await page.keyboard.type('Shopping\n');
+  await page
+    .getByRole('textbox', {name: 'Add item'})
+    .fill([...'ABCDEFGHIJKLMNO'].join('\n'));
+  await expect(items).toHaveCount(15);
+  await doubleTap(items.first(), 150);
+  await expect(ticked).toHaveText([/A/]);
+  await expect(items.first()).toHaveAccessibleName('B');
+
+  const spots = [];
+  for (const index of [0, 1, 2]) {
+    spots.push(await centreOf(items.nth(index)));
+  }
+  await tapSpots(page, spots, 150);
+  await expect(ticked).toHaveText([/A/, /B/, /C/, /D/]);
+
+  // The toast lies over the list.
+  await items.filter({hasText: 'E'}).press('Delete');
+  const toast = page.getByRole('alert').filter({hasText: 'Deleted'});
+  await doubleTap(toast.getByRole('button'), 150);
+  await expect(items).toHaveCount(15);
+  await expect(ticked).toHaveCount(4);
+});

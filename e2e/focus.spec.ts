@@ -96,6 +96,7 @@ test('acceptance 8: the fourth completed focus session proposes a long break', a
     await app.openTab('Boards');
     await page.clock.fastForward('25:00');
     await expectChimes(page, count);
+    await expect(page.getByRole('alert')).toContainText('Focus finished');
     await app.openTab('Focus');
     if (count < 4) {
       await expectPhase(page, 'Short break');
@@ -109,10 +110,12 @@ test('acceptance 8: the fourth completed focus session proposes a long break', a
   await expectPhase(page, 'Long break');
   await expect(page.getByRole('timer')).toHaveText('15:00');
   await expect(page.getByText('4 focus sessions · 100 min')).toBeVisible();
+  await page.setViewportSize({width: 360, height: 568});
+  await expect(app.button('History')).toBeInViewport({ratio: 1});
   app.expectNoProblems();
 });
 
-test('timer settings stay above the keyboard, and a tap outside closes them unless edited', async ({
+test('timer settings stay above the keyboard, and a tap outside closes them, asking if they were edited', async ({
   app,
   page,
 }) => {
@@ -135,7 +138,7 @@ test('timer settings stay above the keyboard, and a tap outside closes them unle
   await expect(page.getByLabel('Long break every')).toBeInViewport({ratio: 1});
 
   await page.touchscreen.tap(195, 8);
-  await app.button('Close').tap();
+  await app.button('Discard').tap();
   await app.button('Timer settings').tap();
   await app.button('Save').tap({trial: true});
   await page.touchscreen.tap(195, 8);

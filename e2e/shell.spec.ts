@@ -47,7 +47,7 @@ test('the trial starts once, whatever happens to the first-launch marker', async
   expect(await app.sql('PRAGMA foreign_keys')).toEqual([{foreign_keys: 1}]);
 });
 
-test('the theme follows the system until the flag says otherwise', async ({
+test('the theme follows the system until one is chosen', async ({
   app,
   page,
 }) => {
@@ -55,7 +55,7 @@ test('the theme follows the system until the flag says otherwise', async ({
   await expect(title).toHaveCSS('color', 'rgb(47, 51, 55)');
   await page.emulateMedia({colorScheme: 'dark'});
   await expect(title).toHaveCSS('color', 'rgb(236, 237, 238)');
-  await page.evaluate(() => localStorage.setItem('theme', 'light'));
+  await app.sql("UPDATE settings SET theme = 'light'");
   await app.relaunch();
   await expect(title).toHaveCSS('color', 'rgb(47, 51, 55)');
 });

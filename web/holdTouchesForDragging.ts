@@ -16,7 +16,9 @@ export const holdTouchesForDragging = () => {
   let rest: Rest | undefined;
 
   const handleStart = ({touches, target, timeStamp: since}: TouchEvent) => {
-    const control = (target as Element).closest('[role="button"]');
+    const control = (target as Element).closest(
+      '[role="button"], [role="checkbox"]',
+    );
     rest =
       control && touches.length === 1
         ? {control, x: touches[0].clientX, y: touches[0].clientY, since}
@@ -41,7 +43,10 @@ export const holdTouchesForDragging = () => {
 
   const handleEnd = (event: TouchEvent) => {
     // Lifting the finger would click the menu that its long press opened.
-    if (rest?.control.closest('[inert]')) {
+    if (
+      rest &&
+      (!rest.control.isConnected || rest.control.closest('[inert]'))
+    ) {
       event.preventDefault();
     }
     rest = undefined;

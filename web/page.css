@@ -47,6 +47,7 @@ body {
 }
 
 [role='button'],
+[role='checkbox']:not([aria-disabled]),
 [role='tab'],
 [role='radio'] {
   user-select: none;

@@ -1,11 +1,30 @@
 import {useEffect, useState} from 'react';
 import type {ReactNode} from 'react';
 import {Animated, Platform, Pressable, StyleSheet} from 'react-native';
+import type {ViewProps} from 'react-native';
 import {announce} from '../native/announce';
 import {captureBackKey} from '../native/backKey';
 import {useAdmitTap} from './TapShield';
 
 const FADE_MS = 140;
+
+interface OutsideAreaProps extends Pick<ViewProps, 'className' | 'style'> {
+  onPress?(): void;
+}
+
+/** Takes the taps beside a dialog or sheet. A screen reader passes over it. */
+export const OutsideArea = ({onPress, ...look}: OutsideAreaProps) => {
+  const admitTap = useAdmitTap();
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      {...look}
+      onPress={event => onPress && admitTap(event) && onPress()}
+    />
+  );
+};
 
 interface BackdropProps {
   /** Spoken as it opens. Leave it out where an OverlayTitle is read instead. */
@@ -17,7 +36,6 @@ interface BackdropProps {
 }
 
 const Backdrop = ({title, onClose, onPress, children}: BackdropProps) => {
-  const admitTap = useAdmitTap();
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -42,13 +60,7 @@ const Backdrop = ({title, onClose, onPress, children}: BackdropProps) => {
     <Animated.View
       style={[StyleSheet.absoluteFill, {opacity}]}
       onAccessibilityEscape={onClose}>
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        className="absolute inset-0 bg-backdrop"
-        onPress={event => admitTap(event) && onPress?.()}
-      />
+      <OutsideArea className="absolute inset-0 bg-backdrop" onPress={onPress} />
       {children}
     </Animated.View>
   );

@@ -15,6 +15,8 @@ interface DialogFrameProps {
   isDestructive?: boolean;
   /** Its field takes the focus, so the title is only spoken. */
   hasField?: boolean;
+  /** False for a notice, which has only its action. */
+  hasCancel?: boolean;
   onAction(): unknown;
   onClose(): void;
   children: ReactNode;
@@ -26,6 +28,7 @@ const DialogFrame = ({
   actionLabel,
   isDestructive,
   hasField,
+  hasCancel = true,
   onAction,
   onClose,
   children,
@@ -54,7 +57,9 @@ const DialogFrame = ({
               {children}
             </ScrollView>
             <View className="flex-row flex-wrap justify-end gap-3 px-6 pb-6 pt-4">
-              <Button label="Cancel" kind="quiet" onPress={() => onClose()} />
+              {hasCancel && (
+                <Button label="Cancel" kind="quiet" onPress={() => onClose()} />
+              )}
               <Button
                 label={actionLabel}
                 kind={isDestructive ? 'danger' : 'filled'}

@@ -1,7 +1,19 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import type {NavigationAction} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import type {ComponentProps} from 'react';
 import ConfirmModal from './ConfirmModal';
+
+/** What every form asks before it gives up what was typed. */
+export const DiscardModal = (
+  props: Omit<ComponentProps<typeof ConfirmModal>, 'title' | 'actionLabel'>,
+) => (
+  <ConfirmModal
+    {...props}
+    title="Discard what you typed?"
+    actionLabel="Discard"
+  />
+);
 
 interface LeaveGuardProps {
   /** A sentence for each piece of typing that isn't stored. False ones are left out. */
@@ -32,10 +44,8 @@ const LeaveGuard = ({losses, onLeaving, onDiscard}: LeaveGuardProps) => {
   return (
     exit &&
     isAtRisk && (
-      <ConfirmModal
-        title="Discard what you typed?"
+      <DiscardModal
         message={message}
-        actionLabel="Discard"
         onConfirm={() => {
           onDiscard?.();
           navigation.dispatch(exit);

@@ -1,41 +1,146 @@
-import {useEffect} from 'react';
+import BottomSheet from '@gorhom/bottom-sheet';
+import {useEffect, useRef, useState} from 'react';
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {dismissKeyboard} from '../native/keyboard';
-import Backdrop from './Backdrop';
+import {KeyboardAvoidingView, dismissKeyboard} from '../native/keyboard';
+import Backdrop, {OutsideArea} from './Backdrop';
+import IconButton from './IconButton';
 import Overlay from './Overlay';
-import SheetHeader from './SheetHeader';
+import OverlayTitle from './OverlayTitle';
 
-interface SheetModalProps {
+// The library's sheet is clear and fills the screen, and the panel is laid out
+// inside it. A sheet that is resized for the keyboard can stay behind it.
+const SNAP_POINTS = ['100%'];
+const REOPEN_AFTER_MS = [500, 1500];
+
+const styles = StyleSheet.create({room: {flex: 1}, content: {flexGrow: 0}});
+
+interface SlideProps {
+  onDraggedAway?(): void;
+  children: ReactNode;
+}
+
+const Slide = ({onDraggedAway, children}: SlideProps) => {
+  const sheet = useRef<BottomSheet>(null);
+  const [hasOpened, setHasOpened] = useState(false);
+
+  // On a busy Android phone the library may never start its opening slide, though
+  // it still obeys snapToIndex: github.com/gorhom/react-native-bottom-sheet/issues/2721
+  useEffect(() => {
+    if (!hasOpened) {
+      const timers = REOPEN_AFTER_MS.map(ms =>
+        setTimeout(() => sheet.current?.snapToIndex(0), ms),
+      );
+      return () => timers.forEach(clearTimeout);
+    }
+  }, [hasOpened]);
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      snapPoints={SNAP_POINTS}
+      enableDynamicSizing={false}
+      enableContentPanningGesture={!!onDraggedAway}
+      enablePanDownToClose={!!onDraggedAway}
+      enableOverDrag={false}
+      // Adds no spare height below, which a browser would scroll into view.
+      overDragResistanceFactor={0}
+      // The library's own parts announce themselves as sliders.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={null}
+      backgroundComponent={null}
+      onChange={() => setHasOpened(true)}
+      onClose={onDraggedAway}>
+      {children}
+    </BottomSheet>
+  );
+};
+
+interface SheetProps {
   title: string;
+  /** Controls in the title's row, before Close. */
+  controls?: ReactNode;
+  /** A menu just appears. A form slides in, and a picker can also be dragged away. */
+  kind?: 'menu' | 'form' | 'picker';
+  /** The children are a list that scrolls by itself. */
+  hasOwnList?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
-/** A short panel at the foot of the screen. Its children scroll. */
-const SheetModal = ({title, onClose, children}: SheetModalProps) => {
-  const {bottom} = useSafeAreaInsets();
+/** A panel at the foot of the screen, as tall as its children, that stays above the keyboard. */
+export const Sheet = ({
+  title,
+  controls,
+  kind = 'menu',
+  hasOwnList,
+  onClose,
+  children,
+}: SheetProps) => {
+  const {top, bottom} = useSafeAreaInsets();
+  const leastRoomAbove = kind === 'form' ? top + 16 : '15%';
   const handleClose = () => onClose();
 
   useEffect(dismissKeyboard, []);
 
-  return (
-    <Overlay>
-      <Backdrop onClose={handleClose} onPress={handleClose}>
-        <View
-          role="dialog"
-          aria-label={title}
-          className="mt-auto max-h-[85%] rounded-t-[20px] bg-surface"
-          style={{paddingBottom: bottom}}>
-          <SheetHeader title={title} onClose={onClose} />
-          <ScrollView className="grow-0" contentContainerClassName="py-2">
-            {children}
-          </ScrollView>
+  const panel = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={kind === 'form'}
+      style={styles.room}>
+      <OutsideArea
+        className="grow"
+        style={{height: leastRoomAbove}}
+        onPress={handleClose}
+      />
+      <View
+        role="dialog"
+        aria-label={title}
+        className="shrink rounded-t-[20px] bg-surface"
+        style={{paddingBottom: bottom}}>
+        <View className="flex-row items-center border-b border-line py-2 pl-5 pr-2">
+          <OverlayTitle variant="name" numberOfLines={1} className="flex-1">
+            {title}
+          </OverlayTitle>
+          {controls}
+          <IconButton icon="close" label="Close" onPress={handleClose} />
         </View>
-      </Backdrop>
-    </Overlay>
+        {hasOwnList ? (
+          children
+        ) : (
+          // gesture-handler's, so that scrolling doesn't drag a picker away.
+          <ScrollView
+            style={styles.content}
+            keyboardShouldPersistTaps="handled">
+            <View className="py-2">{children}</View>
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+
+  return (
+    <Backdrop onClose={handleClose} onPress={handleClose}>
+      {kind === 'menu' ? (
+        panel
+      ) : (
+        <Slide onDraggedAway={kind === 'picker' ? handleClose : undefined}>
+          {panel}
+        </Slide>
+      )}
+    </Backdrop>
   );
 };
+
+/** A Sheet over the whole app. */
+const SheetModal = (props: SheetProps) => (
+  <Overlay>
+    <Sheet {...props} />
+  </Overlay>
+);
 
 export default SheetModal;

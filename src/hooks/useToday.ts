@@ -1,6 +1,6 @@
 import {useSyncExternalStore} from 'react';
 import {watchAppActivity} from '../native/appActivity';
-import {dayOf} from '../utils/localDays';
+import {dayOf, getLocalClock, watchLocalClock} from '../utils/localDays';
 
 const MINUTE_MS = 60_000;
 
@@ -20,6 +20,12 @@ const watchMinutes = (onMinute: () => void) => {
   };
 };
 
-/** The local day. Redraws the caller only when that changes. */
-export const useToday = () =>
-  useSyncExternalStore(watchMinutes, () => dayOf(Date.now()));
+/** Redraws the caller when the phone's zone, or its 12- or 24-hour setting, changes. */
+export const useLocalClock = () =>
+  useSyncExternalStore(watchLocalClock, getLocalClock);
+
+/** The local day. Redraws the caller only when that or the phone's clock settings change. */
+export const useToday = () => {
+  useLocalClock();
+  return useSyncExternalStore(watchMinutes, () => dayOf(Date.now()));
+};

@@ -3,12 +3,11 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
-import {toPickerProps} from '../utils/dueDates';
-import {dayOf} from '../utils/localDays';
+import {dayOf, startOfDay} from '../utils/localDays';
 
 export interface DatePickerProps {
-  /** A local YYYY-MM-DD. */
-  value: string;
+  /** A local YYYY-MM-DD. With none, the picker opens on today. */
+  value: string | null;
   isDark: boolean;
   onChange(day: string): void;
   /** Only a dialog closes by itself. */
@@ -18,11 +17,14 @@ export interface DatePickerProps {
 /** Android shows a dialog. Elsewhere the picker stands in the form. */
 export const IS_DATE_DIALOG = Platform.OS === 'android';
 
+const dateOf = (day: string | null) =>
+  new Date(day ? startOfDay(day) : Date.now());
+
 const DateDialog = ({value, onChange, onClose}: DatePickerProps) => {
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
-      ...toPickerProps(value),
+      value: dateOf(value),
       onValueChange: (_event, date) => {
         onClose();
         onChange(dayOf(date));
@@ -40,7 +42,7 @@ const Calendar = ({value, isDark, onChange}: DatePickerProps) => (
     mode="date"
     display="inline"
     themeVariant={isDark ? 'dark' : 'light'}
-    {...toPickerProps(value)}
+    value={dateOf(value)}
     onValueChange={(_event, date) => onChange(dayOf(date))}
   />
 );

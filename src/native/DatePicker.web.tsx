@@ -11,7 +11,7 @@ const DatePicker = ({value, isDark, onChange}: DatePickerProps) => {
       className="min-h-11 rounded-lg bg-ground px-3 font-regular text-[16px] text-ink"
       style={style}
       max="9999-12-31"
-      defaultValue={value}
+      defaultValue={value ?? ''}
       onChange={({target}) => target.value && onChange(target.value)}
     />
   );

@@ -8,3 +8,8 @@ export const SCROLLS_SIDEWAYS: object = {};
 
 /** For a draggable list: its rows measure the same wherever it is scrolled to. */
 export const MEASURES_FROM_CONTENT: object = {};
+
+/** For a multiline field with a `submitBehavior`: Return submits, and adds no line. */
+export const submitsOnReturn = (onSubmitEditing: () => void): object => ({
+  onSubmitEditing,
+});

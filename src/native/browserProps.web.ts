@@ -1,4 +1,4 @@
-import type {MouseEvent, WheelEvent} from 'react';
+import type {KeyboardEvent, MouseEvent, WheelEvent} from 'react';
 
 export const KEEPS_FOCUS: object = {
   onMouseDown: (event: MouseEvent) => event.preventDefault(),
@@ -15,3 +15,12 @@ export const SCROLLS_SIDEWAYS: object = {
 export const MEASURES_FROM_CONTENT: object = {
   style: {position: 'static', transform: 'none'},
 };
+
+export const submitsOnReturn = (onSubmit: () => void): object => ({
+  onKeyPress: (event: KeyboardEvent) => {
+    if (event.key === 'Enter' && !event.nativeEvent.isComposing) {
+      event.preventDefault();
+      onSubmit();
+    }
+  },
+});

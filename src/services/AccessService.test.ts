@@ -28,6 +28,8 @@ beforeEach(async () => {
 });
 
 test.each([
+  // The clock was put back.
+  [TRIAL_END - 44 * DAY_MS, 'trial', 7],
   [TRIAL_END - 7 * DAY_MS, 'trial', 7],
   [TRIAL_END - 6 * DAY_MS - 1, 'trial', 7],
   [TRIAL_END - 6 * DAY_MS, 'trial', 6],

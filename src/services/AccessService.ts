@@ -50,11 +50,18 @@ const trialEnd = (row: EntitlementRow) =>
 export const readAccess = async (context: ServiceContext): Promise<Access> => {
   const row = await readEntitlement(context);
   const now = context.now();
-  const until = (status: Access['status'], end: moment.Moment) =>
+  // A clock that was put back must not show more than a status ever lasts.
+  const until = (
+    status: Access['status'],
+    end: moment.Moment,
+    longestHours = Infinity,
+  ) =>
     end.isAfter(now) && {
       status,
       endsAt: end.valueOf(),
-      daysLeft: Math.ceil(end.diff(now, 'hours', true) / 24),
+      daysLeft: Math.ceil(
+        Math.min(end.diff(now, 'hours', true), longestHours) / 24,
+      ),
       productId: status === 'trial' ? null : row.productId,
     };
   const paid =
@@ -63,7 +70,7 @@ export const readAccess = async (context: ServiceContext): Promise<Access> => {
       until('grace', moment(row.expiresAt).add(GRACE_HOURS, 'hours')));
   return (
     paid ||
-    until('trial', trialEnd(row)) || {
+    until('trial', trialEnd(row), TRIAL_HOURS) || {
       status: 'expired',
       endsAt: null,
       daysLeft: 0,

@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {boardNameSchema} from '../types/boards';
 import type {Board, BoardSummary, CardSummary, Tag} from '../types/boards';
 import {changeInBoard} from './boardRecords';
@@ -96,7 +95,5 @@ export const renameBoard = (
 
 export const deleteBoard = (context: ServiceContext, id: string) =>
   write(context, {
-    schema: z.string(),
-    input: id,
     plan: () => [{sql: 'DELETE FROM boards WHERE id = ?', params: [id]}],
   });

@@ -11,16 +11,14 @@ import {timestamp} from './ServiceContext';
 import type {ServiceContext} from './ServiceContext';
 import {Refusal} from './write';
 
-type CardRow = Omit<Card, 'boardTags' | 'tagIds' | 'comments'> & {
-  boardId: string;
-};
+type CardRow = Omit<Card, 'boardColumns' | 'boardTags' | 'tagIds' | 'comments'>;
 
 export const readCard = (context: ServiceContext, id: string) =>
   context.inTurn(async (): Promise<Card | null> => {
     const {db} = context;
     const [row] = await db.query<CardRow>(
       `SELECT cards.id, title, description, due_date AS dueDate,
-         name AS columnName, board_id AS boardId
+         column_id AS columnId, name AS columnName, board_id AS boardId
        FROM cards JOIN board_columns ON board_columns.id = column_id
        WHERE cards.id = ?`,
       [id],
@@ -28,11 +26,14 @@ export const readCard = (context: ServiceContext, id: string) =>
     if (!row) {
       return null;
     }
-    const {boardId, ...card} = row;
-    const [boardTags, chosen, comments] = await Promise.all([
+    const [boardColumns, boardTags, chosen, comments] = await Promise.all([
+      db.query<Card['boardColumns'][number]>(
+        'SELECT id, name FROM board_columns WHERE board_id = ? ORDER BY position',
+        [row.boardId],
+      ),
       db.query<Tag>(
         'SELECT id, name, color FROM tags WHERE board_id = ? ORDER BY rowid',
-        [boardId],
+        [row.boardId],
       ),
       db.query<{tagId: string}>(
         'SELECT tag_id AS tagId FROM card_tags WHERE card_id = ?',
@@ -44,7 +45,13 @@ export const readCard = (context: ServiceContext, id: string) =>
         [id],
       ),
     ]);
-    return {...card, boardTags, tagIds: chosen.map(tag => tag.tagId), comments};
+    return {
+      ...row,
+      boardColumns,
+      boardTags,
+      tagIds: chosen.map(tag => tag.tagId),
+      comments,
+    };
   });
 
 export const addCard = async (
@@ -127,9 +134,7 @@ export const moveCard = (
 
 export const deleteCard = (context: ServiceContext, id: string) =>
   changeInBoard(context, 'card', id, {
-    schema: z.string(),
-    input: id,
-    plan: (_id, slot) => [
+    plan: (_, slot) => [
       {sql: 'DELETE FROM cards WHERE id = ?', params: [id]},
       closeSlot(CARDS, slot),
     ],

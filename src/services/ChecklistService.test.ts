@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import {openTestDatabase} from '../../test/testDatabase';
 import {percentOf, progressOf} from '../utils/progress';
 import {
-  addItem,
+  addItems,
   clearDone,
-  deleteItem,
+  deleteItems,
   listItems,
   restoreItems,
   setItemDone,
@@ -17,6 +17,9 @@ import {
   renameChecklist,
 } from './ChecklistService';
 import {READ_ONLY_MESSAGE} from './write';
+
+const addItem = async (context, id, text) =>
+  (await addItems(context, id, [text]))[0];
 
 const openList = async (...texts) => {
   const database = await openTestDatabase();
@@ -80,7 +83,7 @@ test('a tick is dated, and Uncheck all and Clear done keep to their list', async
   );
   await setItemDone(context, other.id, true);
   clock.time += 1000;
-  const {doneAt} = await setItemDone(context, items[0].id, true);
+  const [{doneAt}] = await setItemDone(context, items[0].id, true);
   expect(doneAt).toBe('2027-03-01T09:00:01.000Z');
   expect(
     sqlite.prepare('SELECT updated_at FROM checklists WHERE id = ?').get(id),
@@ -96,7 +99,7 @@ test('a tick is dated, and Uncheck all and Clear done keep to their list', async
 
 test('a deleted list takes its items, and none can come back to it', async () => {
   const {context, id, items, read} = await openList('A', 'B');
-  const gone = await deleteItem(context, items[0].id);
+  const gone = await deleteItems(context, [items[0].id]);
   await deleteChecklist(context, id);
   await expect(restoreItems(context, gone)).rejects.toThrow(
     'That list no longer exists.',
@@ -113,7 +116,7 @@ test('nothing changes once access has lapsed', async () => {
     () => deleteChecklist(context, id),
     () => addItem(context, id, 'X'),
     () => setItemDone(context, items[0].id, true),
-    () => deleteItem(context, items[0].id),
+    () => deleteItems(context, [items[0].id]),
     () => restoreItems(context, items),
     () => uncheckAll(context, id),
     () => clearDone(context, id),
@@ -142,7 +145,7 @@ test('any run of adds, deletions and undos keeps the items in their order', () =
             await restoreItems(context, gone.get(item));
             gone.delete(item);
           } else {
-            gone.set(item, await deleteItem(context, item.id));
+            gone.set(item, await deleteItems(context, [item.id]));
           }
           expect(await read()).toEqual(all.filter(each => !gone.has(each)));
         }
@@ -166,7 +169,7 @@ test("a list's counts agree with its items after any change", () =>
           const changes = [
             () => addItem(context, id, 'New'),
             () => setItemDone(context, item.id, pick % 3 > 0),
-            async () => (gone = await deleteItem(context, item.id)),
+            async () => (gone = await deleteItems(context, [item.id])),
             () => restoreItems(context, gone),
             () => uncheckAll(context, id),
             () => clearDone(context, id),

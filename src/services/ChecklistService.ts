@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {checklistNameSchema} from '../types/checklists';
 import type {Checklist} from '../types/checklists';
 import {timestamp} from './ServiceContext';
@@ -61,7 +60,5 @@ export const renameChecklist = (
 
 export const deleteChecklist = (context: ServiceContext, id: string) =>
   write(context, {
-    schema: z.string(),
-    input: id,
     plan: () => [{sql: 'DELETE FROM checklists WHERE id = ?', params: [id]}],
   });

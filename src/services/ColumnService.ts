@@ -69,9 +69,7 @@ export const moveColumn = (
 /** Its cards go, in order, to the end of the first column that remains. */
 export const deleteColumn = (context: ServiceContext, id: string) =>
   changeInBoard(context, 'column', id, {
-    schema: z.string(),
-    input: id,
-    plan: async (_id, slot) => {
+    plan: async (_, slot) => {
       const [heir] = await context.db.query<{id: string}>(
         'SELECT id FROM board_columns WHERE board_id = ? AND id <> ? ORDER BY position LIMIT 1',
         [slot.boardId, id],

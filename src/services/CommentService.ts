@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {commentSchema} from '../types/boards';
 import {changeInBoard} from './boardRecords';
 import {timestamp} from './ServiceContext';
@@ -29,12 +28,10 @@ export const deleteComment = (
   commentId: string,
 ) =>
   changeInBoard(context, 'card', cardId, {
-    schema: z.string(),
-    input: commentId,
-    plan: id => [
+    plan: () => [
       {
         sql: 'DELETE FROM comments WHERE id = ? AND card_id = ?',
-        params: [id, cardId],
+        params: [commentId, cardId],
       },
     ],
   });

@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import type {Statement} from '../database/transaction';
 import type {
   CompletedSession,
@@ -27,8 +26,6 @@ export const sessionInsert = (session: FocusSession): Statement => ({
 
 export const deleteSession = (context: ServiceContext, id: string) =>
   write(context, {
-    schema: z.string(),
-    input: id,
     plan: () => [
       {sql: 'DELETE FROM focus_sessions WHERE id = ?', params: [id]},
     ],

@@ -1,9 +1,9 @@
-import {z} from 'zod';
 import type {Statement} from '../database/transaction';
 import {tagSchema} from '../types/boards';
 import type {Tag} from '../types/boards';
 import {changeInBoard} from './boardRecords';
 import type {ServiceContext} from './ServiceContext';
+import {Refusal} from './write';
 
 const attach = (cardId: string, tagId: string, boardId: string): Statement => ({
   sql: `INSERT OR IGNORE INTO card_tags (card_id, tag_id)
@@ -11,8 +11,20 @@ const attach = (cardId: string, tagId: string, boardId: string): Statement => ({
   params: [cardId, tagId, boardId],
 });
 
-// SQLite's NOCASE knows only ASCII letters.
-const comparable = (name: string) => name.normalize().toLowerCase();
+/** Tags whose names are equal in this form are one tag. SQLite's NOCASE knows only ASCII. */
+export const comparable = (name: string) => name.normalize().toLowerCase();
+
+const findTag = async (
+  context: ServiceContext,
+  boardId: string,
+  name: string,
+) => {
+  const tags = await context.db.query<Omit<Tag, 'color'>>(
+    'SELECT id, name FROM tags WHERE board_id = ?',
+    [boardId],
+  );
+  return tags.find(tag => comparable(tag.name) === comparable(name));
+};
 
 /** Tags a card. A name that the board has, in any letter case, is reused. */
 export const addTag = (
@@ -24,11 +36,7 @@ export const addTag = (
     schema: tagSchema,
     input,
     plan: async ({name, color}, {boardId}) => {
-      const tags = await context.db.query<Omit<Tag, 'color'>>(
-        'SELECT id, name FROM tags WHERE board_id = ?',
-        [boardId],
-      );
-      const known = tags.find(tag => comparable(tag.name) === comparable(name));
+      const known = await findTag(context, boardId, name);
       if (known) {
         return [attach(cardId, known.id, boardId)];
       }
@@ -50,14 +58,36 @@ export const setCardTag = (
   isChosen: boolean,
 ) =>
   changeInBoard(context, 'card', cardId, {
-    schema: z.string(),
-    input: tagId,
-    plan: (id, {boardId}) => [
+    plan: (_, {boardId}) => [
       isChosen
-        ? attach(cardId, id, boardId)
+        ? attach(cardId, tagId, boardId)
         : {
             sql: 'DELETE FROM card_tags WHERE card_id = ? AND tag_id = ?',
-            params: [cardId, id],
+            params: [cardId, tagId],
           },
     ],
+  });
+
+/** Renames and recolours a tag, on every card that has it. */
+export const editTag = (context: ServiceContext, {id, ...input}: Tag) =>
+  changeInBoard(context, 'tag', id, {
+    schema: tagSchema,
+    input,
+    plan: async ({name, color}, {boardId}) => {
+      const known = await findTag(context, boardId, name);
+      if (known && known.id !== id) {
+        throw new Refusal('This board already has a tag of that name.');
+      }
+      return [
+        {
+          sql: 'UPDATE tags SET name = ?, color = ? WHERE id = ?',
+          params: [name, color, id],
+        },
+      ];
+    },
+  });
+
+export const deleteTag = (context: ServiceContext, id: string) =>
+  changeInBoard(context, 'tag', id, {
+    plan: () => [{sql: 'DELETE FROM tags WHERE id = ?', params: [id]}],
   });

@@ -1,4 +1,5 @@
 import {openTestDatabase} from '../../test/testDatabase';
+import {placeInCycle, remainingMs} from './focus/timerRules';
 import {commandTimer, completeDuePhase, readTimer} from './TimerService';
 import {readTimerSettings, saveTimerSettings} from './TimerSettingsService';
 import {READ_ONLY_MESSAGE} from './write';
@@ -116,3 +117,37 @@ test.each([90, ' 90 ', '090', '９０', '٩٠', '۹۰'])(
     expect(await readTimerSettings(context)).toMatchObject({focusMin: 90});
   },
 );
+
+test('with the clock put back an hour, no more than the phase is ever left', async () => {
+  const minutesLeft = async () =>
+    remainingMs(
+      await readTimer(context),
+      await readTimerSettings(context),
+      clock.time,
+    ) / MINUTE;
+  await run('start');
+  clock.time -= 60 * MINUTE;
+  expect(await minutesLeft()).toBe(25);
+  await run(0, 10);
+  expect(await minutesLeft()).toBe(15);
+  await run('pause', -60, 'start');
+  expect(await minutesLeft()).toBe(15);
+});
+
+test('the place in the cycle counts finished sessions only', async () => {
+  const places = [];
+  for (const steps of [
+    [],
+    ['skip'],
+    ['skip'],
+    ...Array(4)
+      .fill([['start', 25], ['skip']])
+      .flat(),
+  ]) {
+    await run(...steps);
+    places.push(
+      placeInCycle(await readTimer(context), await readTimerSettings(context)),
+    );
+  }
+  expect(places).toEqual([1, 0, 1, 1, 2, 2, 3, 3, 4, 4, 1]);
+});

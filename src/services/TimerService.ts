@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import type {Statement} from '../database/transaction';
 import {timerCommandSchema} from '../types/focus';
 import type {Timer, TimerCommand} from '../types/focus';
@@ -52,11 +51,12 @@ export const commandTimer = (context: ServiceContext, input: TimerCommand) =>
     plan: command => planStep(context, command),
   });
 
-/** Records the running phase if its time is up. Safe to call early or twice. */
+/**
+ * Records the running phase if its time is up, or moves its end if the clock was put
+ * back. Safe to call early or twice.
+ */
 export const completeDuePhase = (context: ServiceContext) =>
   write(context, {
-    schema: z.undefined(),
-    input: undefined,
     isAllowedReadOnly: true,
     plan: () => planStep(context),
   });

@@ -1,9 +1,9 @@
-import type {ZodType} from 'zod';
 import type {Statement} from '../database/transaction';
 import type {Ordering, Slot} from './positions';
 import {timestamp} from './ServiceContext';
 import type {ServiceContext} from './ServiceContext';
 import {Refusal, write} from './write';
+import type {Change} from './write';
 
 export const COLUMNS: Ordering = {
   table: 'board_columns',
@@ -19,6 +19,8 @@ const LOCATORS = {
   card: `SELECT board_id AS boardId, column_id AS parentId, cards.position
     FROM cards JOIN board_columns ON board_columns.id = column_id
     WHERE cards.id = ?`,
+  tag: `SELECT board_id AS boardId, board_id AS parentId, 0 AS position
+    FROM tags WHERE id = ?`,
 };
 
 type RecordKind = keyof typeof LOCATORS;
@@ -40,15 +42,12 @@ export const locate = async (
   return location;
 };
 
-interface BoardChange<Value> {
-  schema: ZodType<Value>;
-  input: unknown;
-  isAllowedReadOnly?: boolean;
+interface BoardChange<Value> extends Omit<Change<Value>, 'plan'> {
   plan(value: Value, location: Location): Statement[] | Promise<Statement[]>;
 }
 
 /** A write to one record, which also stamps its board, and its card if it is one. */
-export const changeInBoard = <Value>(
+export const changeInBoard = <Value = void>(
   context: ServiceContext,
   kind: RecordKind,
   id: string,

@@ -2,14 +2,14 @@ import * as boards from '../services/BoardService';
 import * as cards from '../services/CardService';
 import * as columns from '../services/ColumnService';
 import {addComment, deleteComment} from '../services/CommentService';
-import {addTag, setCardTag} from '../services/TagService';
-import type {Board, BoardSummary, Card, CardPlace} from '../types/boards';
+import * as tags from '../services/TagService';
+import type {Board, BoardSummary, Card, CardPlace, Tag} from '../types/boards';
 import {api} from './api';
-import {mutationsOf} from './mutationsOf';
 import {reading, writing} from './serviceCalls';
 
 const TAGS = ['Boards'] as const;
-const changing = mutationsOf(TAGS);
+// A card's fields lock with access, so whatever they hold was typed before it lapsed.
+const ALREADY_TYPED = {isAllowedReadOnly: true};
 
 const boardsApi = api.enhanceEndpoints({addTagTypes: TAGS}).injectEndpoints({
   endpoints: build => ({
@@ -27,22 +27,105 @@ const boardsApi = api.enhanceEndpoints({addTagTypes: TAGS}).injectEndpoints({
       providesTags: TAGS,
       keepUnusedDataFor: 0,
     }),
-    createBoard: build.mutation(changing(boards.createBoard)),
-    renameBoard: build.mutation(changing(boards.renameBoard)),
-    deleteBoard: build.mutation(changing(boards.deleteBoard)),
-    addColumn: build.mutation(changing(columns.addColumn)),
-    renameColumn: build.mutation(changing(columns.renameColumn)),
-    moveColumn: build.mutation(changing(columns.moveColumn)),
-    deleteColumn: build.mutation(changing(columns.deleteColumn)),
-    addCard: build.mutation(changing(cards.addCard)),
-    setCardTitle: build.mutation(changing(cards.setCardTitle)),
-    setCardDescription: build.mutation(changing(cards.setCardDescription)),
-    setCardDueDate: build.mutation(changing(cards.setCardDueDate)),
-    deleteCard: build.mutation(changing(cards.deleteCard)),
-    addTag: build.mutation(changing(addTag)),
-    setCardTag: build.mutation(changing(setCardTag)),
-    addComment: build.mutation(changing(addComment)),
-    deleteComment: build.mutation(changing(deleteComment)),
+    createBoard: build.mutation<string, string>({
+      queryFn: writing(boards.createBoard),
+      invalidatesTags: TAGS,
+    }),
+    renameBoard: build.mutation<void, {id: string; name: string}>({
+      queryFn: writing((context, {id, name}) =>
+        boards.renameBoard(context, id, name),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    deleteBoard: build.mutation<void, string>({
+      queryFn: writing(boards.deleteBoard),
+      invalidatesTags: TAGS,
+    }),
+    addColumn: build.mutation<string, {boardId: string; name: string}>({
+      queryFn: writing((context, {boardId, name}) =>
+        columns.addColumn(context, boardId, name),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    renameColumn: build.mutation<void, {id: string; name: string}>({
+      queryFn: writing((context, {id, name}) =>
+        columns.renameColumn(context, id, name),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    moveColumn: build.mutation<void, {id: string; index: number}>({
+      queryFn: writing((context, {id, index}) =>
+        columns.moveColumn(context, id, index),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    deleteColumn: build.mutation<void, string>({
+      queryFn: writing(columns.deleteColumn),
+      invalidatesTags: TAGS,
+    }),
+    addCard: build.mutation<string, {columnId: string; title: string}>({
+      queryFn: writing((context, {columnId, title}) =>
+        cards.addCard(context, columnId, title),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    setCardTitle: build.mutation<void, {id: string; text: string}>({
+      queryFn: writing((context, {id, text}) =>
+        cards.setCardTitle(context, id, text, ALREADY_TYPED),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    setCardDescription: build.mutation<void, {id: string; text: string}>({
+      queryFn: writing((context, {id, text}) =>
+        cards.setCardDescription(context, id, text, ALREADY_TYPED),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    setCardDueDate: build.mutation<void, {id: string; day: string | null}>({
+      queryFn: writing((context, {id, day}) =>
+        cards.setCardDueDate(context, id, day),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    deleteCard: build.mutation<void, string>({
+      queryFn: writing(cards.deleteCard),
+      invalidatesTags: TAGS,
+    }),
+    addTag: build.mutation<void, {cardId: string} & Omit<Tag, 'id'>>({
+      queryFn: writing((context, {cardId, ...tag}) =>
+        tags.addTag(context, cardId, tag),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    editTag: build.mutation<void, Tag>({
+      queryFn: writing(tags.editTag),
+      invalidatesTags: TAGS,
+    }),
+    deleteTag: build.mutation<void, string>({
+      queryFn: writing(tags.deleteTag),
+      invalidatesTags: TAGS,
+    }),
+    setCardTag: build.mutation<
+      void,
+      {cardId: string; tagId: string; isChosen: boolean}
+    >({
+      queryFn: writing((context, {cardId, tagId, isChosen}) =>
+        tags.setCardTag(context, cardId, tagId, isChosen),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    addComment: build.mutation<string, {cardId: string; body: string}>({
+      queryFn: writing((context, {cardId, body}) =>
+        addComment(context, cardId, body),
+      ),
+      invalidatesTags: TAGS,
+    }),
+    deleteComment: build.mutation<void, {cardId: string; id: string}>({
+      queryFn: writing((context, {cardId, id}) =>
+        deleteComment(context, cardId, id),
+      ),
+      invalidatesTags: TAGS,
+    }),
     moveCard: build.mutation<
       void,
       {boardId: string; cardId: string; place: CardPlace}
@@ -95,6 +178,8 @@ export const {
   useSetCardDueDateMutation,
   useDeleteCardMutation,
   useAddTagMutation,
+  useEditTagMutation,
+  useDeleteTagMutation,
   useSetCardTagMutation,
   useAddCommentMutation,
   useDeleteCommentMutation,

@@ -12,8 +12,8 @@ const {endpoints, util} = checklistsApi;
 // No hook would ever clear these results from the store.
 const UNTRACKED = {track: false};
 
-/** Resolves with whether it was saved. */
-type Edit = Thunk<Promise<boolean>>;
+/** Resolves with the items that it changed, or with an error. */
+type Edit = Thunk<Promise<{data?: ChecklistItem[]; error?: unknown}>>;
 
 /** Swaps items in the cached list. The rest keep their identity, and so their rows. */
 const swap =
@@ -33,45 +33,76 @@ const swap =
   };
 
 const showing =
-  (change: Thunk<Promise<{data?: ChecklistItem | ChecklistItem[]}>>): Edit =>
+  (change: Edit): Edit =>
   async dispatch => {
-    const {data} = await dispatch(change);
-    const items = [data ?? []].flat();
-    dispatch(swap(items, items));
-    return !!data;
+    const outcome = await dispatch(change);
+    dispatch(swap(outcome.data ?? [], outcome.data ?? []));
+    return outcome;
   };
 
-const removing =
-  (change: Thunk<Promise<{data?: ChecklistItem[]}>>): Edit =>
+const hiding =
+  (change: Edit): Edit =>
   async dispatch => {
-    const {data: gone} = await dispatch(change);
-    if (gone?.length) {
-      dispatch(swap(gone, []));
+    const outcome = await dispatch(change);
+    dispatch(swap(outcome.data ?? [], []));
+    return outcome;
+  };
+
+const restoreItems = (items: ChecklistItem[]) =>
+  showing(endpoints.restoreItems.initiate(items, UNTRACKED));
+
+const deleteItems = (items: ChecklistItem[]) =>
+  hiding(
+    endpoints.deleteItems.initiate(
+      items.map(item => item.id),
+      UNTRACKED,
+    ),
+  );
+
+/** Follows an edit with a toast such as "Deleted 3 items". */
+const withUndo =
+  (verb: string, edit: Edit, undo: (items: ChecklistItem[]) => Edit): Edit =>
+  async dispatch => {
+    const outcome = await dispatch(edit);
+    const items = outcome.data ?? [];
+    if (items.length > 0) {
       const what =
-        gone.length === 1 ? `“${gone[0].text}”` : countOf(gone.length, 'item');
-      const onPress = () =>
-        dispatch(showing(endpoints.restoreItems.initiate([gone], UNTRACKED)));
+        items.length === 1
+          ? `“${items[0].text}”`
+          : countOf(items.length, 'item');
       dispatch(
         showToast({
-          message: `Deleted ${what}`,
-          action: {label: 'Undo', onPress},
+          message: `${verb} ${what}`,
+          action: {label: 'Undo', onPress: () => dispatch(undo(items))},
         }),
       );
     }
-    return !!gone;
+    return outcome;
   };
 
-export const addChecklistItem = (checklistId: string, text: string) =>
-  showing(endpoints.addItem.initiate([checklistId, text], UNTRACKED));
+/** Several at once come from a paste, which may have been a slip. */
+export const addChecklistItems = (checklistId: string, texts: string[]) => {
+  const add = showing(
+    endpoints.addItems.initiate({checklistId, texts}, UNTRACKED),
+  );
+  return texts.length > 1 ? withUndo('Added', add, deleteItems) : add;
+};
 
 export const toggleItem = ({id, done}: ChecklistItem) =>
-  showing(endpoints.setItemDone.initiate([id, !done], UNTRACKED));
+  showing(endpoints.setItemDone.initiate({id, isDone: !done}, UNTRACKED));
+
+export const editItem = (id: string, text: string) =>
+  showing(endpoints.setItemText.initiate({id, text}, UNTRACKED));
 
 export const uncheckAllItems = (checklistId: string) =>
-  showing(endpoints.uncheckAll.initiate([checklistId], UNTRACKED));
+  showing(endpoints.uncheckAll.initiate(checklistId, UNTRACKED));
 
-export const deleteItemWithUndo = (id: string) =>
-  removing(endpoints.deleteItem.initiate([id], UNTRACKED));
+export const deleteItemWithUndo = (item: ChecklistItem) =>
+  withUndo('Deleted', deleteItems([item]), restoreItems);
 
 export const clearDoneWithUndo = (checklistId: string) =>
-  removing(endpoints.clearDone.initiate([checklistId], UNTRACKED));
+  withUndo(
+    'Deleted',
+    hiding(endpoints.clearDone.initiate(checklistId, UNTRACKED)),
+    restoreItems,
+  );

@@ -1,10 +1,11 @@
 import {
-  addItem,
+  addItems,
   clearDone,
-  deleteItem,
+  deleteItems,
   listItems,
   restoreItems,
   setItemDone,
+  setItemText,
   uncheckAll,
 } from '../services/ChecklistItemService';
 import {
@@ -15,11 +16,9 @@ import {
 } from '../services/ChecklistService';
 import type {Checklist, ChecklistItem} from '../types/checklists';
 import {api} from './api';
-import {mutationsOf} from './mutationsOf';
-import {reading} from './serviceCalls';
+import {reading, writing} from './serviceCalls';
 
 const TAGS = ['Checklists'] as const;
-const changing = mutationsOf(TAGS);
 
 /** Items are read once and then patched: change them through checklistEdits. */
 export const checklistsApi = api
@@ -33,15 +32,60 @@ export const checklistsApi = api
       checklistItems: build.query<ChecklistItem[], string>({
         queryFn: reading(listItems),
       }),
-      createChecklist: build.mutation(changing(createChecklist)),
-      renameChecklist: build.mutation(changing(renameChecklist)),
-      deleteChecklist: build.mutation(changing(deleteChecklist)),
-      addItem: build.mutation(changing(addItem)),
-      setItemDone: build.mutation(changing(setItemDone)),
-      deleteItem: build.mutation(changing(deleteItem)),
-      restoreItems: build.mutation(changing(restoreItems)),
-      uncheckAll: build.mutation(changing(uncheckAll)),
-      clearDone: build.mutation(changing(clearDone)),
+      createChecklist: build.mutation<string, string>({
+        queryFn: writing(createChecklist),
+        invalidatesTags: TAGS,
+      }),
+      renameChecklist: build.mutation<void, {id: string; name: string}>({
+        queryFn: writing((context, {id, name}) =>
+          renameChecklist(context, id, name),
+        ),
+        invalidatesTags: TAGS,
+      }),
+      deleteChecklist: build.mutation<void, string>({
+        queryFn: writing(deleteChecklist),
+        invalidatesTags: TAGS,
+      }),
+      addItems: build.mutation<
+        ChecklistItem[],
+        {checklistId: string; texts: string[]}
+      >({
+        queryFn: writing((context, {checklistId, texts}) =>
+          addItems(context, checklistId, texts),
+        ),
+        invalidatesTags: TAGS,
+      }),
+      setItemDone: build.mutation<
+        ChecklistItem[],
+        {id: string; isDone: boolean}
+      >({
+        queryFn: writing((context, {id, isDone}) =>
+          setItemDone(context, id, isDone),
+        ),
+        invalidatesTags: TAGS,
+      }),
+      setItemText: build.mutation<ChecklistItem[], {id: string; text: string}>({
+        queryFn: writing((context, {id, text}) =>
+          setItemText(context, id, text),
+        ),
+        invalidatesTags: TAGS,
+      }),
+      deleteItems: build.mutation<ChecklistItem[], string[]>({
+        queryFn: writing(deleteItems),
+        invalidatesTags: TAGS,
+      }),
+      restoreItems: build.mutation<ChecklistItem[], ChecklistItem[]>({
+        queryFn: writing(restoreItems),
+        invalidatesTags: TAGS,
+      }),
+      uncheckAll: build.mutation<ChecklistItem[], string>({
+        queryFn: writing(uncheckAll),
+        invalidatesTags: TAGS,
+      }),
+      clearDone: build.mutation<ChecklistItem[], string>({
+        queryFn: writing(clearDone),
+        invalidatesTags: TAGS,
+      }),
     }),
   });
 

@@ -1,5 +1,4 @@
-import {timerWatchOf} from '../services/focus/TimerWatch';
-import type {ServiceContext} from '../services/ServiceContext';
+import {readAlertAccess} from '../native/alerts';
 import {
   NEWEST_DAY,
   deleteSession,
@@ -13,6 +12,7 @@ import {
   saveTimerSettings,
 } from '../services/TimerSettingsService';
 import type {
+  AlertAccess,
   FocusDay,
   HistoryPage,
   Timer,
@@ -22,18 +22,10 @@ import type {
 import {api} from './api';
 import {reading, writing} from './serviceCalls';
 
-/** A write after which the alert may have to be set, moved or withdrawn. */
-const writingTimer = <Arg, Result>(
-  call: (context: ServiceContext, arg: Arg) => Promise<Result>,
-) =>
-  writing((context, arg: Arg) =>
-    call(context, arg).finally(() => {
-      timerWatchOf(context).refresh();
-    }),
-  );
-
 export const focusApi = api
-  .enhanceEndpoints({addTagTypes: ['Timer', 'TimerSettings', 'Sessions']})
+  .enhanceEndpoints({
+    addTagTypes: ['Timer', 'TimerSettings', 'Sessions', 'AlertAccess'],
+  })
   .injectEndpoints({
     endpoints: build => ({
       timer: build.query<Timer, void>({
@@ -43,6 +35,10 @@ export const focusApi = api
       timerSettings: build.query<TimerSettings, void>({
         queryFn: reading(readTimerSettings),
         providesTags: ['TimerSettings'],
+      }),
+      alertAccess: build.query<AlertAccess, void>({
+        queryFn: reading(readAlertAccess),
+        providesTags: ['AlertAccess'],
       }),
       focusDay: build.query<FocusDay, string>({
         queryFn: reading(readDay),
@@ -65,11 +61,17 @@ export const focusApi = api
         keepUnusedDataFor: 0,
       }),
       commandTimer: build.mutation<void, TimerCommand>({
-        queryFn: writingTimer(commandTimer),
+        queryFn: writing(async (context, command) => {
+          await commandTimer(context, command);
+          context.timerWatch.refresh();
+        }),
         invalidatesTags: ['Timer', 'Sessions'],
       }),
       saveTimerSettings: build.mutation<void, TimerSettings>({
-        queryFn: writingTimer(saveTimerSettings),
+        queryFn: writing(async (context, settings) => {
+          await saveTimerSettings(context, settings);
+          context.timerWatch.refresh();
+        }),
         invalidatesTags: ['TimerSettings'],
       }),
       deleteSession: build.mutation<void, string>({
@@ -82,6 +84,7 @@ export const focusApi = api
 export const {
   useTimerQuery,
   useTimerSettingsQuery,
+  useAlertAccessQuery,
   useFocusDayQuery,
   useFocusWeekQuery,
   useFocusHistoryInfiniteQuery,

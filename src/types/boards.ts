@@ -60,7 +60,11 @@ export interface Card {
   title: string;
   description: string;
   dueDate: string | null;
+  boardId: string;
+  columnId: string;
   columnName: string;
+  /** Every column of the card's board, in order. */
+  boardColumns: Omit<Column, 'cards'>[];
   /** Every tag of the card's board. */
   boardTags: Tag[];
   tagIds: string[];

@@ -3,6 +3,9 @@ import {requiredLine} from './text';
 
 export const checklistNameSchema = requiredLine('Name', 60);
 export const itemTextSchema = requiredLine('Item', 200);
+export const itemTextsSchema = z
+  .array(itemTextSchema)
+  .min(1, "Item can't be blank.");
 
 export const checklistItemSchema = z.object({
   id: z.string(),

@@ -1,15 +1,12 @@
-import moment from 'moment';
+import {addDays, dayOf, localTime, timeFormat} from './localDays';
 
-/** A past moment in local time: "Today, 9:05 AM", "Mar 3, 4:20 PM". */
+/** A past moment in local time: "Today, 9:05 AM", "Mar 3, 16:20". */
 export const formatWhen = (timestamp: string): string => {
-  const when = moment(timestamp);
-  const dated = when.isSame(moment(), 'year') ? 'MMM D, LT' : 'll, LT';
-  return when.calendar({
-    sameDay: '[Today], LT',
-    lastDay: '[Yesterday], LT',
-    lastWeek: dated,
-    nextDay: dated,
-    nextWeek: dated,
-    sameElse: dated,
-  });
+  const when = localTime(timestamp);
+  const today = dayOf(Date.now());
+  const day =
+    {[today]: '[Today]', [addDays(today, -1)]: '[Yesterday]'}[
+      when.format('YYYY-MM-DD')
+    ] ?? (today.startsWith(when.format('YYYY')) ? 'MMM D' : 'll');
+  return when.format(`${day}, ${timeFormat()}`);
 };

@@ -4,12 +4,15 @@ import {NativeModules, Platform} from 'react-native';
 // validation, runs for real.
 const EXACT_ALARM_TYPES = [2, 3, 4];
 
+const isAndroid = Platform.OS === 'android';
+
 const freshSystem = () => ({
   /** What the user will answer, and has answered. */
   willAllow: true,
   isAllowed: undefined,
   prompts: 0,
-  allowsExactAlarms: true,
+  /** Android 14 denies these until the user allows them. iOS has no such setting. */
+  allowsExactAlarms: !isAndroid,
   inexactDelayMs: 120_000,
   blockedChannels: [],
   channels: new Map(),
@@ -25,8 +28,6 @@ export const resetNotifications = () => {
   notifications.waiting.forEach(({timer}) => clearTimeout(timer));
   Object.assign(notifications, freshSystem());
 };
-
-const isAndroid = Platform.OS === 'android';
 
 const settings = async () => {
   // Android never reports "not asked yet".

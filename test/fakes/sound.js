@@ -3,9 +3,15 @@ import {NativeModules, Platform} from 'react-native';
 // This stands in for react-native-sound's native module only.
 const BUNDLED = Platform.OS === 'android' ? 'chime' : '/App.app/chime.wav';
 
-const freshSpeaker = () => ({played: [], loaded: new Set(), mixes: false});
+const freshSpeaker = () => ({
+  played: [],
+  loaded: new Set(),
+  mixes: false,
+  obeysSilence: false,
+  isSilenced: false,
+});
 
-/** `mixes` is whether the user's music would play on. */
+/** `mixes` is whether the user's music would play on. `played` holds only what was heard. */
 export const speaker = freshSpeaker();
 
 export const resetSpeaker = () => Object.assign(speaker, freshSpeaker());
@@ -15,6 +21,7 @@ NativeModules.RNSound = {
   removeListeners() {},
   getDirectories: () => ({MainBundlePath: '/App.app'}),
   setCategory: (category, mixWithOthers) => {
+    speaker.obeysSilence = category === 'Ambient';
     speaker.mixes =
       Platform.OS === 'android'
         ? mixWithOthers
@@ -30,7 +37,10 @@ NativeModules.RNSound = {
     }
   },
   play: (_key, onEnd) => {
-    speaker.played.push({at: Date.now(), stopsMusic: !speaker.mixes});
+    // A silenced sound still runs its length and reports success.
+    if (!(speaker.isSilenced && speaker.obeysSilence)) {
+      speaker.played.push({at: Date.now(), stopsMusic: !speaker.mixes});
+    }
     setTimeout(() => onEnd(true), 2400);
   },
   release: key => speaker.loaded.delete(key),

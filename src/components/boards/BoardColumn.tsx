@@ -8,8 +8,8 @@ import {countOf} from '../../utils/countOf';
 import {LIST_WINDOW} from '../listWindow';
 import NameModal from '../NameModal';
 import OptionsButton from '../OptionsButton';
+import Tappable from '../Tappable';
 import Typography from '../Typography';
-import AddButton from './AddButton';
 import CardTile from './CardTile';
 import type {TileHandlers} from './CardTile';
 
@@ -40,7 +40,7 @@ const BoardColumn = ({
   );
 
   const handleAdd = async (title: string) => {
-    const outcome = await addCard([id, title]);
+    const outcome = await addCard({columnId: id, title});
     if (outcome.data) {
       scroller.followEnd();
     }
@@ -89,11 +89,13 @@ const BoardColumn = ({
         />
       </View>
       {onOptions && (
-        <AddButton
-          noun="Card"
-          className="py-3"
-          onPress={() => setIsAdding(true)}
-        />
+        <Tappable
+          className="justify-center px-5 py-3"
+          onPress={() => setIsAdding(true)}>
+          <Typography variant="label" tone="accent">
+            + Card
+          </Typography>
+        </Tappable>
       )}
       {isAdding && (
         <NameModal

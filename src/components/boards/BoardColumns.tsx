@@ -5,23 +5,28 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {BoardGeometry} from '../../hooks/boards/BoardGeometry';
 import {useCardDrag} from '../../hooks/boards/useCardDrag';
 import {useCardSteps} from '../../hooks/boards/useCardSteps';
+import {useKeepInView} from '../../hooks/boards/useKeepInView';
 import {useScroller} from '../../hooks/boards/useScroller';
 import {useToday} from '../../hooks/useToday';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useAddColumnMutation, useMoveCardMutation} from '../../store/boardsApi';
+import {
+  useAddColumnMutation,
+  useMoveColumnMutation,
+  useMoveCardMutation,
+} from '../../store/boardsApi';
 import {MAX_COLUMNS, columnNameSchema} from '../../types/boards';
 import type {Board, CardPlace} from '../../types/boards';
 import NameModal from '../NameModal';
 import type {MenuStep} from '../RecordMenu';
+import Tappable from '../Tappable';
 import Typography from '../Typography';
-import AddButton from './AddButton';
 import BoardColumn from './BoardColumn';
 import ColumnMenu from './ColumnMenu';
 import DragLayer from './DragLayer';
 
 const WIDEST_COLUMN = 280;
-// Leaves the next column showing on the narrowest phone.
-const BESIDE_COLUMN = 80;
+// Leaves room for part of the next column, or for "+ Column" and the gaps around it.
+const BESIDE_COLUMN = 100;
 
 interface BoardColumnsProps {
   board: Board;
@@ -37,6 +42,7 @@ const BoardColumns = ({board}: BoardColumnsProps) => {
     useWindowDimensions().width - BESIDE_COLUMN,
   );
   const [addColumn] = useAddColumnMutation();
+  const [moveColumn] = useMoveColumnMutation();
   const [moveCard] = useMoveCardMutation();
   const [isAdding, setIsAdding] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
@@ -49,9 +55,14 @@ const BoardColumns = ({board}: BoardColumnsProps) => {
     strip.current?.scrollTo({x, animated: false}),
   );
 
+  const keepInView = useKeepInView(board, geometry);
+
   const handleMove = useCallback(
-    (cardId: string, place: CardPlace) => moveCard({boardId, cardId, place}),
-    [boardId, moveCard],
+    (cardId: string, place: CardPlace) => {
+      keepInView(cardId);
+      return moveCard({boardId, cardId, place});
+    },
+    [boardId, keepInView, moveCard],
   );
   const {gesture, held, finger, marker, isJustDropped} = useCardDrag(
     board,
@@ -74,7 +85,7 @@ const BoardColumns = ({board}: BoardColumnsProps) => {
     setStep('menu');
   }, []);
   const handleAdd = async (name: string) => {
-    const outcome = await addColumn([boardId, name]);
+    const outcome = await addColumn({boardId, name});
     if (outcome.data) {
       scroller.followEnd();
     }
@@ -107,16 +118,18 @@ const BoardColumns = ({board}: BoardColumnsProps) => {
             ))}
             {!isReadOnly &&
               (columns.length < MAX_COLUMNS ? (
-                <AddButton
-                  noun="Column"
-                  className="self-start rounded-xl border border-line py-3"
-                  onPress={() => setIsAdding(true)}
-                />
+                <Tappable
+                  className="w-16 items-center justify-center self-start rounded-xl border border-line py-4"
+                  onPress={() => setIsAdding(true)}>
+                  <Typography
+                    variant="tab"
+                    tone="accent"
+                    className="text-center">
+                    + Column
+                  </Typography>
+                </Tappable>
               ) : (
-                <Typography
-                  variant="caption"
-                  tone="softInk"
-                  className="w-28 pt-3">
+                <Typography variant="tab" tone="softInk" className="w-16 pt-3">
                   A board holds up to {MAX_COLUMNS} columns.
                 </Typography>
               ))}
@@ -141,6 +154,10 @@ const BoardColumns = ({board}: BoardColumnsProps) => {
           columns={columns}
           step={step}
           onStep={setStep}
+          onMove={index => {
+            keepInView(chosen.id);
+            moveColumn({id: chosen.id, index});
+          }}
         />
       )}
     </View>

@@ -22,8 +22,8 @@ const BoardMenu = ({board, ...steps}: BoardMenuProps) => {
       name={board.name}
       schema={boardNameSchema}
       warning={describeHolding(board.cardCount, 'card')}
-      onRename={name => rename([board.id, name])}
-      onDelete={() => remove([board.id])}
+      onRename={name => rename({id: board.id, name})}
+      onDelete={() => remove(board.id)}
     />
   );
 };

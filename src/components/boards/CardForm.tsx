@@ -22,8 +22,6 @@ import DueDateField from './DueDateField';
 import FormSection from './FormSection';
 import TagsField from './TagsField';
 
-// The fields lock with access, so whatever they hold was typed before it lapsed.
-const ALREADY_TYPED = {isAllowedReadOnly: true};
 // Room under the caret for a field's message or button.
 const ABOVE_KEYBOARD = 72;
 
@@ -38,10 +36,10 @@ const CardForm = ({card}: CardFormProps) => {
   const [setDescription] = useSetCardDescriptionMutation();
   const [remove] = useDeleteCardMutation();
   const title = useSavedText(card.title, cardTitleSchema, text =>
-    setTitle([card.id, text, ALREADY_TYPED]),
+    setTitle({id: card.id, text}),
   );
   const description = useSavedText(card.description, descriptionSchema, text =>
-    setDescription([card.id, text, ALREADY_TYPED]),
+    setDescription({id: card.id, text}),
   );
   const [comment, setComment] = useState('');
   const [isDeleting, setIsDeleting] = useState(false);
@@ -51,7 +49,7 @@ const CardForm = ({card}: CardFormProps) => {
     description.discard();
   };
   const handleDelete = async () => {
-    const outcome = await remove([card.id]);
+    const outcome = await remove(card.id);
     if (!outcome.error) {
       discardTyping();
     }
@@ -74,7 +72,7 @@ const CardForm = ({card}: CardFormProps) => {
             submitBehavior="blurAndSubmit"
             blurOnSubmit
             onChangeText={text => title.change(onOneLine(text))}
-            onSubmitEditing={title.flush}
+            onBlur={title.endEdit}
           />
         </FormSection>
         <FormSection label="Description" problem={description.problem}>

@@ -1,7 +1,6 @@
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {
   useDeleteColumnMutation,
-  useMoveColumnMutation,
   useRenameColumnMutation,
 } from '../../store/boardsApi';
 import {columnNameSchema} from '../../types/boards';
@@ -20,13 +19,13 @@ interface ColumnMenuProps extends MenuSteps {
   column: Column;
   /** All of the board's, in order. */
   columns: Column[];
+  onMove(index: number): void;
 }
 
-const ColumnMenu = ({column, columns, ...steps}: ColumnMenuProps) => {
+const ColumnMenu = ({column, columns, onMove, ...steps}: ColumnMenuProps) => {
   const {id} = column;
   const isReadOnly = useIsReadOnly();
   const [rename] = useRenameColumnMutation();
-  const [move] = useMoveColumnMutation();
   const [remove] = useDeleteColumnMutation();
   const index = columns.indexOf(column);
   return (
@@ -40,18 +39,18 @@ const ColumnMenu = ({column, columns, ...steps}: ColumnMenuProps) => {
           label: 'Move left',
           icon: 'arrow-left',
           isDisabled: isReadOnly || index === 0,
-          onPress: () => move([id, index - 1]),
+          onPress: () => onMove(index - 1),
         },
         {
           label: 'Move right',
           icon: 'arrow-right',
           isDisabled: isReadOnly || index === columns.length - 1,
-          onPress: () => move([id, index + 1]),
+          onPress: () => onMove(index + 1),
         },
       ]}
       warning={describeMove(column, columns[index === 0 ? 1 : 0])}
-      onRename={name => rename([id, name])}
-      onDelete={() => remove([id])}
+      onRename={name => rename({id, name})}
+      onDelete={() => remove(id)}
     />
   );
 };

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {useFormatWhen} from '../../hooks/useFormatWhen';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
-import {deleteAction} from '../../native/deleteAction';
+import {rowActions} from '../../native/rowActions';
 import {
   useAddCommentMutation,
   useDeleteCommentMutation,
@@ -29,11 +29,11 @@ const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
   const isReadOnly = useIsReadOnly();
   const [add] = useAddCommentMutation();
   const [remove] = useDeleteCommentMutation();
-  const [doomed, setDoomed] = useState<Comment>();
+  const [toDelete, setToDelete] = useState<Comment>();
   const checked = commentSchema.safeParse(draft);
 
   const handleAdd = useSingleFlight(async () => {
-    if (!(await add([card.id, draft])).error) {
+    if (!(await add({cardId: card.id, body: draft})).error) {
       // Keeps whatever was typed while the write was under way.
       onDraftChange(now =>
         now.startsWith(draft) ? now.slice(draft.length) : now,
@@ -50,14 +50,14 @@ const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
         </Typography>
       </View>
     );
-    const handleDelete = () => setDoomed(comment);
+    const handleDelete = () => setToDelete(comment);
     return isReadOnly ? (
       content
     ) : (
       <Tappable
         key={comment.id}
         onLongPress={handleDelete}
-        {...deleteAction(handleDelete)}>
+        {...rowActions({delete: handleDelete})}>
         {content}
       </Tappable>
     );
@@ -89,13 +89,13 @@ const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
           />
         </View>
       )}
-      {doomed && (
+      {toDelete && (
         <ConfirmModal
           title="Delete this comment?"
-          message={doomed.body}
+          message={toDelete.body}
           actionLabel="Delete"
-          onConfirm={() => remove([card.id, doomed.id])}
-          onClose={() => setDoomed(undefined)}
+          onConfirm={() => remove({cardId: card.id, id: toDelete.id})}
+          onClose={() => setToDelete(undefined)}
         />
       )}
     </FormSection>

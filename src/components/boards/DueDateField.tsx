@@ -32,14 +32,10 @@ const DueDateField = ({card: {id, dueDate, columnName}}: DueDateFieldProps) => {
   const handlePress = () => {
     dismissKeyboard();
     setIsPicking(!isPicking);
-    // A calendar opens on today, and reports no tap on the day that it shows.
-    if (!dueDate && !isPicking && !IS_DATE_DIALOG) {
-      setDueDate([id, today]);
-    }
   };
-  const handleClear = () => {
+  const handleChoose = (day: string | null) => {
     setIsPicking(false);
-    setDueDate([id, null]);
+    setDueDate({id, day});
   };
 
   const value = (
@@ -68,15 +64,27 @@ const DueDateField = ({card: {id, dueDate, columnName}}: DueDateFieldProps) => {
             {value}
           </Tappable>
           {!!dueDate && (
-            <Button label="Clear" kind="plain" onPress={handleClear} />
+            <Button
+              label="Clear"
+              kind="plain"
+              onPress={() => handleChoose(null)}
+            />
+          )}
+          {/* A calendar opens on today, and reports no tap on the day that it shows. */}
+          {!dueDate && isPicking && !IS_DATE_DIALOG && (
+            <Button
+              label="Today"
+              kind="plain"
+              onPress={() => handleChoose(today)}
+            />
           )}
         </View>
       )}
       {isPicking && !isReadOnly && (
         <DatePicker
-          value={dueDate ?? today}
+          value={dueDate}
           isDark={isDark}
-          onChange={day => setDueDate([id, day])}
+          onChange={day => setDueDate({id, day})}
           onClose={() => setIsPicking(false)}
         />
       )}

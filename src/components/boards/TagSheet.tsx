@@ -1,86 +1,62 @@
-import BottomSheet, {BottomSheetFlatList} from '@gorhom/bottom-sheet';
-import {useEffect} from 'react';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {dismissKeyboard} from '../../native/keyboard';
 import {useSetCardTagMutation} from '../../store/boardsApi';
 import type {Card, Tag} from '../../types/boards';
-import Backdrop from '../Backdrop';
 import Button from '../Button';
 import Icon from '../Icon';
-import Overlay from '../Overlay';
-import SheetHeader from '../SheetHeader';
+import OptionsButton from '../OptionsButton';
+import SheetModal from '../SheetModal';
 import Tappable from '../Tappable';
 import Typography from '../Typography';
 import TagChip from './TagChip';
 
-const SNAP_POINTS = ['55%'];
-
 interface TagSheetProps {
   card: Card;
   onCreate(): void;
+  onOptions(tag: Tag): void;
   onClose(): void;
 }
 
-const TagSheet = ({card, onCreate, onClose}: TagSheetProps) => {
-  const {bottom} = useSafeAreaInsets();
+const TagSheet = ({card, onCreate, onOptions, onClose}: TagSheetProps) => {
   const [setCardTag] = useSetCardTagMutation();
 
-  useEffect(dismissKeyboard, []);
-
-  const renderTag = ({item: tag}: {item: Tag}) => {
+  const renderTag = (tag: Tag) => {
     const isChosen = card.tagIds.includes(tag.id);
     return (
-      <Tappable
-        role="checkbox"
-        aria-checked={isChosen}
-        className="flex-row items-center gap-4 px-5 py-3"
-        onPress={() => setCardTag([card.id, tag.id, !isChosen])}>
-        <Icon
-          name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          tone={isChosen ? 'accent' : 'softInk'}
-        />
-        <TagChip tag={tag} />
-      </Tappable>
+      <View key={tag.id} className="flex-row items-center pr-2">
+        <Tappable
+          role="checkbox"
+          aria-checked={isChosen}
+          className="flex-1 flex-row items-center gap-4 py-3 pl-5"
+          onPress={() =>
+            setCardTag({cardId: card.id, tagId: tag.id, isChosen: !isChosen})
+          }
+          onLongPress={() => onOptions(tag)}>
+          <Icon
+            name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            tone={isChosen ? 'accent' : 'softInk'}
+          />
+          <TagChip tag={tag} />
+        </Tappable>
+        <OptionsButton subject={tag.name} onPress={() => onOptions(tag)} />
+      </View>
     );
   };
 
   return (
-    <Overlay>
-      <Backdrop onClose={onClose} onPress={onClose}>
-        <BottomSheet
-          accessible={false}
-          snapPoints={SNAP_POINTS}
-          enableDynamicSizing={false}
-          enablePanDownToClose
-          enableOverDrag={false}
-          // The library's own parts announce themselves as sliders.
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={null}
-          onClose={onClose}>
-          <View
-            role="dialog"
-            aria-label="Tags"
-            className="flex-1 rounded-t-[20px] bg-surface">
-            <SheetHeader title="Tags" onClose={onClose}>
-              <Button label="New tag" kind="plain" onPress={onCreate} />
-            </SheetHeader>
-            <BottomSheetFlatList
-              data={card.boardTags}
-              renderItem={renderTag}
-              contentContainerStyle={{paddingBottom: bottom}}
-              ListEmptyComponent={
-                <Typography tone="softInk" className="p-5">
-                  This board has no tags yet. Choose New tag to make one.
-                </Typography>
-              }
-            />
-          </View>
-        </BottomSheet>
-      </Backdrop>
-    </Overlay>
+    <SheetModal
+      title="Tags"
+      kind="picker"
+      controls={<Button label="New tag" kind="plain" onPress={onCreate} />}
+      onClose={onClose}>
+      <View className="min-h-48">
+        {card.boardTags.map(renderTag)}
+        {card.boardTags.length === 0 && (
+          <Typography tone="softInk" className="px-5 py-3">
+            This board has no tags yet. Choose New tag to make one.
+          </Typography>
+        )}
+      </View>
+    </SheetModal>
   );
 };
 

@@ -1,17 +1,27 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useAddTagMutation} from '../../store/boardsApi';
+import {
+  useAddTagMutation,
+  useDeleteTagMutation,
+  useEditTagMutation,
+} from '../../store/boardsApi';
 import {tagNameSchema} from '../../types/boards';
-import type {Card} from '../../types/boards';
+import type {Card, Tag} from '../../types/boards';
 import {COLOR_NAMES} from '../../types/colors';
+import ConfirmModal from '../ConfirmModal';
 import Icon from '../Icon';
+import MenuModal from '../MenuModal';
 import NameModal from '../NameModal';
 import Tappable from '../Tappable';
 import Typography from '../Typography';
 import FormSection from './FormSection';
 import TagChip from './TagChip';
 import TagSheet from './TagSheet';
+
+/** Which sheet or dialog is open. Only one is at a time. */
+type Step =
+  {name: 'choose' | 'create'} | {name: 'menu' | 'edit' | 'delete'; tag: Tag};
 
 interface TagsFieldProps {
   card: Card;
@@ -20,9 +30,12 @@ interface TagsFieldProps {
 const TagsField = ({card}: TagsFieldProps) => {
   const isReadOnly = useIsReadOnly();
   const [addTag] = useAddTagMutation();
-  const [step, setStep] = useState<'choose' | 'create'>();
+  const [editTag] = useEditTagMutation();
+  const [deleteTag] = useDeleteTagMutation();
+  const [step, setStep] = useState<Step>();
   const tags = card.boardTags.filter(({id}) => card.tagIds.includes(id));
   const names = tags.map(tag => tag.name).join(', ') || 'None';
+  const handleChoose = () => setStep({name: 'choose'});
   const handleClose = () => setStep(undefined);
 
   const value = (
@@ -40,27 +53,65 @@ const TagsField = ({card}: TagsFieldProps) => {
       {isReadOnly ? (
         value
       ) : (
-        <Tappable
-          aria-label={`Tags: ${names}`}
-          onPress={() => setStep('choose')}>
+        <Tappable aria-label={`Tags: ${names}`} onPress={handleChoose}>
           {value}
         </Tappable>
       )}
-      {step === 'choose' && !isReadOnly && (
+      {step?.name === 'choose' && !isReadOnly && (
         <TagSheet
           card={card}
-          onCreate={() => setStep('create')}
+          onCreate={() => setStep({name: 'create'})}
+          onOptions={tag => setStep({name: 'menu', tag})}
           onClose={handleClose}
         />
       )}
-      {step === 'create' && (
+      {step?.name === 'create' && (
         <NameModal
           title="New tag"
           actionLabel="Create"
           schema={tagNameSchema}
           initialColor={COLOR_NAMES[card.boardTags.length % COLOR_NAMES.length]}
-          onSubmit={(name, color) => addTag([card.id, {name, color}])}
+          onSubmit={(name, color) => addTag({cardId: card.id, name, color})}
           onClose={handleClose}
+        />
+      )}
+      {step?.name === 'menu' && (
+        <MenuModal
+          title={step.tag.name}
+          actions={[
+            {
+              label: 'Rename or recolour',
+              icon: 'pencil-outline',
+              onPress: () => setStep({...step, name: 'edit'}),
+            },
+            {
+              label: 'Delete',
+              icon: 'trash-can-outline',
+              isDestructive: true,
+              onPress: () => setStep({...step, name: 'delete'}),
+            },
+          ]}
+          onClose={handleChoose}
+        />
+      )}
+      {step?.name === 'edit' && (
+        <NameModal
+          title="Edit tag"
+          actionLabel="Save"
+          schema={tagNameSchema}
+          initialName={step.tag.name}
+          initialColor={step.tag.color}
+          onSubmit={(name, color) => editTag({id: step.tag.id, name, color})}
+          onClose={handleChoose}
+        />
+      )}
+      {step?.name === 'delete' && (
+        <ConfirmModal
+          title={`Delete “${step.tag.name}”?`}
+          message="It comes off every card of this board. This can't be undone."
+          actionLabel="Delete"
+          onConfirm={() => deleteTag(step.tag.id)}
+          onClose={handleChoose}
         />
       )}
     </FormSection>

@@ -1,9 +1,9 @@
-import moment from 'moment';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {useLocalClock} from '../../hooks/useToday';
 import {PHASE_LABELS} from '../../types/focus';
 import type {CompletedSession} from '../../types/focus';
-import {dayOf} from '../../utils/localDays';
+import {dayOf, localTime, timeFormat} from '../../utils/localDays';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Typography from '../Typography';
@@ -14,12 +14,13 @@ interface SessionRowProps {
 }
 
 const SessionRow = ({session, onDelete}: SessionRowProps) => {
+  useLocalClock();
   const isFocus = session.phase === 'focus';
   const label = PHASE_LABELS[session.phase];
   // It is listed under the day that it ended, which a pause may put much later.
   const isWithinDay = dayOf(session.startedAt) === dayOf(session.endedAt);
-  const start = moment(session.startedAt).format(
-    isWithinDay ? 'LT' : 'MMM D, LT',
+  const start = localTime(session.startedAt).format(
+    isWithinDay ? timeFormat() : `MMM D, ${timeFormat()}`,
   );
   return (
     <View className="mb-2 flex-row items-center gap-3 rounded-xl bg-surface py-2 pl-4 pr-1">
@@ -32,7 +33,7 @@ const SessionRow = ({session, onDelete}: SessionRowProps) => {
           {`${label} · ${session.plannedMinutes} min`}
         </Typography>
         <Typography variant="caption" tone="softInk">
-          {`${start} – ${moment(session.endedAt).format('LT')}`}
+          {`${start} – ${localTime(session.endedAt).format(timeFormat())}`}
         </Typography>
       </View>
       {onDelete && (

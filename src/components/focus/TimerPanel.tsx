@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {placeInCycle} from '../../services/focus/timerRules';
 import {useCommandTimerMutation} from '../../store/focusApi';
 import {SHADOWS} from '../../theme/shadows';
 import {PHASE_LABELS} from '../../types/focus';
@@ -26,6 +27,7 @@ const TimerPanel = ({timer, settings, onStarted}: TimerPanelProps) => {
   const isReadOnly = useIsReadOnly();
   const [command] = useCommandTimerMutation();
   const isRunning = timer.status === 'running';
+  const place = `${placeInCycle(timer, settings)} of ${settings.longBreakEvery}`;
 
   const handleToggle = useSingleFlight(async () => {
     if (isRunning) {
@@ -44,6 +46,9 @@ const TimerPanel = ({timer, settings, onStarted}: TimerPanelProps) => {
         tone="accent"
         className="mx-8 mt-2 text-center">
         {PHASE_LABELS[timer.phase]}
+      </Typography>
+      <Typography variant="caption" tone="softInk" className="text-center">
+        {timer.phase === 'focus' ? place : `${place} done`}
       </Typography>
       <Countdown timer={timer} settings={settings} />
       <Typography variant="caption" tone="softInk" className="text-center">

@@ -2,8 +2,9 @@ import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {announce} from '../../native/announce';
-import {KEEPS_FOCUS} from '../../native/browserProps';
-import {itemTextSchema} from '../../types/checklists';
+import {KEEPS_FOCUS, submitsOnReturn} from '../../native/browserProps';
+import {itemTextsSchema} from '../../types/checklists';
+import {itemLinesOf} from '../../utils/itemLines';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import LeaveGuard from '../LeaveGuard';
@@ -11,8 +12,8 @@ import TextField from '../TextField';
 import Typography from '../Typography';
 
 interface AddItemFieldProps {
-  /** Resolves with whether the item was saved. */
-  onAdd(text: string): Promise<boolean>;
+  /** Resolves with whether the items were saved. */
+  onAdd(texts: string[]): Promise<boolean>;
 }
 
 const AddItemField = ({onAdd}: AddItemFieldProps) => {
@@ -26,37 +27,38 @@ const AddItemField = ({onAdd}: AddItemFieldProps) => {
   const lastSave = useRef<Promise<void>>(Promise.resolve());
   // Ahead of `text` until the next render, so a second submit finds it empty.
   const latest = useRef('');
-  const waiting = (text.trim() ? 1 : 0) + unsaved.length + savingCount;
-  const problem = itemTextSchema.safeParse(text).error?.issues[0].message;
+  const lines = itemLinesOf(text);
+  const waiting = lines.length + unsaved.length + savingCount;
+  const problem = itemTextsSchema.safeParse(lines).error?.issues[0].message;
 
-  const handleChange = (typed: string) => {
+  const show = (typed: string) => {
     latest.current = typed;
     setText(typed);
     setIsTried(false);
   };
 
-  const keep = (item: string) => {
+  const keep = (items: string[]) => {
     if (latest.current === '') {
-      handleChange(item);
+      show(items.join('\n'));
     } else {
-      setUnsaved(items => [...items, item]);
+      setUnsaved(earlier => [...earlier, ...items]);
     }
   };
 
-  const save = (item: string) => {
-    setSavingCount(count => count + 1);
-    lastSave.current = onAdd(item).then(isSaved => {
+  const save = (items: string[]) => {
+    setSavingCount(count => count + items.length);
+    lastSave.current = onAdd(items).then(isSaved => {
       if (!isSaved) {
-        keep(item);
+        keep(items);
       }
-      setSavingCount(count => count - 1);
+      setSavingCount(count => count - items.length);
     });
   };
 
   const handleSubmit = () => {
-    const checked = itemTextSchema.safeParse(latest.current);
+    const checked = itemTextsSchema.safeParse(itemLinesOf(latest.current));
     if (checked.success) {
-      handleChange('');
+      show('');
       save(checked.data);
     } else if (latest.current !== '') {
       setIsTried(true);
@@ -64,9 +66,18 @@ const AddItemField = ({onAdd}: AddItemFieldProps) => {
     }
   };
 
+  const handleChange = (typed: string) => {
+    // Return submits, so only a paste brings a second line.
+    const isPastedList = lines.length < 2 && itemLinesOf(typed).length > 1;
+    show(typed);
+    if (isPastedList) {
+      handleSubmit();
+    }
+  };
+
   const handleRetry = () => {
     setUnsaved([]);
-    unsaved.forEach(save);
+    save(unsaved);
   };
 
   // What was typed before access lapsed stays, to be added once it returns.
@@ -81,13 +92,13 @@ const AddItemField = ({onAdd}: AddItemFieldProps) => {
           placeholder="Add item"
           value={text}
           readOnly={isReadOnly}
-          className="min-w-0 flex-1"
+          // A one-line field would turn pasted line breaks into spaces.
+          multiline
+          className="max-h-28 min-w-0 flex-1 web:[field-sizing:content]"
           returnKeyType="next"
           submitBehavior="submit"
-          // react-native-web knows only this older name for the line above.
-          blurOnSubmit={false}
           onChangeText={handleChange}
-          onSubmitEditing={handleSubmit}
+          {...submitsOnReturn(handleSubmit)}
         />
         <IconButton
           icon="plus"

@@ -1,22 +1,26 @@
-import {useCallback, useMemo, useRef} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {FlatList, View} from 'react-native';
 import type {ListRenderItemInfo} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useRestingOrder} from '../../hooks/lists/useRestingOrder';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useStoreDispatch} from '../../hooks/useStore';
 import {dismissKeyboard} from '../../native/keyboard';
-import {addChecklistItem} from '../../store/checklistEdits';
+import {addChecklistItems, editItem} from '../../store/checklistEdits';
+import {itemTextSchema} from '../../types/checklists';
 import type {ChecklistItem} from '../../types/checklists';
+import {hasFailed} from '../../utils/hasFailed';
 import {percentOf, progressOf} from '../../utils/progress';
 import EmptyState from '../EmptyState';
 import {LIST_WINDOW} from '../listWindow';
+import NameModal from '../NameModal';
 import Typography from '../Typography';
 import AddItemField from './AddItemField';
 import ItemRow from './ItemRow';
 import ProgressRing from './ProgressRing';
 
-// Lets the last item scroll clear of a toast.
-const FOOT = 128;
+// Lets the last item scroll clear of two toasts.
+const FOOT = 184;
 
 interface ChecklistBodyProps {
   checklistId: string;
@@ -29,24 +33,24 @@ const ChecklistBody = ({checklistId, items}: ChecklistBodyProps) => {
   const {bottom} = useSafeAreaInsets();
   const list = useRef<FlatList<ChecklistItem>>(null);
   const progress = progressOf(items);
-  const openThenDone = useMemo(
-    () => [
-      ...items.filter(item => !item.done),
-      ...items.filter(item => item.done),
-    ],
-    [items],
-  );
+  const {ordered, rest} = useRestingOrder(items);
+  const [edited, setEdited] = useState<ChecklistItem>();
 
-  const handleAdd = (text: string) => {
+  const handleAdd = async (texts: string[]) => {
     list.current?.scrollToOffset({offset: 0, animated: false});
-    return dispatch(addChecklistItem(checklistId, text));
+    return !hasFailed(await dispatch(addChecklistItems(checklistId, texts)));
   };
 
   const renderRow = useCallback(
     ({item}: ListRenderItemInfo<ChecklistItem>) => (
-      <ItemRow item={item} isReadOnly={isReadOnly} />
+      <ItemRow
+        item={item}
+        isReadOnly={isReadOnly}
+        onToggle={rest}
+        onEdit={setEdited}
+      />
     ),
-    [isReadOnly],
+    [isReadOnly, rest],
   );
 
   return (
@@ -70,13 +74,13 @@ const ChecklistBody = ({checklistId, items}: ChecklistBodyProps) => {
           message={
             isReadOnly
               ? 'Subscribe to add items to this list.'
-              : 'Tap an item to tick it off. Swipe it left to delete it.'
+              : 'Tap an item to tick it off, hold it to edit it, or swipe it left to delete it.'
           }
         />
       ) : (
         <FlatList
           ref={list}
-          data={openThenDone}
+          data={ordered}
           renderItem={renderRow}
           initialNumToRender={15}
           windowSize={LIST_WINDOW}
@@ -84,6 +88,17 @@ const ChecklistBody = ({checklistId, items}: ChecklistBodyProps) => {
           // Return and taps both keep the keyboard, and an iPhone has no key to close it.
           onScrollBeginDrag={dismissKeyboard}
           contentContainerStyle={{paddingBottom: FOOT + bottom}}
+        />
+      )}
+      {edited && (
+        <NameModal
+          title="Edit item"
+          fieldLabel="Item"
+          actionLabel="Save"
+          schema={itemTextSchema}
+          initialName={edited.text}
+          onSubmit={text => dispatch(editItem(edited.id, text))}
+          onClose={() => setEdited(undefined)}
         />
       )}
     </>

@@ -25,8 +25,8 @@ const ChecklistMenu = ({checklist, ...menu}: ChecklistMenuProps) => {
       name={checklist.name}
       schema={checklistNameSchema}
       warning={describeHolding(checklist.total, 'item')}
-      onRename={name => rename([checklist.id, name])}
-      onDelete={() => remove([checklist.id])}
+      onRename={name => rename({id: checklist.id, name})}
+      onDelete={() => remove(checklist.id)}
     />
   );
 };

@@ -1,28 +1,38 @@
 import {memo, useRef} from 'react';
 import {Pressable} from 'react-native';
+import type {GestureResponderEvent} from 'react-native';
 import {useStoreDispatch} from '../../hooks/useStore';
-import {deleteAction} from '../../native/deleteAction';
 import {tapLightly} from '../../native/haptics';
+import {rowActions} from '../../native/rowActions';
 import {deleteItemWithUndo, toggleItem} from '../../store/checklistEdits';
 import type {ChecklistItem} from '../../types/checklists';
+import {hasFailed} from '../../utils/hasFailed';
 import Icon from '../Icon';
+import {useAdmitTap} from '../TapShield';
 import Typography from '../Typography';
 import SwipeToDelete from './SwipeToDelete';
 
 interface ItemRowProps {
   item: ChecklistItem;
   isReadOnly: boolean;
+  /** Called as it is ticked or unticked. */
+  onToggle(item: ChecklistItem): void;
+  onEdit(item: ChecklistItem): void;
 }
 
-const ItemRow = ({item, isReadOnly}: ItemRowProps) => {
-  const {id, text, done} = item;
+const ItemRow = ({item, isReadOnly, onToggle, onEdit}: ItemRowProps) => {
+  const {text, done} = item;
   const dispatch = useStoreDispatch();
+  const admitTap = useAdmitTap();
   // A mouse still clicks at the end of its swipe.
   const isSwiped = useRef(false);
 
-  const handleDelete = () => dispatch(deleteItemWithUndo(id));
-  const handlePress = () => {
-    if (!isSwiped.current) {
+  const handleDelete = async () =>
+    !hasFailed(await dispatch(deleteItemWithUndo(item)));
+  const handleEdit = () => onEdit(item);
+  const handlePress = (event: GestureResponderEvent) => {
+    if (!isSwiped.current && admitTap(event)) {
+      onToggle(item);
       tapLightly();
       dispatch(toggleItem(item));
     }
@@ -44,7 +54,9 @@ const ItemRow = ({item, isReadOnly}: ItemRowProps) => {
         disabled={isReadOnly}
         className={`flex-row gap-3 border-b border-line bg-surface px-4 py-3.5 ${isReadOnly ? '' : 'active:opacity-60'}`}
         onPress={handlePress}
-        {...(!isReadOnly && deleteAction(handleDelete))}>
+        onLongPress={() => !isSwiped.current && handleEdit()}
+        {...(!isReadOnly &&
+          rowActions({edit: handleEdit, delete: handleDelete}))}>
         <Icon
           name={done ? 'check-circle' : 'checkbox-blank-circle-outline'}
           tone={done ? 'accent' : 'softInk'}

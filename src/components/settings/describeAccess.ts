@@ -1,6 +1,6 @@
-import moment from 'moment';
 import type {Access} from '../../services/AccessService';
 import {countOf} from '../../utils/countOf';
+import {localTime, timeFormat} from '../../utils/localDays';
 import type {IconName} from '../Icon';
 
 interface AccessWording {
@@ -11,7 +11,7 @@ interface AccessWording {
 
 export const describeAccess = (access: Access): AccessWording => {
   const left = `${countOf(access.daysLeft, 'day')} left`;
-  const end = moment(access.endsAt).format('ll [at] LT');
+  const end = localTime(access.endsAt).format(`ll [at] ${timeFormat()}`);
   switch (access.status) {
     case 'trial':
       return {

@@ -35,6 +35,17 @@ export class BoardGeometry {
     });
   }
 
+  /** Scrolls a board or column just far enough to show the whole of a view in it. */
+  async reveal(id: string, parentId: string) {
+    const [frame, parent] = await Promise.all([
+      this.measure(id),
+      this.measure(parentId),
+    ]);
+    if (frame.width > 0) {
+      this.scrollers.get(parentId)?.reveal(frame, parent);
+    }
+  }
+
   async measureTiles({cards}: Column) {
     const tiles = await Promise.all(
       cards.flatMap(({id}, index) =>

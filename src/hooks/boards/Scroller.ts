@@ -3,6 +3,9 @@ import type {
   NativeScrollEvent,
   NativeSyntheticEvent,
 } from 'react-native';
+import type {Frame} from '../../utils/cardDrop';
+
+const REVEAL_MARGIN = 16;
 
 export type Axis = 'x' | 'y';
 
@@ -43,6 +46,14 @@ export class Scroller {
     if (distance !== 0) {
       this.moveBy(distance);
     }
+  }
+
+  /** Brings `frame` inside `window`. Of one that is too large, the start shows. */
+  reveal(frame: Frame, window: Frame) {
+    const size = this.axis === 'x' ? 'width' : 'height';
+    const start = frame[this.axis] - window[this.axis];
+    const pastEnd = start + frame[size] + REVEAL_MARGIN - window[size];
+    this.push(Math.min(start - REVEAL_MARGIN, Math.max(0, pastEnd)));
   }
 
   /** Shows what was just added. A long list grows by batches, so this lasts until a touch or a drag. */

@@ -1,12 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
 import type {ZodType} from 'zod';
 import {watchAppActivity} from '../../native/appActivity';
+import {createSaveTimer} from '../../services/editor/saveTimer';
 import {hasFailed} from '../../utils/hasFailed';
 
-const SAVE_DELAY_MS = 500;
-
 /**
- * A field that saves shortly after each edit, on going to the background and on
+ * A field that saves as often as a page does, on going to the background and on
  * unmounting. Text that is refused or fails to save stays in the field.
  */
 export const useSavedText = (
@@ -24,14 +23,18 @@ export const useSavedText = (
   const [saver] = useState(() => {
     let typed = initial;
     let saved = initial;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    let beforeEdit = initial;
     let last = Promise.resolve();
 
+    const isValid = (value: string) => schema.safeParse(value).success;
     const saveTyped = async () => {
-      const sent = typed;
+      // Parts of a text may be saved while it is being erased. If it can't be
+      // blank, the whole of it is put back.
+      const isErased = typed.trim() === '' && !isValid(typed);
+      const sent = isErased ? beforeEdit : typed;
       if (
         sent !== saved &&
-        schema.safeParse(sent).success &&
+        isValid(sent) &&
         !hasFailed(await latestSave.current(sent))
       ) {
         saved = sent;
@@ -39,21 +42,28 @@ export const useSavedText = (
       }
     };
     const flush = () => {
-      clearTimeout(timer);
+      timer.cancel();
       last = last.then(saveTyped);
       return last;
     };
+    const timer = createSaveTimer(flush);
     const change = (next: string) => {
       typed = next;
       setText(next);
-      clearTimeout(timer);
-      timer = setTimeout(flush, SAVE_DELAY_MS);
+      timer.noteEdit();
+    };
+    /** For when the field loses the focus. */
+    const endEdit = () => {
+      if (isValid(typed)) {
+        beforeEdit = typed;
+      }
+      flush();
     };
     /** Gives up what is not stored. */
     const discard = () => {
       typed = saved;
     };
-    return {flush, change, discard};
+    return {flush, change, endEdit, discard};
   });
 
   useEffect(() => {

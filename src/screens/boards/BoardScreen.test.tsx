@@ -4,10 +4,12 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {changeAppState} from '../../../test/fakes/appState';
 import {DateTimePickerAndroid} from '../../../test/fakes/datePicker';
+import {phoneClock, resetPhoneClock} from '../../../test/fakes/localize';
 import {renderWithStore} from '../../../test/renderWithStore';
 import {openTestDatabase} from '../../../test/testDatabase';
 import {createBoard, readBoard} from '../../services/BoardService';
 import {addCard, readCard} from '../../services/CardService';
+import {addTag} from '../../services/TagService';
 import * as dueDates from '../../utils/dueDates';
 import BoardScreen from './BoardScreen';
 import CardScreen from './CardScreen';
@@ -53,7 +55,10 @@ const press = name => {
 const titles = () =>
   screen.getAllByText(/^(Paint|Sand)$/).map(text => text.props.children);
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetPhoneClock();
+});
 
 test('a screen reader moves a card, and a failed write puts it back', async () => {
   const {context, cardId} = await openBoard();
@@ -149,7 +154,9 @@ test("in read-only mode a card's text can be selected", async () => {
       UPDATE entitlement SET trial_started_at = '2020-01-01T00:00:00.000Z'`),
   );
   await act(async () => changeAppState('active'));
+  expect(screen.getByText(/^Read-only/)).toBeOnTheScreen();
   await press('Paint');
+  expect(screen.getByText(/^Read-only/)).toBeOnTheScreen();
   expect(screen.getByText('Paint')).toHaveProp('selectable', true);
   expect(screen.getByText('Two coats')).toHaveProp('selectable', true);
 });
@@ -163,4 +170,108 @@ test('deleting a column says where its cards go', async () => {
   await press('Delete');
   expect(screen.queryByText('In Progress')).toBeNull();
   expect(titles()).toEqual(['Sand', 'Paint']);
+});
+
+test('a title that is erased with a pause, then discarded, is stored whole', async () => {
+  const {context, cardId} = await openBoard();
+  await press('Paint');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Buy paint');
+  fireEvent(screen.getByLabelText('Title'), 'blur');
+  for (const text of ['Buy', '']) {
+    fireEvent.changeText(screen.getByLabelText('Title'), text);
+    await settle(1500);
+  }
+  expect((await readCard(context, cardId)).title).toBe('Buy paint');
+  await press('Back');
+  await press('Discard');
+  expect(screen.getByLabelText('Buy paint')).toBeOnTheScreen();
+});
+
+test('a description typed without a pause is never more than 3 seconds ahead of what is stored', async () => {
+  const {context, cardId} = await openBoard();
+  await press('Paint');
+  for (let keys = 1; keys <= 44; keys += 1) {
+    fireEvent.changeText(
+      screen.getByLabelText('Description'),
+      'x'.repeat(keys),
+    );
+    await settle(250);
+    const {description} = await readCard(context, cardId);
+    expect((keys - description.length) * 250).toBeLessThanOrEqual(3000);
+  }
+});
+
+test('opening Due date and closing it sets no date', async () => {
+  const {context, cardId} = await openBoard();
+  await press('Paint');
+  await press('Due date: None');
+  await (Platform.OS === 'android'
+    ? act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onDismiss())
+    : press('Due date: None'));
+  expect((await readCard(context, cardId)).dueDate).toBeNull();
+});
+
+if (Platform.OS === 'ios') {
+  test('Today sets the day that the calendar opens on', async () => {
+    jest.setSystemTime(new Date(2027, 2, 1, 12));
+    const {context, cardId} = await openBoard();
+    await press('Paint');
+    await press('Due date: None');
+    await press('Today');
+    expect((await readCard(context, cardId)).dueDate).toBe('2027-03-01');
+  });
+}
+
+test("after a flight a card is overdue by the phone's new day", async () => {
+  jest.setSystemTime(new Date('2027-03-01T20:00Z'));
+  phoneClock.timeZone = 'America/Los_Angeles';
+  await openBoard(async ({sqlite}) =>
+    sqlite.exec("UPDATE cards SET due_date = '2027-03-01'"),
+  );
+  expect(screen.getByLabelText('Paint, due Mar 1')).toBeOnTheScreen();
+  await act(async () => changeAppState('background'));
+  phoneClock.timeZone = 'Pacific/Auckland';
+  await act(async () => changeAppState('active'));
+  expect(screen.getByLabelText('Paint, overdue Mar 1')).toBeOnTheScreen();
+});
+
+test("a card's column is a menu that moves it to the end of another", async () => {
+  const {context, cardId} = await openBoard();
+  for (const title of ['Sand', 'Paint']) {
+    await press(title);
+    await press('To Do');
+    await press('Done');
+    expect(screen.getByRole('button', {name: 'Done'})).toBeOnTheScreen();
+    await press('Back');
+  }
+  const {boardId} = await readCard(context, cardId);
+  const {columns} = await readBoard(context, boardId);
+  expect(columns.map(({cards}) => cards.map(card => card.title))).toEqual([
+    [],
+    [],
+    ['Sand', 'Paint'],
+  ]);
+});
+
+test('a tag is renamed, recoloured and deleted from the picker', async () => {
+  const {context, cardId} = await openBoard();
+  await addTag(context, cardId, {name: 'Urgnet', color: 'slate'});
+  await addTag(context, cardId, {name: 'Later', color: 'sand'});
+  await press('Paint');
+  await press(/^Tags:/);
+  await press('Options for Urgnet');
+  await press('Rename or recolour');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'LATER');
+  await press('Save');
+  expect(screen.getByText(/already has a tag of that name/)).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Urgent');
+  fireEvent.press(screen.getByLabelText('Rose'));
+  await press('Save');
+
+  await press('Options for Later');
+  await press('Delete');
+  await press('Delete');
+  const {boardTags, tagIds} = await readCard(context, cardId);
+  expect(boardTags).toEqual([{id: tagIds[0], name: 'Urgent', color: 'rose'}]);
+  expect(tagIds).toHaveLength(1);
 });

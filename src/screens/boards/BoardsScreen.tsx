@@ -26,7 +26,7 @@ const BoardsScreen = () => {
       schema={boardNameSchema}
       Row={BoardRow}
       renderMenu={(board, steps) => <BoardMenu board={board} {...steps} />}
-      onCreate={name => create([name])}
+      onCreate={name => create(name)}
       onOpen={handleOpen}
     />
   );

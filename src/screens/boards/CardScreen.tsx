@@ -2,11 +2,15 @@ import {useEffect} from 'react';
 import {View} from 'react-native';
 import BackHeader from '../../components/BackHeader';
 import CardForm from '../../components/boards/CardForm';
+import ColumnPicker from '../../components/boards/ColumnPicker';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ReadState from '../../components/ReadState';
+import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import type {ScreenProps} from '../../navigation/routes';
 import {useCardQuery} from '../../store/boardsApi';
 
 const CardScreen = ({navigation, route}: ScreenProps<'Card'>) => {
+  const isReadOnly = useIsReadOnly();
   const query = useCardQuery(route.params.cardId);
   const card = query.data;
 
@@ -20,7 +24,14 @@ const CardScreen = ({navigation, route}: ScreenProps<'Card'>) => {
   // Once the form is up it stays through a failed read, as it may hold typed text.
   return (
     <View className="flex-1 bg-surface">
-      <BackHeader title={card?.columnName} />
+      {isReadOnly ? (
+        <>
+          <BackHeader title={card?.columnName} />
+          <ReadOnlyBanner />
+        </>
+      ) : (
+        <BackHeader leading={card && <ColumnPicker card={card} />} />
+      )}
       {card ? (
         <CardForm key={card.id} card={card} />
       ) : (

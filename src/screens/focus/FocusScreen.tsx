@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import Button from '../../components/Button';
 import AlertHint from '../../components/focus/AlertHint';
+import LateAlertsRow from '../../components/focus/LateAlertsRow';
 import TimerPanel from '../../components/focus/TimerPanel';
 import TimerSettingsModal from '../../components/focus/TimerSettingsModal';
 import TodaySessions from '../../components/focus/TodaySessions';
@@ -13,7 +14,6 @@ import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useStoreDispatch} from '../../hooks/useStore';
 import {useTimerSettingsQuery, useTimerQuery} from '../../store/focusApi';
 import {prepareAlerts} from '../../store/watchTimer';
-import type {AlertLimit} from '../../types/focus';
 
 const FocusScreen = () => {
   const navigation = useNavigation();
@@ -22,12 +22,11 @@ const FocusScreen = () => {
   const timerQuery = useTimerQuery();
   const settingsQuery = useTimerSettingsQuery();
   const [isAdjusting, setIsAdjusting] = useState(false);
-  const [hint, setHint] = useState<AlertLimit>();
+  const [isHinting, setIsHinting] = useState(false);
 
   const handleStarted = async () => {
-    const limit = await dispatch(prepareAlerts());
-    if (limit) {
-      setHint(limit);
+    if (await dispatch(prepareAlerts())) {
+      setIsHinting(true);
     }
   };
 
@@ -57,14 +56,15 @@ const FocusScreen = () => {
             onPress={() => setIsAdjusting(true)}
           />
         </View>
-        {hint && <AlertHint limit={hint} onClose={() => setHint(undefined)} />}
+        {isHinting && <AlertHint onClose={() => setIsHinting(false)} />}
+        <LateAlertsRow />
         <TodaySessions />
-        <Button
-          label="History"
-          kind="plain"
-          onPress={() => navigation.navigate('History')}
-        />
       </ScrollView>
+      <Button
+        label="History"
+        kind="plain"
+        onPress={() => navigation.navigate('History')}
+      />
       {isAdjusting && (
         <TimerSettingsModal onClose={() => setIsAdjusting(false)} />
       )}

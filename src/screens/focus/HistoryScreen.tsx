@@ -30,7 +30,7 @@ const HistoryScreen = () => {
   const today = useToday();
   const query = useFocusHistoryInfiniteQuery();
   const [deleteSession] = useDeleteSessionMutation();
-  const [doomed, setDoomed] = useState<CompletedSession>();
+  const [toDelete, setToDelete] = useState<CompletedSession>();
 
   const renderRow = ({item}: {item: FocusDay | CompletedSession}) =>
     'day' in item ? (
@@ -38,7 +38,7 @@ const HistoryScreen = () => {
     ) : (
       <SessionRow
         session={item}
-        onDelete={isReadOnly ? undefined : setDoomed}
+        onDelete={isReadOnly ? undefined : setToDelete}
       />
     );
 
@@ -68,13 +68,13 @@ const HistoryScreen = () => {
           )
         }
       </ReadState>
-      {doomed && (
+      {toDelete && (
         <ConfirmModal
           title="Delete this session?"
-          message={`${PHASE_LABELS[doomed.phase]} · ${doomed.plannedMinutes} min · ${formatWhen(doomed.startedAt)}`}
+          message={`${PHASE_LABELS[toDelete.phase]} · ${toDelete.plannedMinutes} min · ${formatWhen(toDelete.startedAt)}`}
           actionLabel="Delete"
-          onConfirm={() => deleteSession(doomed.id)}
-          onClose={() => setDoomed(undefined)}
+          onConfirm={() => deleteSession(toDelete.id)}
+          onClose={() => setToDelete(undefined)}
         />
       )}
     </View>

@@ -81,6 +81,7 @@ test('a tick sinks its item with a haptic, and the menu undoes or clears it', as
   await show(3);
   await press('Item 0', 'checkbox');
   expect(trigger.mock.calls).toEqual([['impactLight']]);
+  await settle(1000);
   expect(shown()).toEqual(['Item 1', 'Item 2', 'Item 0']);
   await press('List menu');
   await press('Uncheck all');
@@ -91,9 +92,88 @@ test('a tick sinks its item with a haptic, and the menu undoes or clears it', as
   await press('List menu');
   await press('Clear done');
   expect(shown()).toEqual(['Item 1']);
+  await settle(1000);
   await press('Undo');
   expect(shown()).toEqual(['Item 1', 'Item 0', 'Item 2']);
   expect(row('Item 2')).toBeChecked();
+});
+
+test('rows rest until the ticks stop, and a double tap ticks once', async () => {
+  await show(4);
+  const tapAt = async (index, waitMs) => {
+    const nativeEvent = {pageX: 100, pageY: 200 + 52 * index};
+    fireEvent.press(screen.getAllByRole('checkbox')[index], {nativeEvent});
+    await settle(waitMs);
+  };
+  await tapAt(0, 60);
+  await tapAt(0, 60);
+  await tapAt(1, 300);
+  await tapAt(1, 400);
+  await tapAt(2, 700);
+  expect(screen.getByText('3/4')).toBeOnTheScreen();
+  expect(shown()).toEqual(['Item 0', 'Item 1', 'Item 2', 'Item 3']);
+  await settle(400);
+  expect(shown()).toEqual(['Item 3', 'Item 0', 'Item 1', 'Item 2']);
+});
+
+test.each([
+  ['a long press', ['longPress']],
+  [
+    "a screen reader's action",
+    ['accessibilityAction', {nativeEvent: {actionName: 'edit'}}],
+  ],
+])('%s edits an item in its place', async (_, event) => {
+  const {sqlite} = await show(3);
+  fireEvent(row('Item 1'), ...event);
+  fireEvent.changeText(screen.getByDisplayValue('Item 1'), ' Oats ');
+  await press('Save');
+  expect(shown()).toEqual(['Item 0', 'Oats', 'Item 2']);
+  expect(
+    sqlite
+      .prepare("SELECT text, done FROM checklist_items WHERE id = 'id-1'")
+      .get(),
+  ).toEqual({text: 'Oats', done: 0});
+});
+
+test('pasted lines become items in their order, and can be undone', async () => {
+  await show(1);
+  fireEvent.changeText(field(), '- oats\n- green tea\n- figs\n');
+  await settle();
+  expect(shown()).toEqual(['oats', 'green tea', 'figs', 'Item 0']);
+  expect(field()).toHaveDisplayValue('');
+  await press('Undo');
+  expect(shown()).toEqual(['Item 0']);
+});
+
+test('a paste with an overlong line adds nothing, and stays to be mended', async () => {
+  await show(0);
+  fireEvent.changeText(field(), `oats\n${'x'.repeat(201)}`);
+  await settle();
+  expect(screen.getByText(/1 character over/)).toBeOnTheScreen();
+  fireEvent.changeText(field(), 'oats\nx');
+  await settle();
+  expect(shown()).toEqual([]);
+  await press('Add');
+  expect(shown()).toEqual(['oats', 'x']);
+});
+
+test('five deletions show two toasts, and an Undo that fails stays on offer', async () => {
+  const {sqlite} = await show(5);
+  for (const name of shown()) {
+    await deleteByScreenReader(name);
+  }
+  const undos = screen.getAllByRole('button', {name: 'Undo'});
+  expect(undos).toHaveLength(2);
+
+  sqlite.pragma('query_only = 1');
+  fireEvent.press(undos[1]);
+  await settle();
+  expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+  await settle(60_000);
+  sqlite.pragma('query_only = 0');
+  await press('Undo');
+  expect(shown()).toEqual(['Item 4']);
+  expect(screen.queryByText('Undo')).toBeNull();
 });
 
 test('a screen reader deletes, and Undo lasts 5 seconds', async () => {
@@ -159,7 +239,10 @@ test('edits to 2,000 items render no other row and read no list again', async ()
       .filter(text => before.includes(text));
   };
 
-  expect(await renderedAgainBy(() => press('Item 1', 'checkbox'))).toEqual([]);
+  expect(await renderedAgainBy(() => press('Item 1', 'checkbox'))).toEqual([
+    'Item 1',
+  ]);
+  expect(await renderedAgainBy(() => settle(1000))).toEqual([]);
   expect(await renderedAgainBy(() => submit('New'))).toEqual([]);
   expect(SwipeToDelete).toHaveBeenCalled();
   expect(await renderedAgainBy(() => deleteByScreenReader('Item 2'))).toEqual(
@@ -173,6 +256,7 @@ test('edits to 2,000 items render no other row and read no list again', async ()
 
 test('read-only shows the items and no way to change them', async () => {
   await endTrial(await show(1));
+  expect(screen.getByText(/^Read-only/)).toBeOnTheScreen();
   expect(row('Item 0')).toBeDisabled();
   expect(row('Item 0').props.accessibilityActions).toBeUndefined();
   expect(SwipeToDelete.mock.lastCall[0].isEnabled).toBe(false);

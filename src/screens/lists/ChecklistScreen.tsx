@@ -4,6 +4,7 @@ import BackHeader from '../../components/BackHeader';
 import IconButton from '../../components/IconButton';
 import ChecklistBody from '../../components/lists/ChecklistBody';
 import ChecklistMenu from '../../components/lists/ChecklistMenu';
+import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ReadState from '../../components/ReadState';
 import type {MenuStep} from '../../components/RecordMenu';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
@@ -47,6 +48,7 @@ const ChecklistScreen = ({navigation, route}: ScreenProps<'Checklist'>) => {
           />
         )}
       </BackHeader>
+      {isReadOnly && <ReadOnlyBanner />}
       <ReadState query={query}>
         {items =>
           !isDeleted && (

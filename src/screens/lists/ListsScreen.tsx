@@ -32,7 +32,7 @@ const ListsScreen = () => {
       renderMenu={(list, steps) => (
         <ChecklistMenu checklist={list} {...steps} />
       )}
-      onCreate={name => create([name])}
+      onCreate={name => create(name)}
       onOpen={handleOpen}
     />
   );

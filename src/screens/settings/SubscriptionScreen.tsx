@@ -7,12 +7,14 @@ import {describeAccess} from '../../components/settings/describeAccess';
 import PlanChooser from '../../components/settings/PlanChooser';
 import Typography from '../../components/Typography';
 import {useStoreSelector} from '../../hooks/useStore';
+import {useLocalClock} from '../../hooks/useToday';
 import {
   usePlansQuery,
   useRestorePurchasesMutation,
 } from '../../store/settingsApi';
 
 const SubscriptionScreen = () => {
+  useLocalClock();
   const {bottom} = useSafeAreaInsets();
   const {icon, summary, explanation} = describeAccess(
     useStoreSelector(state => state.access),

@@ -1,12 +1,14 @@
 import {cancelAlert, scheduleAlert} from '../../native/alerts';
-import {announce} from '../../native/announce';
 import {playChime} from '../../native/chime';
+import {signalEnd} from '../../native/haptics';
 import {PHASE_LABELS} from '../../types/focus';
 import type {PhaseAlert, Timer, TimerSettings} from '../../types/focus';
+import {reportError} from '../../utils/reportError';
 import type {ServiceContext} from '../ServiceContext';
 import {completeDuePhase, readTimer} from '../TimerService';
 import {readTimerSettings} from '../TimerSettingsService';
-import {afterCompleting} from './timerRules';
+import {explainFailure} from '../write';
+import {afterCompleting, remainingMs} from './timerRules';
 
 // Android sounds a notification in the foreground too, and an inexact one comes
 // late. So an open app withdraws it this long before the end and chimes itself.
@@ -15,8 +17,9 @@ const TAKEOVER_MS = 3000;
 const LONGEST_WAIT_MS = 15_000;
 
 interface Listener {
-  onCompleted(): void;
-  onSaveFailed(): void;
+  /** The stored timer, and perhaps the sessions, have changed. */
+  onChanged(): void;
+  onNotice(message: string): void;
 }
 
 const alertFor = (
@@ -35,7 +38,11 @@ const alertFor = (
   };
 };
 
-/** Ends each phase on time, with one chime: the system's or the app's. */
+/**
+ * Ends each phase on time, with one signal. In the background that is the system's
+ * notification. In the foreground it is a toast, a haptic and the chime, since a
+ * silenced phone plays no chime.
+ */
 export class TimerWatch {
   private queue = Promise.resolve();
   private wakeUp?: ReturnType<typeof setTimeout>;
@@ -75,7 +82,9 @@ export class TimerWatch {
         return;
       }
       // After a failure the stored timer is unchanged, so all of it is retried.
-      const waitMs = await this.check(hasChanged).catch(() => undefined);
+      const waitMs = await this.check(hasChanged).catch(error =>
+        reportError('Checking the timer', error),
+      );
       if (waitMs !== null && this.listener) {
         this.wakeUp = setTimeout(
           () => this.enqueue(waitMs === undefined),
@@ -87,7 +96,7 @@ export class TimerWatch {
   }
 
   /** Resolves to the milliseconds until the next check, or null for none. */
-  private async check(hasChanged: boolean) {
+  private async check(hasChanged: boolean): Promise<number | null> {
     const timer = await readTimer(this.context);
     const isActive = this.activeSince !== null;
     if (timer.status !== 'running') {
@@ -97,11 +106,19 @@ export class TimerWatch {
       }
       return null;
     }
-    const alert = alertFor(timer, await readTimerSettings(this.context));
+    const settings = await readTimerSettings(this.context);
+    const alert = alertFor(timer, settings);
     const untilEnd = () => alert.at - this.context.now();
     if (untilEnd() <= 0) {
       await this.complete(alert);
       return null;
+    }
+    const now = this.context.now();
+    if (alert.at > now + remainingMs(timer, settings, now)) {
+      // The clock was put back, so the end and its alert have to move.
+      await completeDuePhase(this.context);
+      this.listener?.onChanged();
+      return this.check(true);
     }
     if (untilEnd() > TAKEOVER_MS) {
       if (hasChanged) {
@@ -109,7 +126,7 @@ export class TimerWatch {
       }
       return untilEnd() - TAKEOVER_MS;
     }
-    await this.setAlert(isActive && alert.isAudible ? null : alert);
+    await this.setAlert(isActive ? null : alert);
     return untilEnd();
   }
 
@@ -117,7 +134,10 @@ export class TimerWatch {
   private async setAlert(alert: PhaseAlert | null) {
     this.isAlertSet = await (
       alert ? scheduleAlert(alert) : cancelAlert().then(() => false)
-    ).catch(() => false);
+    ).catch(error => {
+      reportError("Setting the timer's alert", error);
+      return false;
+    });
   }
 
   private async complete(alert: PhaseAlert) {
@@ -127,9 +147,10 @@ export class TimerWatch {
       if (this.activeSince >= alert.at) {
         // An inexact alert may still be on its way, and would chime late.
         await this.setAlert(null);
-      } else if (!this.isAlertSet) {
-        announce(`${alert.title}. ${alert.body}`);
-        if (alert.isAudible) {
+      } else {
+        this.listener?.onNotice(`${alert.title}. ${alert.body}`);
+        signalEnd();
+        if (alert.isAudible && !this.isAlertSet) {
           playChime();
         }
       }
@@ -139,18 +160,10 @@ export class TimerWatch {
       await completeDuePhase(this.context);
     } catch (error) {
       if (!isRetry) {
-        this.listener?.onSaveFailed();
+        this.listener?.onNotice(explainFailure('Ending a phase', error));
       }
       throw error;
     }
-    this.listener?.onCompleted();
+    this.listener?.onChanged();
   }
 }
-
-const watches = new WeakMap<ServiceContext, TimerWatch>();
-
-export const timerWatchOf = (context: ServiceContext) => {
-  const watch = watches.get(context) ?? new TimerWatch(context);
-  watches.set(context, watch);
-  return watch;
-};

@@ -1,16 +1,14 @@
-import {z} from 'zod';
 import {readAlertAccess, requestAlertAccess} from '../../native/alerts';
-import type {AlertLimit} from '../../types/focus';
 import type {ServiceContext} from '../ServiceContext';
 import {write} from '../write';
 
 /**
  * For each Start. Asks for permission the first time, which Android can't tell
- * us, and resolves to a limit on alerts if that has not been explained yet.
+ * us, and resolves to true the first time that it finds alerts denied.
  */
 export const offerAlerts = async (
   context: ServiceContext,
-): Promise<AlertLimit | null> => {
+): Promise<boolean> => {
   const rows = await context.db.query<{name: string}>(
     'SELECT name FROM alert_notices',
   );
@@ -19,15 +17,13 @@ export const offerAlerts = async (
     ? requestAlertAccess()
     : readAlertAccess());
   if (given.includes(access)) {
-    return null;
+    return false;
   }
   await write(context, {
-    schema: z.string(),
-    input: access,
     isAllowedReadOnly: true,
-    plan: name => [
-      {sql: 'INSERT OR IGNORE INTO alert_notices VALUES (?)', params: [name]},
+    plan: () => [
+      {sql: 'INSERT OR IGNORE INTO alert_notices VALUES (?)', params: [access]},
     ],
   });
-  return access === 'exact' ? null : access;
+  return access === 'denied';
 };

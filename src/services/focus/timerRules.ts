@@ -32,21 +32,31 @@ const minutesOf = (timer: Timer, settings: TimerSettings) =>
     ? settings[DURATION_SETTINGS[timer.phase]]
     : timer.plannedMinutes;
 
-/** Never negative. An idle timer has its whole phase left. */
+/** From 0 to the phase's length, whatever is done to the clock. */
 export const remainingMs = (
   timer: Timer,
   settings: TimerSettings,
   now: number,
 ) => {
+  const length = minutesOf(timer, settings) * MINUTE_MS;
   switch (timer.status) {
     case 'idle':
-      return minutesOf(timer, settings) * MINUTE_MS;
+      return length;
     case 'paused':
-      return timer.remainingSec * 1000;
+      return Math.min(timer.remainingSec * 1000, length);
     case 'running':
-      return Math.max(0, Date.parse(timer.endsAt) - now);
+      return Math.min(Math.max(0, Date.parse(timer.endsAt) - now), length);
   }
 };
+
+/** Which focus session of the cycle this is. In a break, how many of them are done. */
+export const placeInCycle = (
+  {phase, focusCountInCycle}: Timer,
+  {longBreakEvery}: TimerSettings,
+) =>
+  phase === 'long_break'
+    ? longBreakEvery
+    : Math.min(focusCountInCycle + (phase === 'focus' ? 1 : 0), longBreakEvery);
 
 /** What is proposed once this phase has run to its end. */
 export const afterCompleting = (timer: Timer, settings: TimerSettings) => {
@@ -107,5 +117,12 @@ export const stepTimer = (
   if (command === 'skip') {
     return abandonFor(timer.phase === 'focus' ? 'short_break' : 'focus');
   }
-  return command === 'reset' ? abandonFor(timer.phase) : {timer};
+  if (command === 'reset') {
+    return abandonFor(timer.phase);
+  }
+  // The clock was put back past the start, so the phase runs again from now.
+  if (timer.status === 'running' && Date.parse(timer.endsAt) > now + left) {
+    return {timer: {...timer, startedAt: iso(now), endsAt: iso(now + left)}};
+  }
+  return {timer};
 };

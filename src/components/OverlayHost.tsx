@@ -1,1 +1,0 @@
-export {OverlayHost as default} from './Overlay';

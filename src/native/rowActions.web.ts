@@ -1,0 +1,8 @@
+import type {KeyboardEvent} from 'react';
+import type {RowActions} from './rowActions';
+
+// A browser's screen readers have no custom actions, so keys serve.
+export const rowActions = (actions: RowActions): object => ({
+  onKeyDown: ({key}: KeyboardEvent) =>
+    ({F2: actions.edit, Delete: actions.delete})[key]?.(),
+});
