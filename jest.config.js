@@ -17,12 +17,22 @@ const plainTypeScript = {
   transformIgnorePatterns: ['node_modules/(?!@exodus)'],
 };
 
-const phone = platform => ({
+const PHONE_TESTS = ['<rootDir>/(src|test)/**/*.test.tsx'];
+// These reach code, ours or a library's, that differs by platform. The whole
+// app's test covers the shared headers, tabs and backdrops.
+const PLATFORM_TESTS = [
+  '<rootDir>/src/native/**/*.test.tsx',
+  '<rootDir>/src/screens/(boards|focus|settings)/**/*.test.tsx',
+  '<rootDir>/src/screens/notebooks/PageEditorScreen.test.tsx',
+  '<rootDir>/test/App.test.tsx',
+];
+
+const phone = (platform, testMatch) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
+  testMatch,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/withoutNodeExtras.js',
@@ -55,7 +65,7 @@ module.exports = {
       testEnvironment: 'jsdom',
       testMatch: ['<rootDir>/editor/**/*.test.ts'],
     },
-    phone('ios'),
-    phone('android'),
+    phone('ios', PHONE_TESTS),
+    phone('android', PLATFORM_TESTS),
   ],
 };

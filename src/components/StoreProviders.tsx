@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {Provider} from 'react-redux';
 import {useDraftWatch} from '../hooks/editor/useDrafts';
 import {useAccessWatch} from '../hooks/useAccessWatch';
+import {useClockWatch} from '../hooks/useClockWatch';
 import {useStoreSelector} from '../hooks/useStore';
 import type {Store} from '../store/createStore';
 import ErrorGuard from './ErrorGuard';
@@ -15,6 +16,7 @@ interface StoreProvidersProps {
 
 const Surroundings = ({children}: Pick<StoreProvidersProps, 'children'>) => {
   const preference = useStoreSelector(state => state.theme);
+  useClockWatch();
   useAccessWatch();
   useDraftWatch();
   return (
