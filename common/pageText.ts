@@ -1,8 +1,17 @@
-import {htmlToText} from './inlineHtml';
+import {htmlToText, runsToHtml} from './inlineHtml';
+import type {MarkTag} from './inlineHtml';
 import {nestLines} from './pageLines';
 import type {Line} from './pageLines';
 
 const BOX_MARKERS = {checked: '[x] ', unchecked: '[ ] '};
+
+export const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
+/** Plain text as paragraphs, with its blank lines, spaces and tabs. */
+export const plainLines = (text: string, marks: MarkTag[] = []): Line[] =>
+  text
+    .split(LINE_ENDING)
+    .map(row => ({kind: 'p', html: runsToHtml([{text: row, marks}])}));
 
 /** Normalised lines as plain text, each item behind its marker. */
 export const linesToText = (lines: readonly Line[]): string =>

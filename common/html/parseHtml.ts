@@ -24,6 +24,9 @@ export const parseHtml = (html: string): HtmlElement => {
         children.push(text);
       }
     },
-  }).end(limitNesting(html));
+    // A browser reads `<!…>` as a comment, and so ends even CDATA at its first `>`.
+    onprocessinginstruction: (_, text) =>
+      addElement(open, COMMENT, {text: text.slice(1)}),
+  }).end(limitNesting(html).replace(/<!\[CDATA\[/g, '<![cdata['));
   return root;
 };

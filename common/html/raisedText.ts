@@ -21,7 +21,7 @@ const FORMS = {
 const SIGNS = {raised: '^', lowered: '_'};
 
 // Note marks such as "[1]" or "†", and signs that are drawn small anyway.
-const READS_THE_SAME = /^(\[[^]*\]|[*†‡§®™©°′″'’,.↩\ufe0e]+)$/;
+const READS_THE_SAME = /^(\[[^]*\]|([*†‡§®™©°′″'’,.]|↩\ufe0e?)+)$/;
 const ORDINAL_ENDING = /^(st|nd|rd|th|er|re|ère|ème)$/i;
 const WORD = /\p{L}{4}/u;
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import {MARK_TAGS, runsToHtml} from '../../common/inlineHtml';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
 import {ITEM_KINDS, LINE_KINDS, normaliseLines} from '../../common/pageLines';
-import {linesToClipboardHtml} from './clipboardHtml';
-import {readPastedHtml} from './readForeignHtml';
+import {linesToClipboardHtml} from '../../common/html/writeHtml';
+import {readPastedHtml} from './readClipboard';
 
 // Everything that the rules for other apps would tidy away or read as a marker.
 const PIECES = [

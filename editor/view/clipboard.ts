@@ -1,57 +1,100 @@
 import {TextSelection} from 'prosemirror-state';
+import type {EditorState} from 'prosemirror-state';
 import type {EditorProps, EditorView} from 'prosemirror-view';
 import type {ControlToApp} from '../../common/controlMessages';
+import type {ReadHtml} from '../../common/html/readHtml';
+import {
+  holdsWholeLines,
+  linesToClipboardHtml,
+} from '../../common/html/writeHtml';
 import type {Line} from '../../common/pageLines';
 import {linesToText} from '../../common/pageText';
 import {inOneUndoStep} from '../commands/commandTable';
-import {copiedLines} from '../commands/copy';
-import {deleteSelection, insertLines, textToLines} from '../commands/insert';
-import {linesToClipboardHtml} from '../paste/clipboardHtml';
+import {insertText, textToLines} from '../commands/insert';
+import {cutClip, pasteClip, selectedClip} from '../commands/wholeLines';
+import {convertPasted, withEdgeSpaces} from '../paste/pasteCommands';
 import {
-  areTooManyLines,
-  isTooMuchMarkup,
-  isTooMuchText,
-} from '../paste/pasteSize';
-import {readPastedHtml} from '../paste/readForeignHtml';
+  isTooMuch,
+  readPastedHtml,
+  readPastedMarkdown,
+} from '../paste/readClipboard';
+import {notePaste} from './addresses';
 
 type Report = (message: ControlToApp) => void;
 
-const pasteLines = (view: EditorView, lines: Line[], report: Report) => {
-  if (areTooManyLines(lines)) {
+/** What a clipboard holds; nothing if no page could hold it. */
+const readClipboard = (data: DataTransfer, report: Report) => {
+  const text = data.getData('text/plain') || data.getData('text/uri-list');
+  const html = data.getData('text/html');
+  if (isTooMuch(text, html)) {
     report({type: 'tooLarge'});
-  } else {
-    inOneUndoStep(insertLines(lines))(view.state, view.dispatch);
+    return undefined;
+  }
+  const rich = readPastedHtml(html);
+  if (rich.lines.length > 0) {
+    return {text, rich, areWhole: holdsWholeLines(html)};
+  }
+  if (rich.simplified.includes('images') || (!text && data.files.length > 0)) {
+    report({type: 'simplified', parts: ['images']});
+  }
+  return {text, markdown: readPastedMarkdown(text)};
+};
+
+const tellOf = (read: ReadHtml, before: EditorState, report: Report) => {
+  notePaste(before, read.addresses);
+  if (read.simplified.length > 0) {
+    report({type: 'simplified', parts: read.simplified});
   }
 };
 
+/** The lines of a paste that the caller places itself. */
+export const pastedLines = (
+  data: DataTransfer,
+  state: EditorState,
+  report: Report,
+): Line[] => {
+  const {text, rich, markdown} = readClipboard(data, report) ?? {};
+  const read = rich ?? markdown;
+  if (read) {
+    tellOf(read, state, report);
+  }
+  return read?.lines ?? (text ? textToLines(text, state) : []);
+};
+
+/** Pastes text exactly as it is. */
 export const pasteText = (view: EditorView, text: string, report: Report) => {
-  if (isTooMuchText(text)) {
+  if (isTooMuch(text)) {
     report({type: 'tooLarge'});
   } else if (text) {
-    pasteLines(view, textToLines(text, view.state), report);
+    inOneUndoStep(insertText(text))(view.state, view.dispatch);
   }
 };
 
 const paste = (view: EditorView, data: DataTransfer, report: Report) => {
-  const text = data.getData('text/plain') || data.getData('text/uri-list');
-  const html = data.getData('text/html');
-  if (html && isTooMuchMarkup(html, text)) {
-    return report({type: 'tooLarge'});
-  }
-  const {lines, simplified} = readPastedHtml(html);
-  const {doc} = view.state;
-
-  if (lines.length === 0) {
-    pasteText(view, text, report);
+  const {
+    text = '',
+    rich,
+    markdown,
+    areWhole = false,
+  } = readClipboard(data, report) ?? {};
+  const before = view.state;
+  if (rich) {
+    const lines = areWhole ? rich.lines : withEdgeSpaces(rich, text, before);
+    inOneUndoStep(pasteClip({lines, areWhole}))(before, view.dispatch);
   } else {
-    pasteLines(view, lines, report);
+    pasteText(view, text, report);
   }
-
-  const isRefused = lines.length > 0 && view.state.doc === doc;
-  const isOnlyFiles = !html && !text && data.files.length > 0;
-  const parts = isOnlyFiles ? (['images'] as const) : simplified;
-  if (parts.length > 0 && !isRefused) {
-    report({type: 'simplified', parts: [...parts]});
+  if (view.state.doc === before.doc) {
+    return;
+  }
+  // Markdown goes in as it is and is then converted, so one Undo gives the text.
+  if (markdown) {
+    const lines = withEdgeSpaces(markdown, text, before);
+    inOneUndoStep(convertPasted(lines, before))(view.state, view.dispatch);
+  }
+  const read = rich ?? markdown;
+  if (read) {
+    tellOf(read, before, report);
   }
 };
 
@@ -59,8 +102,11 @@ const copy = (view: EditorView, event: ClipboardEvent) => {
   if (view.state.selection.empty || !event.clipboardData) {
     return false;
   }
-  const lines = copiedLines(view.state);
-  event.clipboardData.setData('text/html', linesToClipboardHtml(lines));
+  const {lines, areWhole} = selectedClip(view.state);
+  event.clipboardData.setData(
+    'text/html',
+    linesToClipboardHtml(lines, areWhole),
+  );
   event.clipboardData.setData('text/plain', linesToText(lines));
   event.preventDefault();
   return true;
@@ -76,7 +122,7 @@ export const clipboardProps = (
     cut: (view, event) =>
       copy(view, event) &&
       view.editable &&
-      inOneUndoStep(deleteSelection)(view.state, view.dispatch),
+      inOneUndoStep(cutClip)(view.state, view.dispatch),
     paste: (view, event) => {
       event.preventDefault();
       if (view.editable && event.clipboardData) {

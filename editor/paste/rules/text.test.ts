@@ -1,5 +1,5 @@
 import {linesToHtml} from '../../../common/pageHtml';
-import {readPastedHtml} from '../readForeignHtml';
+import {readPastedHtml} from '../readClipboard';
 
 const expectStored = (_, html, expected) =>
   expect(linesToHtml(readPastedHtml(html).lines)).toBe(expected);

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import {readStoredHtml} from '../../common/html/readHtml';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
 import {MAX_PAGE_LENGTH} from '../../common/pageLines';
-import {readForeignHtml, readPastedHtml} from './readForeignHtml';
+import {parseInert} from './parseInert';
+import {readPastedHtml} from './readClipboard';
 
 // jsdom parses as browsers do, except that it has no limit on a tree's depth
 // and no named properties on forms.
@@ -52,7 +54,7 @@ test('hidden text is left out of a paste, but kept in a stored page', () => {
     '<p>a<span style="display:none"> b</span></p><p hidden>c</p>' +
     '<p style="visibility:hidden">d<script>e()</script></p>';
   expect(stored(html)).toBe('<p>a</p>');
-  expect(linesToHtml(readForeignHtml(html).lines)).toBe(
+  expect(linesToHtml(readStoredHtml(parseInert(html)).lines)).toBe(
     '<p>a b</p><p>c</p><p>d</p>',
   );
 });
@@ -62,7 +64,7 @@ test('a paste is read up to the limit, and just past it if there is more', () =>
   const over = `${full}<p>b</p><p>c</p>`;
   expect(stored(full)).toHaveLength(MAX_PAGE_LENGTH);
   expect(stored(over).slice(MAX_PAGE_LENGTH)).toBe('<p>b</p>');
-  expect(readForeignHtml(over).lines).toHaveLength(6);
+  expect(readStoredHtml(parseInert(over)).lines).toHaveLength(6);
 });
 
 test('a list deeper than 8 is flattened', () => {

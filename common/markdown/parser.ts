@@ -1,0 +1,186 @@
+// markdown-it, set up so that its HTML suits the paste rules and no word is
+// lost on the way. That HTML is only ever read as data, never shown.
+import markdownIt from 'markdown-it';
+import type {
+  MarkdownIt,
+  RendererRule,
+  StateBlock,
+  StateCore,
+  Token,
+} from 'markdown-it';
+import {FROM_MARKDOWN, namesIn} from '../html/scope';
+
+const MAX_NESTING = 100;
+const TASK_BOX = /^\[([ xX])\]([ \t]+|$)/;
+const BREAK_TAG = /^<br\s*\/?>\s*$/i;
+const EMPTY_PARAGRAPH = `<p ${FROM_MARKDOWN}><br></p>`;
+const NEEDS_NO_END = namesIn('a b br dd dt hr i img li p s td th tr u wbr');
+const SWALLOWS_TEXT = namesIn('iframe script style template textarea title');
+/** A row at least this long may have been wrapped by its writer. */
+const WRAPPED_ROW_LENGTH = 60;
+
+const rowAt = ({src, bMarks, tShift, eMarks}: StateBlock, row: number) =>
+  src.slice(bMarks[row] + tShift[row], eMarks[row]);
+
+/**
+ * In pasted text, a row at the margin ends the list or quote above it, as it
+ * does in a page copied as text. CommonMark would join it to the last item.
+ */
+const endAtMargin = (
+  state: StateBlock,
+  row: number,
+  _: number,
+  isAsked: boolean,
+) =>
+  isAsked &&
+  state.env.isPasted === true &&
+  (state.parentType === 'blockquote' || state.sCount[row] < state.blkIndent) &&
+  (rowAt(state, row - 1).length < WRAPPED_ROW_LENGTH ||
+    !/^\p{Ll}/u.test(rowAt(state, row)));
+
+const readTaskBoxes = ({tokens}: StateCore) =>
+  tokens.forEach((token, at) => {
+    const text = tokens[at + 2];
+    const box =
+      token.type === 'list_item_open' &&
+      tokens[at + 1].type === 'paragraph_open' &&
+      TASK_BOX.exec(text.content);
+    if (box) {
+      token.attrSet('data-checked', String(box[1] !== ' '));
+      text.content = text.content.slice(box[0].length);
+    }
+  });
+
+/** A row with more cells than its table's heading keeps them in its last one. */
+const keepExtraCells = ({tokens, src}: StateCore) => {
+  let rows: string[] | undefined;
+  let rowStart = 0;
+  tokens.forEach(({type}, at) => {
+    rowStart = type === 'tr_open' ? at : rowStart;
+    const [row] = (type === 'tr_close' && tokens[rowStart].map) || [];
+    if (row !== undefined) {
+      rows ??= src.split('\n');
+      const cells = rows[row]
+        .replace(/^[\s>]*\|?/, '')
+        .match(/(\\\||[^|])*\|?/g);
+      // A cell is three tokens: its start, its text and its end.
+      const extra = cells?.slice((at - rowStart - 1) / 3).join('') ?? '';
+      if (/[^\s|]/.test(extra) && tokens[at - 1].type === 'td_close') {
+        tokens[at - 2].content += ` | ${extra.replace(/\|\s*$/, '').trim()}`;
+      }
+    }
+  });
+};
+
+/** In "List<String>" or "the <title> tag", a tag that never ends is a word. */
+const keepLoneTags = (tokens: Token[]) => {
+  let ended: Set<string> | undefined;
+  const findEnded = () =>
+    new Set(
+      tokens
+        .flatMap(token => token.children ?? token)
+        .filter(({type}) => type.startsWith('html_'))
+        .flatMap(({content}) => content.toLowerCase().match(/<\/[\w-]+/g) ?? [])
+        .map(end => end.slice('</'.length)),
+    );
+  for (const {children} of tokens) {
+    const isAmongText = children?.some(({type}) => type === 'text');
+    for (const token of (isAmongText && children) || []) {
+      const tag =
+        token.type === 'html_inline' &&
+        /^<([\w-]+)([^]*)>$/.exec(token.content);
+      const name = tag ? tag[1].toLowerCase() : '';
+      if (
+        tag &&
+        (SWALLOWS_TEXT.has(name) || !/[=/\n]/.test(tag[2])) &&
+        !NEEDS_NO_END.has(name) &&
+        !(ended ??= findEnded()).has(name)
+      ) {
+        token.type = 'text';
+      }
+    }
+  }
+};
+
+const isPicture = ({type, content}: Token) =>
+  type === 'image' || (type === 'html_inline' && /^<img/i.test(content));
+
+/** Takes out the spaces and line ends that only stood between pictures. */
+const closeUpPictures = (parts: Token[]) => {
+  let isRowEmpty = true;
+  for (const part of parts) {
+    if (part.type.endsWith('break')) {
+      part.hidden = isRowEmpty;
+      isRowEmpty = true;
+    } else if (part.type === 'text' || part.type === 'code_inline') {
+      part.content = isRowEmpty ? part.content.trimStart() : part.content;
+      isRowEmpty &&= !part.content;
+    }
+  }
+};
+
+const tidyInlines = ({tokens}: StateCore) => {
+  keepLoneTags(tokens);
+  for (const {children} of tokens) {
+    if (children?.some(isPicture)) {
+      closeUpPictures(children);
+    }
+  }
+};
+
+const openLine: RendererRule = (tokens, at) =>
+  `<${tokens[at].tag} ${FROM_MARKDOWN}>${tokens[at + 1].content ? '' : '<br>'}`;
+
+const lineBreak: RendererRule = (tokens, at) => {
+  const before = tokens[at - 1];
+  const isSaidTwice =
+    before?.type === 'html_inline' && BREAK_TAG.test(before.content);
+  return tokens[at].hidden || isSaidTwice ? '' : '<br>';
+};
+
+const RENDERING: Record<string, RendererRule> = {
+  paragraph_open: openLine,
+  paragraph_close: () => '</p>',
+  heading_open: openLine,
+  softbreak: lineBreak,
+  hardbreak: lineBreak,
+  list_item_open: (tokens, at, _options, _env, renderer) => {
+    const isEmpty = /^list_item_close$|_list_open$/.test(tokens[at + 1].type);
+    const start = `<li ${FROM_MARKDOWN}${renderer.renderAttrs(tokens[at])}>`;
+    return isEmpty ? start + EMPTY_PARAGRAPH : start;
+  },
+  html_block: (tokens, at) =>
+    BREAK_TAG.test(tokens[at].content) ? EMPTY_PARAGRAPH : tokens[at].content,
+};
+
+const createParser = () => {
+  const made = markdownIt({html: true, maxNesting: MAX_NESTING});
+  // The paste rules decide which addresses are kept, and keep them as written.
+  made.validateLink = () => true;
+  made.normalizeLink = made.normalizeLinkText = address => address;
+
+  const {block, core, renderer} = made;
+  const [paragraph] = block.ruler.getRules('').slice(-1);
+  // markdown-it drops what nests too deep, and a one-word footnote.
+  block.ruler.before(
+    'table',
+    'keep_as_text',
+    (state, row, end) =>
+      (state.level >= MAX_NESTING - 2 ||
+        state.src.startsWith('[^', state.bMarks[row] + state.tShift[row])) &&
+      paragraph(state, row, end, false),
+  );
+  block.ruler.before('paragraph', 'end_at_margin', endAtMargin, {
+    alt: ['paragraph', 'blockquote'],
+  });
+  core.ruler.after('block', 'task_boxes', readTaskBoxes);
+  core.ruler.after('block', 'extra_cells', keepExtraCells);
+  core.ruler.push('tidy_inlines', tidyInlines);
+  Object.assign(renderer.rules, RENDERING);
+  return made;
+};
+
+let parser: MarkdownIt | undefined;
+
+/** Made on first use, so that a launch does not wait for it. */
+export const getParser = (): MarkdownIt => (parser ??= createParser());
