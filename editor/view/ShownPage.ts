@@ -139,8 +139,10 @@ export class ShownPage {
 
   /** With `height`, only a caret that a window of that height showed is followed. */
   keepCaretInView(height?: number) {
-    const {view} = this;
-    if (view.hasFocus() && (!height || isCaretInView(view, height))) {
+    const {view, title} = this;
+    if (title.hasFocus() && window.scrollY === 0) {
+      title.reveal();
+    } else if (view.hasFocus() && (!height || isCaretInView(view, height))) {
       view.dispatch(view.state.tr.scrollIntoView());
     }
   }
@@ -192,6 +194,8 @@ export class ShownPage {
     const {view, title, part} = this;
     if (part === 'title' && view.hasFocus()) {
       title.focus(!isTitleChanged);
+    } else if (part === 'title' && isTitleChanged) {
+      title.reveal();
     } else if (part === 'text' && view.editable && title.hasFocus()) {
       this.focus();
     }

@@ -18,6 +18,7 @@ import {currentMatch, findPlugin, isInTitle} from '../model/findMatches';
 import {setCaretInTitle, titleOf, titleState} from '../model/title';
 import {matchClass} from './decorations';
 import {HISTORY_KEYS} from './keyboard';
+import {CARET_MARGIN} from './scrolling';
 
 /** A pause this long starts a new undo step, as it does in the text. */
 const UNDO_PAUSE_MS = 500;
@@ -113,8 +114,11 @@ export class TitleField {
     this.field.blur();
   }
 
-  reveal() {
-    window.scrollTo(0, 0);
+  /** Shows the page's top, or with large text as much of it as leaves `offset` in view. */
+  reveal(offset = this.field.selectionEnd) {
+    const share = offset / Math.max(this.field.value.length, 1);
+    const depth = share * this.dom.offsetHeight + 2 * CARET_MARGIN;
+    window.scrollTo(0, Math.max(depth - window.innerHeight, 0));
   }
 
   endComposition() {
@@ -205,7 +209,7 @@ export class TitleField {
       return;
     }
     const isLeaving =
-      (event.key === 'ArrowDown' || event.key === 'ArrowRight') &&
+      event.key === 'ArrowDown' &&
       !event.shiftKey &&
       field.selectionStart === field.value.length;
     if (isLeaving) {

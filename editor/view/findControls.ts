@@ -11,6 +11,7 @@ import {
   matchToSelect,
 } from '../model/findMatches';
 import {replaceMatches} from '../model/replaceMatches';
+import {titleOf} from '../model/title';
 import {centreCaret} from './scrolling';
 import type {ShownPage} from './ShownPage';
 
@@ -22,7 +23,7 @@ export const showMatch = (page: ShownPage, tr: Transaction) => {
   if (match) {
     page.dropStaleSelection();
     if (isInTitle(match)) {
-      title.reveal();
+      title.reveal(titleOf(view.state).length + match.to);
     } else {
       centreCaret(view);
     }

@@ -93,7 +93,6 @@ const runKey = keydownHandler({
   'Mod-\\': COMMANDS.clear.run,
   'Alt-ArrowUp': moveKey('moveUp'),
   'Alt-ArrowDown': moveKey('moveDown'),
-  ArrowLeft: goToTitle,
   ArrowUp: goToTitle,
   ...HISTORY_KEYS,
 });
