@@ -11,18 +11,22 @@ import {deleteNotebookWithUndo} from '../../store/pageMoves';
 import {notebookNameSchema} from '../../types/notebooks';
 import type {Notebook} from '../../types/notebooks';
 import ColorPicker from '../ColorPicker';
+import type {MenuAction} from '../MenuModal';
 import RecordMenu from '../RecordMenu';
 import type {MenuSteps} from '../RecordMenu';
 import SheetModal from '../SheetModal';
 
 interface NotebookMenuProps extends MenuSteps {
   notebook: Notebook;
+  /** Import files and Share notebook, whose work outlasts the menu. */
+  fileActions?: readonly (MenuAction | false)[];
   onDeleted?(): void;
 }
 
 const NotebookMenu = ({
   notebook,
   step,
+  fileActions = [],
   onStep,
   onDeleted,
 }: NotebookMenuProps) => {
@@ -66,6 +70,7 @@ const NotebookMenu = ({
           isChosen: addsAtTop,
           onPress: () => setAddsAtTop({id, addsAtTop: !addsAtTop}),
         },
+        ...fileActions,
         {
           label: 'Deleted pages',
           icon: 'delete-restore',

@@ -7,6 +7,7 @@ import NotebookMenu from '../../components/notebooks/NotebookMenu';
 import PageList from '../../components/notebooks/PageList';
 import ReadState from '../../components/ReadState';
 import type {MenuStep} from '../../components/RecordMenu';
+import {useNotebookFiles} from '../../components/sharing/useNotebookFiles';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import type {ScreenProps} from '../../navigation/routes';
@@ -19,6 +20,7 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
   const {data: notebook} = useNotebookQuery(notebookId);
   const query = usePagesQuery(notebookId);
   const [addPage] = useAddPageMutation();
+  const files = useNotebookFiles(notebookId);
   const [step, setStep] = useState<MenuStep>();
 
   const handleAdd = useSingleFlight(async () => {
@@ -77,10 +79,12 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
         <NotebookMenu
           notebook={notebook}
           step={step}
+          fileActions={files.actions}
           onStep={setStep}
           onDeleted={navigation.goBack}
         />
       )}
+      {files.dialogs}
     </View>
   );
 };
