@@ -27,6 +27,18 @@ export const titleFlows = {
     expect(await editor.focused()).toBe('Page title');
   },
 
+  async 'Markdown pasted into the title keeps its formats, and Undo gives its text'(
+    editor,
+  ) {
+    await editor.editTitle();
+    await editor.paste({'text/plain': '# Plan\n- **a**\n- b'});
+    await editor.expectTitle('Plan');
+    await editor.expectStored(ul(li('<strong>a</strong>'), li('b')));
+    await editor.command('undo');
+    await editor.expectTitle('# Plan');
+    await editor.expectStored(p('- **a**') + p('- b'));
+  },
+
   async 'typing past the limit goes on in the text, from a whole word'(editor) {
     const rest = 'besides, all of it typed.';
     await editor.editTitle(NEARLY_FULL.slice(0, -4), p('old'));

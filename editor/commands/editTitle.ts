@@ -6,6 +6,7 @@
 import {Fragment} from 'prosemirror-model';
 import type {Command, EditorState, Transaction} from 'prosemirror-state';
 import {TextSelection} from 'prosemirror-state';
+import type {Step} from 'prosemirror-transform';
 import {runsToHtml} from '../../common/inlineHtml';
 import {MAX_TITLE_LENGTH} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
@@ -159,6 +160,21 @@ export const pasteInTitle = (
       {line: others.length, offset: others.length > 0 ? size : from + size},
     ),
   );
+};
+
+/** The steps that take a transaction back. */
+export const stepsBack = (tr: Transaction): Step[] =>
+  tr.steps.map((step, index) => step.invert(tr.docs[index])).reverse();
+
+/** Swaps the change that led to `state` for another from the same start, as a new undo step. */
+export const inPlaceOf = (
+  made: Transaction,
+  wanted: Transaction,
+  {tr}: EditorState,
+): Transaction => {
+  [...stepsBack(made), ...wanted.steps].forEach(step => tr.step(step));
+  tr.setSelection(TextSelection.create(tr.doc, wanted.selection.head));
+  return asOwnUndoStep(wanted.scrolledIntoView ? tr.scrollIntoView() : tr);
 };
 
 const isAtTextStart = ({doc, selection}: EditorState) =>

@@ -1,6 +1,7 @@
 import {redoDepth, undoDepth} from 'prosemirror-history';
 import type {EditorState} from 'prosemirror-state';
 import {linesToHtml} from '../../common/pageHtml';
+import {MAX_PAGE_LENGTH} from '../../common/pageLines';
 import {docToLines} from './docLines';
 import {titleOf} from './title';
 
@@ -14,9 +15,14 @@ export const createRecentStates = () => {
       if (undoDepth(state) + redoDepth(state) > 0) {
         states.set(pageId, state);
       }
-      for (const oldest of [...states.keys()].slice(0, -KEPT_PAGES)) {
-        states.delete(oldest);
-      }
+      // The web view lives as long as the app, so long pages must not pile up.
+      let size = 0;
+      [...states].reverse().forEach(([id, {doc}], age) => {
+        size += doc.content.size;
+        if (age >= KEPT_PAGES || (age > 0 && size > MAX_PAGE_LENGTH)) {
+          states.delete(id);
+        }
+      });
     },
     /** Nothing, if the page has changed since by another route. */
     take: (

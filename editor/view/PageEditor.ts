@@ -18,6 +18,7 @@ import {createPageState} from '../model/pageState';
 import {positionOf} from '../model/places';
 import {createRecentStates} from '../model/recentStates';
 import type {PageSync, PageToOpen, Surface} from '../sync/pageSync';
+import {removeAddresses} from './addresses';
 import {applyAppearance} from './appearance';
 import {NO_PAGE_STATES, onlyChangedStates} from './controlStates';
 import {closeFind, replace, showMatch} from './findControls';
@@ -119,6 +120,9 @@ export class PageEditor implements Surface {
         return page.runCommand(message.name);
       case 'pasteText':
         return page.pasteText(message.text);
+      case 'removeAddresses':
+        page.settle();
+        return view.editable && removeAddresses(view.state, view.dispatch);
       case 'find':
         return showMatch(
           page,
@@ -152,7 +156,6 @@ export class PageEditor implements Surface {
       this.recentStates.keep(pageId, page.view.state);
       page.destroy();
       forgetLineHtml();
-      this.report({type: 'link', address: null});
     }
   }
 

@@ -15,9 +15,9 @@ import {textToLines} from '../commands/insert';
 import {spliceBetween} from '../model/docLines';
 import {placeAt, positionOf} from '../model/places';
 import {titleOf, titleState} from '../model/title';
-import {isTooMuchText} from '../paste/pasteSize';
+import {isTooMuch} from '../paste/readClipboard';
 import type {PageSync} from '../sync/pageSync';
-import {pasteText} from './clipboard';
+import {pastedLines, pasteText} from './clipboard';
 import {appliesAtCaret, foundState, toolbarState} from './controlStates';
 import {runInView} from './keyboard';
 import {createPageView, endComposition} from './pageView';
@@ -52,9 +52,7 @@ export class ShownPage {
     const {isEditable, report} = owner;
     const onUpdate = (before: EditorState) => this.handleUpdate(before);
     this.view = createPageView(state, {isEditable, report, onUpdate});
-    this.title = new TitleField(this.view, data =>
-      this.linesOfText(data.getData('text/plain')),
-    );
+    this.title = new TitleField(this.view, data => this.pasteInTitle(data));
   }
 
   get part(): PagePart {
@@ -164,8 +162,17 @@ export class ShownPage {
     this.view.destroy();
   }
 
+  private pasteInTitle(data: DataTransfer) {
+    const {state} = this.view;
+    const lines = pastedLines(data, state, this.owner.report);
+    const isFromText = lines.length > 0 && !data.getData('text/html');
+    const text = isFromText ? data.getData('text/plain') : '';
+    const unconverted = text ? textToLines(text, state) : lines;
+    this.title.paste(lines, unconverted);
+  }
+
   private linesOfText(text: string) {
-    if (isTooMuchText(text)) {
+    if (isTooMuch(text)) {
       this.owner.report({type: 'tooLarge'});
       return [];
     }

@@ -10,13 +10,19 @@ import type {EditorState, Transaction} from 'prosemirror-state';
 import type {Step} from 'prosemirror-transform';
 import type {EditorView} from 'prosemirror-view';
 import type {TextRange} from '../../common/foldText';
+import {linesToHtml} from '../../common/pageHtml';
 import type {Line} from '../../common/pageLines';
 import {sharedEnds} from '../../common/sharedEnds';
 import {COMMANDS} from '../commands/commandTable';
-import {editTitle, pasteInTitle} from '../commands/editTitle';
-import {currentMatch, findPlugin, isInTitle} from '../model/findMatches';
+import {
+  editTitle,
+  inPlaceOf,
+  pasteInTitle,
+  stepsBack,
+} from '../commands/editTitle';
+import {findPlugin} from '../model/findMatches';
 import {setCaretInTitle, titleOf, titleState} from '../model/title';
-import {matchClass} from './decorations';
+import {markedTitle} from './decorations';
 import {HISTORY_KEYS} from './keyboard';
 import {CARET_MARGIN} from './scrolling';
 
@@ -24,25 +30,6 @@ import {CARET_MARGIN} from './scrolling';
 const UNDO_PAUSE_MS = 500;
 
 const runHistoryKey = keydownHandler(HISTORY_KEYS);
-
-/** The title's text, with its matches marked. */
-const markedTitle = (state: EditorState): (string | HTMLElement)[] => {
-  const title = titleOf(state);
-  const parts: (string | HTMLElement)[] = [];
-  let done = 0;
-  for (const match of findPlugin.getState(state)?.matches ?? []) {
-    if (!isInTitle(match)) {
-      break;
-    }
-    const mark = document.createElement('span');
-    const [from, to] = [match.from, match.to].map(at => at + title.length);
-    mark.className = matchClass(match === currentMatch(state));
-    mark.textContent = title.slice(from, to);
-    parts.push(title.slice(done, from), mark);
-    done = to;
-  }
-  return [...parts, title.slice(done)];
-};
 
 export class TitleField {
   private readonly dom = document.createElement('div');
@@ -59,7 +46,7 @@ export class TitleField {
 
   constructor(
     private readonly view: EditorView,
-    readPaste: (data: DataTransfer) => Line[],
+    onPaste: (data: DataTransfer) => void,
   ) {
     const {dom, copy, field} = this;
     dom.className = 'title';
@@ -82,7 +69,7 @@ export class TitleField {
       event.preventDefault();
       if (view.editable && event.clipboardData) {
         this.endComposition();
-        this.paste(readPaste(event.clipboardData));
+        onPaste(event.clipboardData);
       }
     });
 
@@ -128,16 +115,36 @@ export class TitleField {
     }
   }
 
-  paste(lines: readonly Line[]) {
-    const {state, dispatch} = this.view;
+  /** Markdown goes in `unconverted` first, so that one Undo gives that text. */
+  paste(lines: readonly Line[], unconverted = lines) {
+    const {view} = this;
+    const {state} = view;
     const {value, selectionStart, selectionEnd} = this.field;
-    if (lines.length > 0) {
-      dispatch(pasteInTitle(state, lines, selectionStart, selectionEnd));
-      const kept = this.field.value;
-      const tail = value.slice(selectionEnd);
-      if (kept.endsWith(tail)) {
-        this.setCaret(kept.length - tail.length);
-      }
+    if (lines.length === 0) {
+      return;
+    }
+    const first = pasteInTitle(
+      state,
+      unconverted,
+      selectionStart,
+      selectionEnd,
+    );
+    view.dispatch(first);
+    if (
+      view.state !== state &&
+      linesToHtml(lines) !== linesToHtml(unconverted)
+    ) {
+      const converted = pasteInTitle(
+        state,
+        lines,
+        selectionStart,
+        selectionEnd,
+      );
+      view.dispatch(inPlaceOf(first, converted, view.state));
+    }
+    const tail = value.slice(selectionEnd);
+    if (this.hasFocus() && this.field.value.endsWith(tail)) {
+      this.setCaret(this.field.value.length - tail.length);
     }
   }
 
@@ -257,9 +264,7 @@ export class TitleField {
       this.dispatchTyping(tr);
     }
     if (this.isComposing && view.state.doc === tr.doc && tr.doc !== tr.before) {
-      this.composedOverflow = tr.steps
-        .map((step, index) => step.invert(tr.docs[index]))
-        .reverse();
+      this.composedOverflow = stepsBack(tr);
     } else if (!this.isComposing && field.value !== value) {
       this.setCaret(selectionEnd);
     }

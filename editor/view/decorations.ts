@@ -1,9 +1,10 @@
 import type {EditorState} from 'prosemirror-state';
 import {Decoration, DecorationSet} from 'prosemirror-view';
 import {continuedLists} from '../model/continuedLists';
-import {findPlugin, isInTitle} from '../model/findMatches';
+import {currentMatch, findPlugin, isInTitle} from '../model/findMatches';
 import {sectionIndexAt} from '../model/places';
 import {schema} from '../model/schema';
+import {titleOf} from '../model/title';
 
 /** From about 15,000 words, the browser may skip sections that are off screen. */
 const LONG_PAGE_SIZE = 90_000;
@@ -35,7 +36,7 @@ const liveSections = ({doc, selection}: EditorState): Decoration[] => {
   return decorations;
 };
 
-export const matchClass = (isCurrent: boolean) =>
+const matchClass = (isCurrent: boolean) =>
   isCurrent ? 'match is-current' : 'match';
 
 const matchMarks = (state: EditorState): Decoration[] => {
@@ -48,6 +49,25 @@ const matchMarks = (state: EditorState): Decoration[] => {
         class: matchClass(match === matches[current]),
       }),
     );
+};
+
+/** The title's text, with its matches marked. */
+export const markedTitle = (state: EditorState): (string | HTMLElement)[] => {
+  const title = titleOf(state);
+  const parts: (string | HTMLElement)[] = [];
+  let done = 0;
+  for (const match of findPlugin.getState(state)?.matches ?? []) {
+    if (!isInTitle(match)) {
+      break;
+    }
+    const mark = document.createElement('span');
+    const [from, to] = [match.from, match.to].map(at => at + title.length);
+    mark.className = matchClass(match === currentMatch(state));
+    mark.textContent = title.slice(from, to);
+    parts.push(title.slice(done, from), mark);
+    done = to;
+  }
+  return [...parts, title.slice(done)];
 };
 
 const listNumbers = ({doc}: EditorState): Decoration[] =>

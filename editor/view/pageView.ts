@@ -2,6 +2,7 @@ import {Plugin} from 'prosemirror-state';
 import type {EditorState} from 'prosemirror-state';
 import {EditorView} from 'prosemirror-view';
 import type {ControlToApp} from '../../common/controlMessages';
+import {addressPlugin} from './addresses';
 import {blockViews} from './blockViews';
 import {clipboardProps} from './clipboard';
 import {createComposedLines} from './composedLines';
@@ -62,6 +63,7 @@ export const createPageView = (
       new Plugin({props: keyboardProps()}),
       new Plugin({props: composedLines.props}),
       new Plugin({props: draggingProps}),
+      addressPlugin(owner.report),
       new Plugin({
         props: clipboardProps(owner.report, () => endComposition(view)),
       }),
