@@ -23,7 +23,7 @@ export class Editor {
   }
 
   get title() {
-    return this.app.page.getByRole('textbox', {name: 'Page title'});
+    return this.frame.getByRole('textbox', {name: 'Page title'});
   }
 
   get status() {
@@ -115,14 +115,24 @@ export class Editor {
 
   /** Puts the caret at the end of the page. */
   async focusEnd() {
-    await this.title.press('Enter');
-    await expect(this.text).toBeFocused();
+    await this.text.focus();
+    await expect(this.app.page.getByRole('toolbar')).toBeVisible();
     await this.app.page.keyboard.press('ControlOrMeta+End');
+  }
+
+  /** Taps a toolbar button, opening More formats first if it is not in the row. */
+  async format(name: string) {
+    const more = this.app.button('More formats');
+    await expect(more).toBeVisible();
+    if (!(await this.app.button(name).isVisible())) {
+      await more.tap();
+    }
+    await this.app.button(name).tap();
   }
 
   async leave() {
     await this.app.button('Back').click();
-    await expect(this.title).toBeHidden();
+    await expect(this.app.button('Page menu')).toBeHidden();
   }
 
   async chooseFromMenu(label: string) {

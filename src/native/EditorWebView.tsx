@@ -6,7 +6,7 @@ import {EDITOR_PAGE} from './editorPage.generated';
 export interface EditorWebViewHandle {
   /** Hands JSON text to the page. */
   post(json: string): void;
-  /** Makes the view the one that the keyboard types into. */
+  /** Makes the view the one that the keyboard types into. On Android, our patch also raises it. */
   takeFocus(): void;
 }
 
@@ -75,6 +75,8 @@ const EditorWebView = ({
       fraudulentWebsiteWarningEnabled={false}
       allowsLinkPreview={false}
       indicatorStyle={isDark ? 'white' : 'black'}
+      // It would put back the status bar of the theme that the app started in.
+      autoManageStatusBarEnabled={false}
       automaticallyAdjustContentInsets={false}
       // The screen makes room for the keyboard; iOS would inset the page again.
       removeIosKeyboardObserver

@@ -36,6 +36,16 @@ export type StackRoutes = {
   PageVersion: {pageId: string; versionId: number};
 };
 
+const EDITOR_ROUTES: readonly string[] = [
+  'PageEditor',
+  'PageVersion',
+  'DeletedPage',
+] satisfies (keyof StackRoutes)[];
+
+/** Whether the route's screen shows a page in the web view. */
+export const isEditorRoute = ({name}: {name: string}) =>
+  EDITOR_ROUTES.includes(name);
+
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
 

@@ -1,64 +1,54 @@
-import {useEffect, useLayoutEffect, useRef} from 'react';
+import {memo, useEffect, useLayoutEffect, useRef} from 'react';
+import {View} from 'react-native';
 import {readToApp} from '../../../common/protocol';
+import {useEditor, useEditorState} from '../../hooks/editor/useEditor';
 import {useEditorAppearance} from '../../hooks/editor/useEditorAppearance';
-import type {EditorRemote} from '../../hooks/editor/useEditorRemote';
-import {useStoreDispatch, useStoreSelector} from '../../hooks/useStore';
 import EditorWebView from '../../native/EditorWebView';
-import type {
-  EditorSession,
-  ViewHandle,
-} from '../../services/editor/EditorSession';
-import {showEditorReport} from '../../store/editorReports';
-import {textFocusChanged} from '../../store/editorSlice';
+import type {ViewHandle} from '../../services/editor/EditorSession';
+import SlowLoadNote from './SlowLoadNote';
 
-interface EditorCanvasProps {
-  session: EditorSession;
-  remote: EditorRemote;
-}
-
-/** One life of the web view. Give it the session's `viewKey` as its key. */
-const EditorCanvas = ({session, remote}: EditorCanvasProps) => {
-  const dispatch = useStoreDispatch();
+/** One life of the web view, which ends when the system kills its process. */
+const ConnectedView = memo(() => {
+  const editor = useEditor();
   const appearance = useEditorAppearance();
-  const isTextFocused = useStoreSelector(({editor}) => editor.isTextFocused);
   const attachment = useRef<ViewHandle>(null);
 
   useLayoutEffect(() => {
-    const attached = session.attachView(remote.send);
+    const forgetReports = editor.followReports();
+    const attached = editor.attachView(message =>
+      editor.view.current?.post(JSON.stringify(message)),
+    );
     attachment.current = attached;
     return () => {
       attached.detach();
-      dispatch(textFocusChanged(false));
+      forgetReports();
     };
-  }, [dispatch, remote, session]);
+  }, [editor]);
 
-  useEffect(
-    () => remote.send({type: 'appearance', appearance}),
-    [appearance, remote],
-  );
+  useEffect(() => {
+    const sendAppearance = () => editor.send({type: 'appearance', appearance});
+    sendAppearance();
+    return editor.on('ready', sendAppearance);
+  }, [appearance, editor]);
 
   const handleMessage = (json: string) => {
     const message = readToApp(json);
-    if (!message) {
-      return;
+    if (message) {
+      attachment.current?.receive(message);
     }
-    if (message.type === 'ready') {
-      remote.send({type: 'appearance', appearance});
-    }
-    attachment.current?.receive(message);
-    dispatch(showEditorReport(message));
   };
 
   const handleKilled = () => {
+    const {focusChanged} = editor.getState();
     attachment.current?.died();
-    if (isTextFocused) {
-      remote.focusText();
+    if (focusChanged?.isFocused) {
+      editor.focus(focusChanged.part);
     }
   };
 
   return (
     <EditorWebView
-      ref={remote.view}
+      ref={editor.view}
       backgroundColor={appearance.colors.surface}
       isDark={appearance.isDark}
       onMessage={handleMessage}
@@ -66,6 +56,32 @@ const EditorCanvas = ({session, remote}: EditorCanvasProps) => {
       onLoadError={() => attachment.current?.failed()}
     />
   );
+});
+
+/** The web view's place on the screen. With no page to show, it waits unseen. */
+const EditorCanvas = () => {
+  const viewKey = useEditorState(state => state.viewKey);
+  const phase = useEditorState(state => state.phase);
+  const isCovered = useEditorState(state => state.isCovered);
+  const footHeight = useEditorState(state => state.footHeight);
+  const hasPage = phase === 'loading' || phase === 'ready';
+
+  return (
+    // Flattening either view would move the web view to another parent.
+    <View
+      collapsable={false}
+      aria-hidden={!hasPage}
+      pointerEvents={hasPage ? 'auto' : 'none'}
+      className={hasPage ? 'flex-1' : 'absolute inset-0 opacity-0'}
+      style={{marginBottom: footHeight}}>
+      <View
+        collapsable={false}
+        className={`flex-1 ${isCovered ? 'opacity-0' : ''}`}>
+        <ConnectedView key={viewKey} />
+      </View>
+      {phase === 'loading' && <SlowLoadNote />}
+    </View>
+  );
 };
 
-export default EditorCanvas;
+export default memo(EditorCanvas);

@@ -1,76 +1,85 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {htmlToText} from '../../../common/inlineHtml';
 import {normaliseLines} from '../../../common/pageLines';
 import {linesToText} from '../../../common/pageText';
-import type {EditorRemote} from '../../hooks/editor/useEditorRemote';
-import {useSessionField} from '../../hooks/editor/useEditorSession';
+import {
+  useEditor,
+  useEditorMessage,
+  useEditorState,
+} from '../../hooks/editor/useEditor';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useStoreDispatch} from '../../hooks/useStore';
 import {readClipboardText, writeClipboardText} from '../../native/clipboard';
-import type {EditorSession} from '../../services/editor/EditorSession';
 import {showToast} from '../../store/toastsSlice';
-import {countWords} from '../../utils/countWords';
+import {countOf} from '../../utils/countOf';
+import {reportError} from '../../utils/reportError';
 import IconButton from '../IconButton';
 import MenuModal from '../MenuModal';
+import {usePageActions} from '../notebooks/usePageActions';
+import SharePageMenu from '../sharing/SharePageMenu';
+import OutlineSheet from './OutlineSheet';
 import VersionsMenu from './VersionsMenu';
 
-const describeLength = (session: EditorSession) => {
-  const words = session
-    .readLines()
-    .reduce((sum, line) => sum + countWords(htmlToText(line.html)), 0);
-  return words === 1 ? '1 word' : `${words.toLocaleString('en-US')} words`;
-};
-
-const readPageAsText = (session: EditorSession) =>
-  [
-    session.getSnapshot().title.trim(),
-    linesToText(normaliseLines(session.readLines())),
-  ]
-    .filter(Boolean)
-    .join('\n\n');
+type Sheet = 'actions' | 'outline' | 'versions' | 'share';
 
 interface EditorMenuProps {
-  session: EditorSession;
-  remote: EditorRemote;
+  pageId: string;
   onFind(): void;
+  onOpenNew(pageId: string): void;
 }
 
-/** The page's one menu, and the button that opens it. */
-const EditorMenu = ({session, remote, onFind}: EditorMenuProps) => {
+/** The page's one menu, the button that opens it and the sheets that it leads to. */
+const EditorMenu = ({pageId, onFind, onOpenNew}: EditorMenuProps) => {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
+  const editor = useEditor();
   const isReadOnly = useIsReadOnly();
-  const isReady = useSessionField(session, 'phase') === 'ready';
-  const pageId = useSessionField(session, 'pageId');
-  const [shown, setShown] = useState<'actions' | 'versions'>();
-  const handleClose = () => setShown(undefined);
+  const isReady = useEditorState(({phase}) => phase === 'ready');
+  const [sheet, setSheet] = useState<Sheet>();
+  const [wordCount, setWordCount] = useState<number>();
+  const pageActions = usePageActions({
+    pageId,
+    onOpenNew,
+    onDeleted: navigation.goBack,
+  });
+  const handleClose = () => setSheet(undefined);
   const tell = (message: string) => dispatch(showToast({message}));
 
+  useEditorMessage('wordCount', ({count}) => setWordCount(count));
+
   const handleOpen = async () => {
-    remote.send({type: 'blur'});
-    // The count, a copy and the versions then include the last key pressed.
-    await session.leave();
-    setShown('actions');
+    editor.blur();
+    editor.send({type: 'askWordCount'});
+    // A copy, a shared file and the versions then include the last key pressed.
+    await editor.flush();
+    setSheet('actions');
   };
 
-  const handleCopy = () =>
-    writeClipboardText(readPageAsText(session)).then(
-      () => tell('Page copied.'),
-      () => tell("Couldn't copy. Allow the clipboard and try again."),
-    );
+  const handleCopy = async () => {
+    const text = linesToText(normaliseLines(editor.readLines()));
+    try {
+      await writeClipboardText(
+        [editor.readTitle(), text].filter(Boolean).join('\n\n'),
+      );
+      tell('Page copied.');
+    } catch (error) {
+      reportError('Copying a page', error);
+      tell("Couldn't copy. Allow the clipboard and try again.");
+    }
+  };
 
   const handlePaste = async () => {
-    const text = await readClipboardText().catch(() => null);
-    if (text) {
-      remote.focusText();
-      remote.send({type: 'pasteText', text});
-    } else {
-      tell(
-        text === null
-          ? "Couldn't paste. Allow the clipboard and try again."
-          : 'There is no text on the clipboard.',
-      );
+    try {
+      const text = await readClipboardText();
+      if (text) {
+        editor.focus();
+        editor.send({type: 'pasteText', text});
+      } else {
+        tell('There is no text on the clipboard.');
+      }
+    } catch (error) {
+      reportError('Reading the clipboard', error);
+      tell("Couldn't paste. Allow the clipboard and try again.");
     }
   };
 
@@ -82,31 +91,47 @@ const EditorMenu = ({session, remote, onFind}: EditorMenuProps) => {
         disabled={!isReady}
         onPress={handleOpen}
       />
-      {shown === 'actions' && (
+      {sheet === 'actions' && (
         <MenuModal
-          title={describeLength(session)}
+          title={wordCount === undefined ? 'Page' : countOf(wordCount, 'word')}
           onClose={handleClose}
           actions={[
-            {label: 'Find in page', icon: 'magnify', onPress: onFind},
-            {
-              label: 'Copy page as text',
-              icon: 'content-copy',
-              onPress: handleCopy,
-            },
-            !isReadOnly && {
-              label: 'Paste as plain text',
-              icon: 'content-paste',
-              onPress: handlePaste,
-            },
-            {
-              label: 'Earlier versions',
-              icon: 'history',
-              onPress: () => setShown('versions'),
-            },
+            [
+              {label: 'Find in page', icon: 'magnify', onPress: onFind},
+              {
+                label: 'Outline',
+                icon: 'table-of-contents',
+                onPress: () => setSheet('outline'),
+              },
+              {
+                label: 'Earlier versions',
+                icon: 'history',
+                onPress: () => setSheet('versions'),
+              },
+            ],
+            [
+              {
+                label: 'Share page',
+                icon: 'share-variant-outline',
+                onPress: () => setSheet('share'),
+              },
+              {
+                label: 'Copy page as text',
+                icon: 'content-copy',
+                onPress: handleCopy,
+              },
+              !isReadOnly && {
+                label: 'Paste as plain text',
+                icon: 'content-paste',
+                onPress: handlePaste,
+              },
+            ],
+            pageActions.actions,
           ]}
         />
       )}
-      {shown === 'versions' && pageId && (
+      {sheet === 'outline' && <OutlineSheet onClose={handleClose} />}
+      {sheet === 'versions' && (
         <VersionsMenu
           pageId={pageId}
           onChoose={versionId =>
@@ -115,6 +140,14 @@ const EditorMenu = ({session, remote, onFind}: EditorMenuProps) => {
           onClose={handleClose}
         />
       )}
+      {sheet === 'share' && (
+        <SharePageMenu
+          title={editor.readTitle()}
+          lines={editor.readLines()}
+          onClose={handleClose}
+        />
+      )}
+      {pageActions.dialog}
     </>
   );
 };

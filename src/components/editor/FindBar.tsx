@@ -1,15 +1,14 @@
 import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {TextInput} from 'react-native';
-import type {EditorRemote} from '../../hooks/editor/useEditorRemote';
-import {useSessionField} from '../../hooks/editor/useEditorSession';
-import {useFieldFocus} from '../../hooks/editor/useFieldFocus';
-import {useStoreSelector} from '../../hooks/useStore';
+import {useEditor, useEditorState} from '../../hooks/editor/useEditor';
+import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {KEEPS_FOCUS} from '../../native/browserProps';
-import type {EditorSession} from '../../services/editor/EditorSession';
 import IconButton from '../IconButton';
 import TextField from '../TextField';
 import Typography from '../Typography';
+import ReplaceRow, {LITERAL_FIELD} from './ReplaceRow';
+import ToolbarButton from './ToolbarButton';
 
 /** A search result brings its query. With none, the field takes the keyboard. */
 export interface FindRequest {
@@ -17,19 +16,23 @@ export interface FindRequest {
 }
 
 interface FindBarProps {
-  session: EditorSession;
-  remote: EditorRemote;
   request: FindRequest;
   onClose(): void;
 }
 
-const FindBar = ({session, remote, request, onClose}: FindBarProps) => {
-  const [query, setQuery] = useState(request.query ?? '');
-  const isReady = useSessionField(session, 'phase') === 'ready';
-  const shownPageId = useSessionField(session, 'pageId');
-  const found = useStoreSelector(({editor}) => editor.found);
-  const focusProps = useFieldFocus();
+const FindBar = ({request, onClose}: FindBarProps) => {
+  const editor = useEditor();
+  const isReadOnly = useIsReadOnly();
+  const [query, setQuery] = useState(request.query ?? editor.lastQuery);
+  const [isReplacing, setIsReplacing] = useState(false);
+  const isReady = useEditorState(({phase}) => phase === 'ready');
+  const shownPageId = useEditorState(({pageId}) => pageId);
+  const report = useEditorState(state => state.found);
   const field = useRef<TextInput>(null);
+  // A report with no query is from before the editor was asked.
+  const found = query && report?.query ? report : undefined;
+  const hasMatches = !!found?.count;
+  const orWords = query === request.query && !isReplacing;
 
   // Not autoFocus: as the bar mounts, the closing menu still keeps focus out.
   useEffect(() => {
@@ -39,68 +42,84 @@ const FindBar = ({session, remote, request, onClose}: FindBarProps) => {
 
   // Each load starts with no find, so another page or a new view is asked again.
   useEffect(() => {
+    editor.lastQuery = query;
     if (isReady) {
-      remote.send({type: 'find', query});
+      editor.send({type: 'find', query, orWords});
     }
-  }, [isReady, query, remote, shownPageId]);
+  }, [editor, isReady, orWords, query, shownPageId]);
 
-  useEffect(() => () => remote.send({type: 'find', query: ''}), [remote]);
-
-  const hasMatches = !!query && !!found?.count;
   const step = (direction: 1 | -1) =>
-    remote.send({type: 'findStep', step: direction});
+    editor.send({type: 'findStep', step: direction});
+
+  const handleClose = () => {
+    editor.send({type: 'closeFind'});
+    // Someone who came from a search to read is not given a keyboard.
+    if (hasMatches && !isReadOnly && !orWords) {
+      editor.focus();
+    } else {
+      editor.blur();
+    }
+    onClose();
+  };
 
   return (
-    <View className="flex-row items-center border-b border-line py-1.5 pl-3 pr-1.5">
-      <View className="flex-1 flex-row items-center rounded-lg bg-ground pr-3">
-        <TextField
-          ref={field}
-          label="Find in page"
-          placeholder="Find in page"
-          value={query}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          className="min-w-0 flex-1"
-          onChangeText={setQuery}
-          onSubmitEditing={() => step(1)}
-          {...focusProps}
-        />
-        <Typography
-          aria-live="polite"
-          variant="caption"
-          tone="softInk"
-          maxFontSizeMultiplier={1.2}>
-          {!!query &&
-            found &&
-            (hasMatches ? `${found.current}/${found.count}` : 'No matches')}
-        </Typography>
+    <View className="gap-1.5 border-b border-line px-1.5 py-1.5">
+      <View className={`flex-row ${isReadOnly ? 'pl-2' : ''}`}>
+        {!isReadOnly && (
+          <View className="w-11 flex-row" {...KEEPS_FOCUS}>
+            <ToolbarButton
+              label="Replace"
+              icon="find-replace"
+              isOn={isReplacing}
+              aria-expanded={isReplacing}
+              onPress={() => setIsReplacing(!isReplacing)}
+            />
+          </View>
+        )}
+        <View className="flex-1 flex-row items-center rounded-lg bg-ground">
+          <TextField
+            ref={field}
+            label="Find in page"
+            placeholder="Find in page"
+            value={query}
+            selectTextOnFocus
+            returnKeyType="search"
+            className="min-w-0 flex-1"
+            onFocus={editor.yieldFocus}
+            onChangeText={setQuery}
+            onSubmitEditing={() => step(1)}
+            {...LITERAL_FIELD}
+          />
+          <Typography
+            aria-live="polite"
+            variant="caption"
+            tone="softInk"
+            maxFontSizeMultiplier={1.2}
+            className={found ? 'pr-2' : ''}>
+            {found &&
+              (hasMatches ? `${found.current}/${found.count}` : 'No matches')}
+          </Typography>
+        </View>
+        {/* With nothing to step to, the field takes the arrows' room. */}
+        {hasMatches && (
+          <View className="flex-row" {...KEEPS_FOCUS}>
+            <IconButton
+              isRepeatable
+              icon="chevron-up"
+              label="Previous match"
+              onPress={() => step(-1)}
+            />
+            <IconButton
+              isRepeatable
+              icon="chevron-down"
+              label="Next match"
+              onPress={() => step(1)}
+            />
+          </View>
+        )}
+        <IconButton icon="close" label="Close find" onPress={handleClose} />
       </View>
-      <View className="flex-row" {...KEEPS_FOCUS}>
-        <IconButton
-          icon="chevron-up"
-          label="Previous match"
-          disabled={!hasMatches}
-          onPress={() => step(-1)}
-        />
-        <IconButton
-          icon="chevron-down"
-          label="Next match"
-          disabled={!hasMatches}
-          onPress={() => step(1)}
-        />
-      </View>
-      <IconButton
-        icon="close"
-        label="Close find"
-        onPress={() => {
-          // A field that is removed reports no blur of its own.
-          focusProps.onBlur();
-          onClose();
-        }}
-      />
+      {isReplacing && !isReadOnly && <ReplaceRow hasMatches={hasMatches} />}
     </View>
   );
 };

@@ -17,6 +17,7 @@ const PageStepper = ({pageId, onStep}: PageStepperProps) => {
   return (
     <View className="flex-row items-center">
       <IconButton
+        isRepeatable
         icon="chevron-left"
         label="Previous page"
         disabled={!previousId}
@@ -26,6 +27,7 @@ const PageStepper = ({pageId, onStep}: PageStepperProps) => {
         {`${number} of ${count}`}
       </Typography>
       <IconButton
+        isRepeatable
         icon="chevron-right"
         label="Next page"
         disabled={!nextId}

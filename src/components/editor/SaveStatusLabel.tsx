@@ -1,24 +1,41 @@
-import {useSessionField} from '../../hooks/editor/useEditorSession';
-import type {EditorSession} from '../../services/editor/EditorSession';
+import {useEffect, useState} from 'react';
+import {useEditorState, useHasCaret} from '../../hooks/editor/useEditor';
 import Typography from '../Typography';
 
 const LABELS = {saved: 'Saved', saving: 'Saving', unsaved: 'Not saved'};
 
-interface SaveStatusLabelProps {
-  session: EditorSession;
-}
+/** While one is typing, a save must stand this long before it is shown. */
+const SETTLE_MS = 1000;
 
-/** Not a live region: it changes every few seconds, and a failure has its toast. */
-const SaveStatusLabel = ({session}: SaveStatusLabelProps) => {
-  const status = useSessionField(session, 'status');
+/**
+ * "Saving" stays through the pauses and saves of a spell of typing, so that the
+ * label doesn't flicker. "Saved" is only ever shown late, never early.
+ */
+const SaveStatusLabel = () => {
+  const status = useEditorState(state => state.status);
+  const hasCaret = useHasCaret();
+  const [shown, setShown] = useState(status);
+  const isSettling = status === 'saved' && shown === 'saving' && hasCaret;
+  if (shown !== status && !isSettling) {
+    setShown(status);
+  }
+
+  useEffect(() => {
+    if (isSettling) {
+      const timer = setTimeout(() => setShown('saved'), SETTLE_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isSettling]);
+
   return (
+    // It is not a live region: it changes often, and a failure has its toast.
     <Typography
       role="status"
       aria-live="off"
       variant="caption"
-      tone={status === 'unsaved' ? 'danger' : 'softInk'}
+      tone={shown === 'unsaved' ? 'danger' : 'softInk'}
       maxFontSizeMultiplier={1.3}>
-      {LABELS[status]}
+      {LABELS[shown]}
     </Typography>
   );
 };

@@ -1,87 +1,64 @@
-import {memo, useCallback, useState} from 'react';
-import {ScrollView, View} from 'react-native';
-import type {CommandName} from '../../../common/controlMessages';
-import type {EditorRemote} from '../../hooks/editor/useEditorRemote';
-import {useStoreSelector} from '../../hooks/useStore';
-import {KEEPS_FOCUS, SCROLLS_SIDEWAYS} from '../../native/browserProps';
-import {dismissKeyboard} from '../../native/keyboard';
-import IconButton from '../IconButton';
-import ToolbarButton from './ToolbarButton';
-import {TOOLBAR_GROUPS} from './toolbarCommands';
+import {memo, useState} from 'react';
+import {View, useWindowDimensions} from 'react-native';
+import {useEditor, useHasCaret} from '../../hooks/editor/useEditor';
+import {KEEPS_FOCUS} from '../../native/browserProps';
+import ToolbarButton, {CommandButton} from './ToolbarButton';
+import {layOutToolbar} from './toolbarCommands';
 
-const SMALLEST_BUTTON = 44;
-
-/** Ends the row in the middle of a button, which shows that it scrolls. */
-const buttonWidthFor = (rowWidth: number) =>
-  rowWidth / (Math.floor(rowWidth / SMALLEST_BUTTON - 0.5) + 0.5);
-
-interface ToolbarProps {
-  remote: EditorRemote;
-}
-
-const Toolbar = ({remote}: ToolbarProps) => {
-  const [buttonWidth, setButtonWidth] = useState(SMALLEST_BUTTON);
-  const isTextFocused = useStoreSelector(({editor}) => editor.isTextFocused);
-  const isFieldFocused = useStoreSelector(({editor}) => editor.isFieldFocused);
-
-  const handleCommand = useCallback(
-    (name: CommandName) => {
-      // A command acts at the caret, so the keyboard must be there too.
-      if (!isTextFocused) {
-        remote.focusText();
-      }
-      remote.send({type: 'command', name});
-    },
-    [isTextFocused, remote],
-  );
-
-  const handleHideKeyboard = () => {
-    remote.send({type: 'blur'});
-    dismissKeyboard();
-  };
+/** One fixed row, shown while the page has the caret, and a panel with the rest. */
+const Toolbar = () => {
+  const editor = useEditor();
+  const hasCaret = useHasCaret();
+  const {row, panel} = layOutToolbar(useWindowDimensions().width);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   return (
-    <View
-      role="toolbar"
-      aria-label="Formatting"
-      className="flex-row border-t border-line"
-      {...KEEPS_FOCUS}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        onLayout={({nativeEvent: {layout}}) =>
-          setButtonWidth(
-            Math.max(SMALLEST_BUTTON, buttonWidthFor(layout.width)),
-          )
-        }
-        {...SCROLLS_SIDEWAYS}>
-        {TOOLBAR_GROUPS.map((group, index) => (
-          <View key={index} className="flex-row">
-            {index > 0 && (
-              <View className="absolute bottom-3.5 left-0 top-3.5 w-px bg-line" />
-            )}
-            {group.map(command => (
-              <ToolbarButton
-                key={command.name}
-                command={command}
-                width={buttonWidth}
-                onPress={handleCommand}
-              />
+    hasCaret && (
+      <View
+        role="toolbar"
+        aria-label="Formatting"
+        className="border-t border-line"
+        {...KEEPS_FOCUS}>
+        {/* The panel opens above the row, so no button moves under the thumb. */}
+        {isPanelOpen && (
+          <View className="gap-1 bg-ground p-1">
+            {panel.map((groups, index) => (
+              <View key={index} className="flex-row gap-0.5">
+                {groups.map(group => (
+                  <View
+                    key={group[0]}
+                    className="flex-row rounded-lg bg-surface"
+                    style={{flex: group.length}}>
+                    {group.map(name => (
+                      <CommandButton key={name} name={name} />
+                    ))}
+                  </View>
+                ))}
+              </View>
             ))}
           </View>
-        ))}
-      </ScrollView>
-      <View className="border-l border-line">
-        <IconButton
-          icon="keyboard-close-outline"
-          label="Hide keyboard"
-          disabled={!isTextFocused && !isFieldFocused}
-          className="h-12 w-12"
-          onPress={handleHideKeyboard}
-        />
+        )}
+        <View className="h-12 flex-row">
+          <CommandButton name="undo" />
+          <ToolbarButton
+            label="More formats"
+            icon="format-letter-case"
+            isOn={isPanelOpen}
+            aria-expanded={isPanelOpen}
+            onPress={() => setIsPanelOpen(!isPanelOpen)}
+          />
+          {row.map(name => (
+            <CommandButton key={name} name={name} />
+          ))}
+          <ToolbarButton
+            isRepeatable={false}
+            label="Hide keyboard"
+            icon="keyboard-close-outline"
+            onPress={editor.blur}
+          />
+        </View>
       </View>
-    </View>
+    )
   );
 };
 

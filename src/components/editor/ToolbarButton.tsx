@@ -1,54 +1,74 @@
 import {memo} from 'react';
 import {View} from 'react-native';
+
 import type {CommandName} from '../../../common/controlMessages';
+import {useEditor, useEditorState} from '../../hooks/editor/useEditor';
 import {usePalette} from '../../hooks/usePalette';
-import {useStoreSelector} from '../../hooks/useStore';
 import {toggleState} from '../../native/screenReader';
 import Icon from '../Icon';
+import type {IconName} from '../Icon';
 import Tappable from '../Tappable';
-import type {ToolbarCommand} from './toolbarCommands';
+import type {TappableProps} from '../Tappable';
+import {COMMAND_FACES} from './toolbarCommands';
 
-interface ToolbarButtonProps {
-  command: ToolbarCommand;
-  width: number;
-  onPress(name: CommandName): void;
+interface ToolbarButtonProps extends TappableProps {
+  label: string;
+  icon: IconName;
+  /** A button that is on is filled. One that is partly on is outlined. */
+  isOn?: boolean | 'mixed';
 }
 
-const ToolbarButton = ({command, width, onPress}: ToolbarButtonProps) => {
-  const {name, label, icon, isToggle} = command;
+const ToolbarButton = ({label, icon, isOn, ...props}: ToolbarButtonProps) => {
   const {palette} = usePalette();
-  const isPressed = useStoreSelector(({editor: {toolbar}}) =>
-    toolbar.mixed.includes(name) ? 'mixed' : toolbar.active.includes(name),
-  );
-  const isDisabled = useStoreSelector(({editor}) =>
-    editor.toolbar.disabled.includes(name),
-  );
-
-  // A format that the whole selection has is filled; that of a part is outlined.
   const well = {
     backgroundColor:
-      isPressed === true ? palette.swatches.slate.tint : 'transparent',
-    borderColor: isPressed ? palette.accent : 'transparent',
-    borderStyle: isPressed === 'mixed' ? 'dashed' : 'solid',
+      isOn === true ? palette.swatches.slate.tint : 'transparent',
+    borderColor: isOn ? palette.accent : 'transparent',
+    borderStyle: isOn === 'mixed' ? 'dashed' : 'solid',
   } as const;
 
   return (
     <Tappable
+      isRepeatable
       aria-label={label}
-      {...(isToggle && toggleState(isPressed))}
-      disabled={isDisabled}
-      className="h-12 items-center justify-center"
-      style={{width}}
-      onPress={() => onPress(name)}>
+      className="flex-1 items-center justify-center"
+      {...props}>
       {/* In a browser, a click inside a disabled button would take the focus. */}
       <View
         pointerEvents="none"
         className="h-9 w-9 items-center justify-center rounded-lg border"
         style={well}>
-        <Icon name={icon} size={22} tone={isPressed ? 'accent' : 'ink'} />
+        <Icon name={icon} size={22} tone={isOn ? 'accent' : 'ink'} />
       </View>
     </Tappable>
   );
 };
 
-export default memo(ToolbarButton);
+export default ToolbarButton;
+
+interface CommandButtonProps {
+  name: CommandName;
+}
+
+/** Runs a command at the caret, and shows what the editor reports of it. */
+export const CommandButton = memo(({name}: CommandButtonProps) => {
+  const {label, icon, isToggle} = COMMAND_FACES[name];
+  const editor = useEditor();
+  const isOn = useEditorState(({toolbar}) =>
+    toolbar?.mixed.includes(name) ? 'mixed' : !!toolbar?.active.includes(name),
+  );
+  const isDisabled = useEditorState(
+    ({toolbar}) => toolbar?.disabled.includes(name) ?? true,
+  );
+
+  return (
+    <ToolbarButton
+      label={label}
+      icon={icon}
+      isOn={isOn}
+      disabled={isDisabled}
+      onPress={() => editor.send({type: 'command', name})}
+      {...(isToggle && toggleState(isOn))}
+    />
+  );
+});

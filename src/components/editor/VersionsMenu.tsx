@@ -1,10 +1,22 @@
+import {useEditor} from '../../hooks/editor/useEditor';
 import {useFormatWhen} from '../../hooks/useFormatWhen';
 import {useVersionsQuery} from '../../store/pagesApi';
+import {countOf} from '../../utils/countOf';
 import MenuModal from '../MenuModal';
 import SheetModal from '../SheetModal';
 import Typography from '../Typography';
 
 const TITLE = 'Earlier versions';
+
+/** "120 words · 35 more than now". */
+const describeLength = (words: number, wordsNow: number) => {
+  const gap = Math.abs(words - wordsNow).toLocaleString('en-US');
+  const difference =
+    words === wordsNow
+      ? 'as many as now'
+      : `${gap} ${words > wordsNow ? 'more' : 'fewer'} than now`;
+  return `${countOf(words, 'word')} · ${difference}`;
+};
 
 interface VersionsMenuProps {
   pageId: string;
@@ -14,6 +26,7 @@ interface VersionsMenuProps {
 
 const VersionsMenu = ({pageId, onChoose, onClose}: VersionsMenuProps) => {
   const formatWhen = useFormatWhen();
+  const wordsNow = useEditor().countWords();
   const {data: versions, error} = useVersionsQuery(pageId);
 
   if (error || versions?.length === 0) {
@@ -31,9 +44,9 @@ const VersionsMenu = ({pageId, onChoose, onClose}: VersionsMenuProps) => {
       <MenuModal
         title={TITLE}
         onClose={onClose}
-        actions={versions.map(({id, createdAt, title, preview}) => ({
+        actions={versions.map(({id, createdAt, wordCount}) => ({
           label: formatWhen(createdAt),
-          detail: preview || title,
+          detail: describeLength(wordCount, wordsNow),
           icon: 'history',
           onPress: () => onChoose(id),
         }))}

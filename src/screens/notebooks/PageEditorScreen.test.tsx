@@ -10,6 +10,7 @@ import {PAGE_TOO_LARGE_MESSAGE} from '../../../common/pageLines';
 import {changeAppState} from '../../../test/fakes/appState';
 import {pass, startPage} from '../../../test/playEditorPage';
 import {renderWithStore} from '../../../test/renderWithStore';
+import {storedPage} from '../../../test/storedPages';
 import {openTestDatabase} from '../../../test/testDatabase';
 import ScreenStack from '../../navigation/ScreenStack';
 import {createNotebook} from '../../services/NotebookService';
@@ -30,7 +31,10 @@ const openEditor = async () => {
   const database = await openTestDatabase();
   const {context, sqlite} = database;
   const notebook = {name: 'Notes', color: 'slate'};
-  await addPage(context, await createNotebook(context, notebook));
+  const pageId = await addPage(
+    context,
+    await createNotebook(context, notebook),
+  );
   const onRender = jest.fn();
   await renderWithStore(
     <Profiler id="app" onRender={onRender}>
@@ -41,8 +45,7 @@ const openEditor = async () => {
   fireEvent.press(screen.getByLabelText('Notebooks'));
   await press(/^Notes/);
   await press(/^Untitled/);
-  const stored = () =>
-    sqlite.prepare('SELECT content_html FROM page_contents').pluck().get();
+  const stored = () => storedPage(sqlite, pageId).html;
   return {...(await startPage()), stored, onRender};
 };
 

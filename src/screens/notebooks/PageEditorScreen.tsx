@@ -1,110 +1,120 @@
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import BackHeader from '../../components/BackHeader';
-import EditorCanvas from '../../components/editor/EditorCanvas';
+import EditorFrame from '../../components/editor/EditorFrame';
 import EditorMenu from '../../components/editor/EditorMenu';
 import FindBar from '../../components/editor/FindBar';
 import type {FindRequest} from '../../components/editor/FindBar';
 import PageStepper from '../../components/editor/PageStepper';
 import SaveStatusLabel from '../../components/editor/SaveStatusLabel';
-import SlowLoadNote from '../../components/editor/SlowLoadNote';
-import TitleField from '../../components/editor/TitleField';
 import Toolbar from '../../components/editor/Toolbar';
-import EmptyState from '../../components/EmptyState';
 import Typography from '../../components/Typography';
-import {useEditorRemote} from '../../hooks/editor/useEditorRemote';
-import {
-  useEditorSession,
-  useSessionField,
-} from '../../hooks/editor/useEditorSession';
+import {useEditor} from '../../hooks/editor/useEditor';
+import {useEditorNotices} from '../../hooks/editor/useEditorNotices';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {KeyboardAvoidingView, dismissKeyboard} from '../../native/keyboard';
+import {useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
+import {dropPageIfBlank} from '../../store/pageMoves';
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const MISSING = {
+  icon: 'file-question-outline',
+  title: 'This page is gone',
+  message: "Go back to see the notebook's pages.",
+} as const;
 
-const PageEditorScreen = ({navigation, route}: ScreenProps<'PageEditor'>) => {
-  const {pageId, place, find, isNew} = route.params;
-  const {bottom} = useSafeAreaInsets();
+type PageEditorScreenProps = ScreenProps<'PageEditor'>;
+
+/** Holds every way out of the screen until the editor has confirmed its last change. */
+const useFlushBeforeLeaving = (
+  navigation: PageEditorScreenProps['navigation'],
+) => {
+  const editor = useEditor();
+  useEffect(() => {
+    let isWaiting = false;
+    const stopHolding = navigation.addListener('beforeRemove', async event => {
+      event.preventDefault();
+      // A second Back during the wait would close the screen underneath as well.
+      if (!isWaiting) {
+        isWaiting = true;
+        editor.blur();
+        await editor.flush();
+        stopHolding();
+        navigation.dispatch(event.data.action);
+      }
+    });
+    return stopHolding;
+  }, [editor, navigation]);
+};
+
+const PageEditorScreen = ({navigation, route}: PageEditorScreenProps) => {
+  const {params} = route;
+  const {pageId} = params;
+  const dispatch = useStoreDispatch();
+  const editor = useEditor();
   const isReadOnly = useIsReadOnly();
-  const session = useEditorSession(pageId, place);
-  const remote = useEditorRemote(session);
-  const phase = useSessionField(session, 'phase');
-  const viewKey = useSessionField(session, 'viewKey');
   const [findRequest, setFindRequest] = useState<FindRequest | null>(
-    find ? {query: find} : null,
+    params.find ? {query: params.find} : null,
   );
-  const isBroken = phase === 'failed' || phase === 'missing';
+
+  useFlushBeforeLeaving(navigation);
+  useEditorNotices(pageId);
+
+  useEffect(
+    () => () => {
+      dispatch(dropPageIfBlank(pageId));
+    },
+    [dispatch, pageId],
+  );
+
+  // The place and the caret are for the first showing, not for a return from a version.
+  const shownParams = useRef<typeof params>(undefined);
+  const handleShow = useCallback(() => {
+    const isReturn = shownParams.current === params;
+    shownParams.current = params;
+    editor.open(params.pageId, isReturn ? undefined : params.place);
+    if (isReturn || params.isNew || params.isQuick) {
+      setFindRequest(null);
+    }
+    if (!isReturn && (params.isNew || params.isQuick)) {
+      editor.focus(params.isNew ? 'title' : 'text');
+    }
+  }, [editor, params]);
 
   const handleStep = (nextId: string) => {
-    remote.send({type: 'blur'});
-    dismissKeyboard();
+    editor.blur();
     navigation.replaceParams({pageId: nextId});
   };
 
   return (
-    // The offset lets the home bar's inset slide under the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={styles.fill}>
-      <View className="flex-1 bg-surface" style={{paddingBottom: bottom}}>
-        <BackHeader>
-          <SaveStatusLabel session={session} />
-          <PageStepper pageId={pageId} onStep={handleStep} />
-          <EditorMenu
-            session={session}
-            remote={remote}
-            onFind={() => setFindRequest({})}
-          />
-        </BackHeader>
-        {phase === 'failed' && (
-          <EmptyState
-            icon="alert-circle-outline"
-            title="Couldn't open this page"
-            message="Nothing in it has been changed."
-            action={{label: 'Retry', onPress: session.retry}}
-          />
-        )}
-        {phase === 'missing' && (
-          <EmptyState
-            icon="file-question-outline"
-            title="This page is gone"
-            message="Go back to see the notebook's pages."
-          />
-        )}
-        <View className={isBroken ? 'hidden' : 'flex-1'}>
-          {findRequest && (
-            <FindBar
-              session={session}
-              remote={remote}
-              request={findRequest}
-              onClose={() => setFindRequest(null)}
-            />
-          )}
-          <TitleField
-            session={session}
-            isNew={isNew}
-            onSubmit={remote.focusText}
-          />
-          <View className="flex-1">
-            <EditorCanvas key={viewKey} session={session} remote={remote} />
-            {phase === 'loading' && <SlowLoadNote />}
-          </View>
-          {isReadOnly ? (
-            <Typography
-              variant="caption"
-              tone="softInk"
-              className="border-t border-line px-5 py-3 text-center">
-              Read-only. You can still select and copy.
-            </Typography>
-          ) : (
-            <Toolbar remote={remote} />
-          )}
-        </View>
-      </View>
-    </KeyboardAvoidingView>
+    <EditorFrame
+      onShow={handleShow}
+      missing={MISSING}
+      foot={
+        isReadOnly ? (
+          <Typography
+            variant="caption"
+            tone="softInk"
+            className="border-t border-line px-5 py-3 text-center">
+            Read-only. You can still select and copy.
+          </Typography>
+        ) : (
+          <Toolbar />
+        )
+      }>
+      <BackHeader>
+        <SaveStatusLabel />
+        <PageStepper pageId={pageId} onStep={handleStep} />
+        <EditorMenu
+          pageId={pageId}
+          onFind={() => setFindRequest({})}
+          onOpenNew={newId =>
+            navigation.replaceParams({pageId: newId, isNew: true})
+          }
+        />
+      </BackHeader>
+      {findRequest && (
+        <FindBar request={findRequest} onClose={() => setFindRequest(null)} />
+      )}
+    </EditorFrame>
   );
 };
 

@@ -1,0 +1,50 @@
+import {useCallback} from 'react';
+import BackHeader from '../../components/BackHeader';
+import EditorFrame from '../../components/editor/EditorFrame';
+import RestoreBar from '../../components/editor/RestoreBar';
+import {useEditor} from '../../hooks/editor/useEditor';
+import {useStoreDispatch} from '../../hooks/useStore';
+import type {ScreenProps} from '../../navigation/routes';
+import {restoreDeletedPage} from '../../store/pageMoves';
+
+const MISSING = {
+  icon: 'file-question-outline',
+  title: 'This page is gone',
+  message: 'It has been deleted for good.',
+} as const;
+
+const DeletedPageScreen = ({navigation, route}: ScreenProps<'DeletedPage'>) => {
+  const {pageId} = route.params;
+  const dispatch = useStoreDispatch();
+  const editor = useEditor();
+
+  const handleShow = useCallback(
+    () => editor.openReadOnly({pageId}),
+    [editor, pageId],
+  );
+
+  const handleRestore = async () => {
+    const isRestored = await dispatch(restoreDeletedPage(pageId));
+    // Back may have been tapped meanwhile, and must not happen twice.
+    if (isRestored && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <EditorFrame
+      onShow={handleShow}
+      missing={MISSING}
+      foot={
+        <RestoreBar
+          note="It goes back to its place in the notebook."
+          label="Restore"
+          onRestore={handleRestore}
+        />
+      }>
+      <BackHeader title="Deleted page" />
+    </EditorFrame>
+  );
+};
+
+export default DeletedPageScreen;
