@@ -10,6 +10,7 @@ import {
   configureReanimatedLogger,
 } from 'react-native-reanimated';
 import App from '../App';
+import {readPageHtml} from '../src/services/PageContentService';
 import {openDatabase} from '../src/native/database';
 import {shareSheet} from './fakes/share';
 import {pass, startPage} from './playEditorPage';
@@ -59,9 +60,10 @@ test('the app starts on Retry after a database it cannot open, and each tab does
   fireEvent.changeText(screen.getByLabelText('Page title'), 'Beds');
   page.write('Sow <strong>beans</strong>');
   await press('Back');
-  expect(await db.query('SELECT content_html FROM page_contents')).toEqual([
-    {content_html: '<p>Sow <strong>beans</strong></p>'},
-  ]);
+  const [{id: pageId}] = await db.query('SELECT id FROM pages');
+  expect(await readPageHtml({db}, pageId)).toBe(
+    '<p>Sow <strong>beans</strong></p>',
+  );
   expect(await screen.findByText('Sow beans')).toBeOnTheScreen();
   await press('Back');
 

@@ -13,3 +13,36 @@ export const connectionOver = (execute: Execute): Connection => ({
     execute(sql, params).rows as Row[],
   transact: async statements => runTransaction(execute, statements),
 });
+
+/**
+ * One transaction around work that reads and writes as it goes, for a change too
+ * large to plan first. Nothing else may write until it ends. The work writes
+ * with `runStatements`.
+ */
+export const inLongTransaction = async (
+  db: Connection,
+  work: () => Promise<void>,
+) => {
+  await db.query('BEGIN IMMEDIATE');
+  try {
+    await work();
+    await db.query('COMMIT');
+  } catch (error) {
+    // After a full disk SQLite has already rolled back; the first error counts.
+    await db.query('ROLLBACK').catch(() => {});
+    throw error;
+  }
+};
+
+/** For the work of `inLongTransaction`. It does not check `mustChange`. */
+export const runStatements = async (
+  db: Connection,
+  statements: readonly Statement[],
+) => {
+  for (const {sql, params} of statements) {
+    await db.query(sql, params);
+  }
+};
+
+export const readPragma = async (db: Connection, name: string) =>
+  (await db.query<Record<string, number>>(`PRAGMA ${name}`))[0][name];

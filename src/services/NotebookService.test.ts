@@ -55,7 +55,12 @@ test('a delete takes what it said it would, and needs access', async () => {
   clock.time = today;
   await deleteNotebook(context, id);
   await deleteNotebookForGood(context, id);
-  for (const table of ['pages', 'page_contents', 'page_search']) {
+  for (const table of [
+    'pages',
+    'page_pieces',
+    'page_versions',
+    'page_search',
+  ]) {
     expect(sqlite.prepare(`SELECT * FROM ${table}`).all()).toEqual([]);
   }
 });

@@ -1,3 +1,4 @@
+import {giveSpaceBack} from '../database/giveSpaceBack';
 import type {SqlValue, Statement} from '../database/transaction';
 import {colorSchema} from '../types/colors';
 import type {ColorName} from '../types/colors';
@@ -166,8 +167,11 @@ export const restoreNotebook = (context: ServiceContext, id: string) =>
   });
 
 /** Leaves alone a notebook that is not among the deleted ones. */
-export const deleteNotebookForGood = (context: ServiceContext, id: string) =>
-  write(context, {
+export const deleteNotebookForGood = async (
+  context: ServiceContext,
+  id: string,
+) => {
+  await write(context, {
     plan: () => [
       {
         sql: 'DELETE FROM notebooks WHERE id = ? AND deleted_at IS NOT NULL',
@@ -175,6 +179,8 @@ export const deleteNotebookForGood = (context: ServiceContext, id: string) =>
       },
     ],
   });
+  await context.inTurn(() => giveSpaceBack(context.db));
+};
 
 export const countNotebookContents = async (
   context: ServiceContext,

@@ -1,17 +1,18 @@
-import {foldText} from '../../common/foldText';
 import {MAX_PAGE_LENGTH} from '../../common/pageLines';
 import type {Place} from '../../common/syncMessages';
-import {bodyOf, bodyToHtml, linesOf} from '../database/pages/pageBody';
+import {bodyOf, bodyToHtml, isLongerThan} from '../database/pages/pageBody';
 import type {PageBody} from '../database/pages/pageBody';
-import type {SqlValue, Statement} from '../database/transaction';
+import {
+  planFirstText,
+  planText,
+  updatePageRow,
+} from '../database/pages/planText';
+import {foldForSearch, readPagePieces} from '../database/pages/storedPieces';
+import type {SqlRow, Statement} from '../database/transaction';
 import {pageTitleSchema} from '../types/notebooks';
-import {planVersion} from './PageVersionService';
-import type {NewVersion, PageText} from './PageVersionService';
-import {readLinesOf} from './readLinesOf';
+import type {NewVersion} from './PageVersionService';
 import {timestamp} from './ServiceContext';
 import type {ServiceContext} from './ServiceContext';
-import {toPreviews, toSearchText, toStoredHtml} from './storedText';
-import type {CachingLine} from './storedText';
 import {Refusal, write} from './write';
 
 export const PAGE_OVER_LIMIT_MESSAGE =
@@ -19,35 +20,55 @@ export const PAGE_OVER_LIMIT_MESSAGE =
 
 export interface StoredPage {
   title: string;
-  html: string;
   body: PageBody;
   place: Place;
 }
 
+/** Reads a deleted page too. Null if there is no such page; rejects if it is damaged. */
 export const readPage = async (
   context: ServiceContext,
   pageId: string,
 ): Promise<StoredPage | null> => {
-  const [row] = await context.db.query<{title: string; html: string} & Place>(
-    `SELECT title, content_html AS html, place_line AS line, place_offset AS "offset"
-     FROM pages JOIN page_contents ON page_id = id WHERE id = ?`,
-    [pageId],
-  );
+  const [[row], pieces] = await Promise.all([
+    context.db.query<{title: string} & Place>(
+      'SELECT title, place_line AS line, place_offset AS "offset" FROM pages WHERE id = ?',
+      [pageId],
+    ),
+    readPagePieces(context.db, pageId),
+  ]);
   if (!row) {
     return null;
   }
-  const {title, html, ...place} = row;
-  return {title, html, body: bodyOf(readLinesOf(html)), place};
+  const {title, ...place} = row;
+  return {
+    title,
+    body: pieces.length > 0 ? pieces : bodyOf([]),
+    place,
+  };
 };
 
-/** A page's stored HTML; null if there is no such page. Rejects if it is damaged. */
-export const readPageHtml = async (context: ServiceContext, pageId: string) => {
-  const [row] = await context.db.query<{html: string}>(
-    'SELECT content_html AS html FROM page_contents WHERE page_id = ?',
-    [pageId],
-  );
-  return row?.html ?? null;
+/** As `readPage`, for the HTML alone. It is empty for a page that has never had text. */
+export const readPageHtml = async (
+  {db}: Pick<ServiceContext, 'db'>,
+  pageId: string,
+) => {
+  const pieces = await readPagePieces(db, pageId);
+  const isThere =
+    pieces.length > 0 ||
+    (await db.query('SELECT 1 FROM pages WHERE id = ?', [pageId])).length > 0;
+  return isThere ? bodyToHtml(pieces) : null;
 };
+
+const checkSize = (body?: PageBody) => {
+  if (body && isLongerThan(body, MAX_PAGE_LENGTH)) {
+    throw new Refusal(PAGE_OVER_LIMIT_MESSAGE);
+  }
+};
+
+const titleColumns = (title: string) => ({
+  title,
+  folded_title: foldForSearch(title),
+});
 
 export interface NewPage {
   id: string;
@@ -59,47 +80,26 @@ export interface NewPage {
   body?: PageBody;
 }
 
-const plainLines = (body: PageBody) => linesOf(body).map(line => ({...line}));
-
-const checkedHtml = (html: string) => {
-  if (html.length > MAX_PAGE_LENGTH) {
-    throw new Refusal(PAGE_OVER_LIMIT_MESSAGE);
-  }
-  return html;
-};
-
 /** The statements that add a page. The caller checks its title and position. */
-export const planNewPage = ({
-  id,
-  title = '',
-  body,
-  ...page
-}: NewPage): Statement[] => {
-  const lines = body ? plainLines(body) : [];
-  const search = toSearchText(lines);
+export const planNewPage = (page: NewPage): Statement[] => {
+  checkSize(page.body);
+  const {columns, statements} = planFirstText(page.id, page.body);
+  const row: SqlRow = {
+    id: page.id,
+    notebook_id: page.notebookId,
+    position: page.position,
+    updated_at: page.updatedAt,
+    deleted_at: page.deletedAt ?? null,
+    ...titleColumns(page.title ?? ''),
+    ...columns,
+  };
+  const names = Object.keys(row);
   return [
     {
-      sql: `INSERT INTO pages (id, notebook_id, position, updated_at, deleted_at, title, folded_title, first_line, second_line)
-            VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      params: [
-        id,
-        page.notebookId,
-        page.position,
-        page.updatedAt,
-        page.deletedAt ?? null,
-        title,
-        foldText(title),
-        ...toPreviews(lines),
-      ],
+      sql: `INSERT INTO pages (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})`,
+      params: Object.values(row),
     },
-    {
-      sql: 'INSERT INTO page_contents VALUES (?, ?)',
-      params: [id, body ? checkedHtml(bodyToHtml(body)) : ''],
-    },
-    {
-      sql: 'INSERT INTO page_search VALUES (?, ?, ?)',
-      params: [id, search.foldedText, search.plainLines],
-    },
+    ...statements,
   ];
 };
 
@@ -107,70 +107,65 @@ export const planNewPage = ({
 export interface PageChange {
   place?: Place;
   title?: string;
+  /** Costs only what differs, if it was made by editing a body that was read or saved. */
   body?: PageBody;
-  lines?: readonly CachingLine[];
-  versions?: readonly (NewVersion | PageText)[];
+  versions?: readonly NewVersion[];
   /** By default now, if the title or the text is given. */
   updatedAt?: string;
 }
 
+const planChange = async (
+  context: ServiceContext,
+  pageId: string,
+  {place, title, body, versions = [], updatedAt}: PageChange,
+) => {
+  checkSize(body);
+  const now = timestamp(context);
+  const text = await planText(
+    context.db,
+    pageId,
+    body,
+    versions.map(version => ({
+      ...version,
+      createdAt: version.createdAt ?? now,
+    })),
+  );
+  const row = updatePageRow(pageId, {
+    ...text.columns,
+    ...(place && {place_line: place.line, place_offset: place.offset}),
+    ...(title !== undefined && titleColumns(title)),
+    ...((title !== undefined || body) && {updated_at: updatedAt ?? now}),
+  });
+  return {...text, statements: [row, ...text.statements]};
+};
+
+/** For a write's own plan. One transaction can hold only one change to each page. */
 export const planPageChange = async (
   context: ServiceContext,
   pageId: string,
-  {place, title, body, versions = [], ...change}: PageChange,
-): Promise<Statement[]> => {
-  const lines = body ? plainLines(body) : change.lines;
-  const row: Record<string, SqlValue> = {id: pageId};
-  const text: Statement[] = [];
-  if (place) {
-    row.place_line = place.line;
-    row.place_offset = place.offset;
-  }
-  if (title !== undefined) {
-    row.title = title;
-    row.folded_title = foldText(title);
-  }
-  if (title !== undefined || lines) {
-    row.updated_at = change.updatedAt ?? timestamp(context);
-  }
-  if (lines) {
-    const search = toSearchText(lines);
-    [row.first_line, row.second_line] = toPreviews(lines);
-    text.push(
-      {
-        sql: 'REPLACE INTO page_contents VALUES (?, ?)',
-        params: [pageId, checkedHtml(toStoredHtml(lines))],
-      },
-      {
-        sql: 'REPLACE INTO page_search VALUES (?, ?, ?)',
-        params: [pageId, search.foldedText, search.plainLines],
-      },
-    );
-  }
-  const columns = Object.keys(row).map(column => `${column} = ?`);
-  return [
-    {
-      sql: `UPDATE pages SET ${columns.join(', ')} WHERE id = ?`,
-      params: [...Object.values(row), pageId],
-      mustChange: true,
-    },
-    ...text,
-    ...versions.flatMap(version => planVersion(context, pageId, version)),
-  ];
-};
+  change: PageChange,
+): Promise<Statement[]> =>
+  (await planChange(context, pageId, change)).statements;
 
 /**
  * Writes a draft in one transaction, and fails if the page is gone. Access is
  * checked when text is typed, not here: what was typed in time is always saved.
  */
-export const savePage = (
+export const savePage = async (
   context: ServiceContext,
   pageId: string,
   change: PageChange,
-) =>
-  write(context, {
+) => {
+  let markStored = () => {};
+  await write(context, {
     schema: pageTitleSchema.optional(),
     input: change.title,
     isAllowedReadOnly: true,
-    plan: title => planPageChange(context, pageId, {...change, title}),
+    plan: async title => {
+      const planned = await planChange(context, pageId, {...change, title});
+      markStored = planned.markStored;
+      return planned.statements;
+    },
   });
+  markStored();
+};

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {htmlToLines} from '../../common/pageHtml';
 import {openTestDatabase} from '../../test/testDatabase';
+import {bodyOf} from '../database/pages/pageBody';
 import {createNotebook} from './NotebookService';
 import {savePage} from './PageContentService';
 import {
@@ -41,7 +42,7 @@ test.each([
     const {context, notebook, pages} = await openNotebook(1);
     await savePage(context, pages[0], {
       title,
-      lines: htmlToLines(html),
+      body: bodyOf(htmlToLines(html)),
       place: {line: 0, offset: 0},
     });
     expect(await listPages(context, notebook)).toMatchObject([
@@ -53,7 +54,7 @@ test.each([
 test('listing and ordering pages need none of their content', async () => {
   const {context, sqlite, notebook, pages} = await openNotebook(3);
   sqlite.exec(
-    'DROP TABLE page_contents; DROP TABLE page_search; DROP TABLE page_versions',
+    'DROP TABLE page_pieces; DROP TABLE page_search; DROP TABLE page_versions',
   );
   const [a, b, c] = pages;
   await reorderPage(context, c, 0);

@@ -1,3 +1,4 @@
+import {giveSpaceBack} from '../database/giveSpaceBack';
 import type {Statement} from '../database/transaction';
 import type {PageNeighbours, PageSummary} from '../types/notebooks';
 import {DELETED_PAGES, slotAmongAll, slotAmongListed} from './deletedPages';
@@ -16,8 +17,7 @@ const PAGES: Ordering = {
   siblings: 'notebook_id = ? AND deleted_at IS NULL',
 };
 
-/** The `label` and `preview` of a row of `pages`. */
-export const LABEL_AND_PREVIEW = `
+const LABEL_AND_PREVIEW = `
   coalesce(nullif(title, ''), nullif(first_line, ''), 'Untitled') AS label,
   iif(title = '', second_line, first_line) AS preview`;
 
@@ -49,6 +49,17 @@ export const readPageSummary = async (
     [pageId],
   );
   return page ?? null;
+};
+
+export const requirePageSummary = async (
+  context: ServiceContext,
+  pageId: string,
+) => {
+  const page = await readPageSummary(context, pageId);
+  if (!page) {
+    throw new Refusal(PAGE_MISSING_MESSAGE);
+  }
+  return page;
 };
 
 export const readNeighbours = async (
@@ -109,11 +120,8 @@ export const addPage = async (context: ServiceContext, notebookId: string) => {
   return id;
 };
 
-const requirePage = async (context: ServiceContext, pageId: string) => {
-  const page = await readPageSummary(context, pageId);
-  if (!page) {
-    throw new Refusal(PAGE_MISSING_MESSAGE);
-  }
+const locatePage = async (context: ServiceContext, pageId: string) => {
+  const page = await requirePageSummary(context, pageId);
   const slot: Slot = {parentId: page.notebookId, position: page.position};
   return {slot, state: page.deletedAt ? 'deleted' : 'listed'};
 };
@@ -129,7 +137,7 @@ export const planPageRemoval = async (
   context: ServiceContext,
   pageId: string,
 ): Promise<Statement[]> => {
-  const {slot, state} = await requirePage(context, pageId);
+  const {slot, state} = await locatePage(context, pageId);
   return [
     ...(state === 'listed'
       ? await planLeaving(context, slot)
@@ -147,7 +155,7 @@ const changePage = (
 ) =>
   write(context, {
     plan: async () => {
-      const {slot, state} = await requirePage(context, pageId);
+      const {slot, state} = await locatePage(context, pageId);
       return state === expected ? plan(slot) : [];
     },
   });
@@ -210,7 +218,12 @@ export const restorePage = (context: ServiceContext, pageId: string) =>
     ];
   });
 
-export const deletePageForGood = (context: ServiceContext, pageId: string) =>
-  changePage(context, pageId, 'deleted', () =>
+export const deletePageForGood = async (
+  context: ServiceContext,
+  pageId: string,
+) => {
+  await changePage(context, pageId, 'deleted', () =>
     planPageRemoval(context, pageId),
   );
+  await context.inTurn(() => giveSpaceBack(context.db));
+};

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {TextRange} from '../../common/foldText';
+import {MAX_TITLE_LENGTH} from '../../common/pageLines';
 import type {Place} from '../../common/syncMessages';
 import {colorSchema} from './colors';
 import type {ColorName} from './colors';
@@ -10,7 +11,7 @@ export const notebookSchema = z.object({
   name: notebookNameSchema,
   color: colorSchema,
 });
-export const pageTitleSchema = optionalLine('Title', 120);
+export const pageTitleSchema = optionalLine('Title', MAX_TITLE_LENGTH);
 
 export interface Notebook {
   id: string;
@@ -87,23 +88,4 @@ export interface FoundPages {
   results: FoundPage[];
   /** Null when there are no more. */
   nextOffset: number | null;
-}
-
-export interface SearchResult {
-  pageId: string;
-  notebookId: string;
-  notebookName: string;
-  notebookColor: ColorName;
-  label: string;
-  updatedAt: string;
-  labelMatch: TextRange | null;
-  snippet: string;
-  snippetMatch: TextRange | null;
-  /** Where the first match starts; null when only the title matches. */
-  place: Place | null;
-}
-
-export interface SearchResults {
-  results: SearchResult[];
-  hasMore: boolean;
 }

@@ -2,11 +2,12 @@ import {copyFileSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {version} from '../../package.json';
+import {bodyToHtml} from '../../src/database/pages/pageBody';
 import {readAccess} from '../../src/services/AccessService';
 import {buildExport} from '../../src/services/DataExportService';
 import {listDeletedPages} from '../../src/services/PageService';
 import {listVersions, readVersion} from '../../src/services/PageVersionService';
-import {searchPages} from '../../src/services/SearchService';
+import {findPages} from '../../src/services/SearchService';
 import {readTimer} from '../../src/services/TimerService';
 import {addEveryRecord} from '../everyRecord';
 import {openTestDatabase} from '../testDatabase';
@@ -48,14 +49,12 @@ describe.each(releases)('a database written by %s', release => {
     const [notebook] = written.notebooks;
     const pageId = notebook.pages[0].id;
     const [{id: versionId}] = await listVersions(context, pageId);
-    expect(await readVersion(context, pageId, versionId)).toMatchObject({
-      title: 'Draft',
-      lines: [{html: 'Earlier'}],
-    });
+    const {title, body} = await readVersion(context, pageId, versionId);
+    expect([title, bodyToHtml(body)]).toEqual(['Draft', '<p>Earlier</p>']);
     expect(await listDeletedPages(context, notebook.id)).toMatchObject([
       {title: 'Weeds', preview: 'Thrown out'},
     ]);
-    expect((await searchPages(context, 'cafe')).results).toMatchObject([
+    expect((await findPages(context, {query: 'cafe'})).results).toMatchObject([
       {pageId},
     ]);
     expect(await readTimer(context)).toMatchObject({

@@ -1,8 +1,8 @@
+import {countWords} from '../../../common/countWords';
 import {htmlToText} from '../../../common/inlineHtml';
 import {htmlToLines, linesToHtml} from '../../../common/pageHtml';
 import {normaliseLines} from '../../../common/pageLines';
-import type {Line} from '../../../common/pageLines';
-import {countWords} from '../../utils/countWords';
+import type {Line, LineItem} from '../../../common/pageLines';
 import {sanitiseInline} from '../../utils/sanitiseInline';
 
 export const PAGE_DAMAGED_MESSAGE =
@@ -15,8 +15,18 @@ const TAG_BUT_BREAK = /<(?!br )[^>]*>/g;
 /** About how many characters a line takes in stored HTML. */
 export const weighLine = (line: Line) => line.html.length + LINE_TAGS_LENGTH;
 
+/** Any other start would be written as HTML that can't be read back. */
+const hasStorableStart = ({kind, start}: LineItem) =>
+  start === undefined || (kind === 'number' && start !== 1 && start < 1e9);
+
+const toStorable = ({item, ...line}: Line): Line => ({
+  ...line,
+  html: sanitiseInline(line.html),
+  item: !item || hasStorableStart(item) ? item : {...item, start: undefined},
+});
+
 /** The plain text of each line of a piece's HTML. A line break is a `\n`. */
-export const textsOf = (html: string): string[] =>
+const textsOf = (html: string): string[] =>
   html
     .replace(LINE_END, '\0')
     .replace(TAG_BUT_BREAK, '')
@@ -77,7 +87,7 @@ export class Piece {
   get html(): string {
     return (this.knownHtml ??= linesToHtml(
       normaliseLines(
-        this.lines.map(line => ({...line, html: sanitiseInline(line.html)})),
+        this.lines.map(toStorable),
       ),
     ));
   }

@@ -1,3 +1,4 @@
+import {inPageRange} from '../../database/pages/storedPieces';
 import type {Statement} from '../../database/transaction';
 import {planNewNotebook, readLastWrittenNotebook} from '../NotebookService';
 import {planNewPage} from '../PageContentService';
@@ -39,7 +40,7 @@ export const addQuickPage = async (context: ServiceContext) => {
 /**
  * Call when a page has been left and its draft is saved. Removes it if it came
  * from `addQuickPage` and has no title, no text and no earlier version, and says
- * whether it did. A page that stays is from then on like any other.
+ * whether it did. One that stays, or that the user deleted, is then like any other.
  */
 export const dropPageIfBlank = async (
   context: ServiceContext,
@@ -50,8 +51,8 @@ export const dropPageIfBlank = async (
     isAllowedReadOnly: true,
     plan: async (): Promise<Statement[]> => {
       const [page] = await context.db.query<{isBlank: number}>(
-        `SELECT title = '' AND first_line = ''
-           AND NOT EXISTS (SELECT 1 FROM page_versions WHERE page_id = pages.id) AS isBlank
+        `SELECT title = '' AND first_line = '' AND deleted_at IS NULL
+           AND NOT EXISTS (SELECT 1 FROM page_versions WHERE ${inPageRange('page_versions.id')}) AS isBlank
          FROM pages WHERE id = ? AND is_quick`,
         [pageId],
       );

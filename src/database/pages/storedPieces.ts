@@ -1,0 +1,58 @@
+/**
+ * How a page's text lies in the database.
+ *
+ * Each page owns a range of ids, from its `first_id`. Its pieces, their folded
+ * text and its versions all take their ids from that range, so they lie together
+ * on disk and need no index. An id is `first_id` plus a number that the page
+ * hands out once and never again, so an id always means the same text.
+ *
+ * A page or a version holds only a JSON list of its pieces' numbers. A piece
+ * stays for as long as some list names it. Only the page's own have folded text.
+ */
+import {foldText} from '../../../common/foldText';
+import type {Connection} from '../Connection';
+import type {SqlValue} from '../transaction';
+import {PAGE_DAMAGED_MESSAGE, Piece} from './Piece';
+import type {PieceRow} from './Piece';
+
+/** The length of a page's range. Migration 006 has the same figure in its triggers. */
+export const IDS_PER_PAGE = 1_000_000_000;
+
+/** SQL that holds when `id` belongs to the row of `pages` in the same query. */
+export const inPageRange = (id: string) =>
+  `${id} BETWEEN first_id AND first_id + ${IDS_PER_PAGE - 1}`;
+
+/** A line or a title as search looks through it. */
+export const foldForSearch = (text: string) =>
+  foldText(text).replace(/ {2,}/g, ' ');
+
+/** Whether an error comes from a damaged part of the file. */
+export const isDamage = (error: unknown) =>
+  error instanceof Error &&
+  (error.message === PAGE_DAMAGED_MESSAGE || /malformed/.test(error.message));
+
+/** The pieces in a list. `source` is a SELECT of one `first_id` and `pieces`. */
+export const selectPieces = async (
+  db: Connection,
+  source: string,
+  params: SqlValue[],
+): Promise<Piece[]> => {
+  const rows = await db.query<PieceRow | {html: null}>(
+    `SELECT piece.id, line_count AS lineCount, words, characters, html
+     FROM (${source}) CROSS JOIN json_each(pieces) AS number
+       LEFT JOIN page_pieces AS piece ON piece.id = first_id + number.value
+     ORDER BY number.key`,
+    params,
+  );
+  return rows.map(row => {
+    // SQLite does not notice a block of zeros at the end of a long value.
+    if (row.html === null || row.html.includes('\0')) {
+      throw new Error(PAGE_DAMAGED_MESSAGE);
+    }
+    return new Piece(row);
+  });
+};
+
+/** None for a page that has never had text, or is gone. Rejects if one is damaged. */
+export const readPagePieces = (db: Connection, pageId: string) =>
+  selectPieces(db, 'SELECT first_id, pieces FROM pages WHERE id = ?', [pageId]);
