@@ -6,17 +6,10 @@ import {accessSlice} from './accessSlice';
 import {api} from './api';
 import {createEditing} from './editorDrafts';
 import type {StoreContext as EditingContext} from './editorDrafts';
-import {editorSlice} from './editorSlice';
 import {themeSlice} from './themeSlice';
 import {showToast, toastsSlice} from './toastsSlice';
 
-const reducer = combineSlices(
-  api,
-  accessSlice,
-  editorSlice,
-  themeSlice,
-  toastsSlice,
-);
+const reducer = combineSlices(api, accessSlice, themeSlice, toastsSlice);
 
 export type StoreState = ReturnType<typeof reducer>;
 

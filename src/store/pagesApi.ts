@@ -1,4 +1,3 @@
-import type {Line} from '../../common/pageLines';
 import {addQuickPage} from '../services/notebooks/QuickPageService';
 import {readNotebook, restoreNotebook} from '../services/NotebookService';
 import {
@@ -14,7 +13,7 @@ import {
   reorderPage,
   restorePage,
 } from '../services/PageService';
-import {listVersions, readVersion} from '../services/PageVersionService';
+import {listVersions} from '../services/PageVersionService';
 import {findPages} from '../services/SearchService';
 import type {ServiceContext} from '../services/ServiceContext';
 import {Refusal} from '../services/write';
@@ -79,12 +78,6 @@ export const pagesApi = notebooksApi.injectEndpoints({
     }),
     versions: build.query<PageVersion[], string>({
       queryFn: reading(listVersions),
-      keepUnusedDataFor: 0,
-    }),
-    version: build.query<{title: string; lines: Line[]} | null, VersionOfPage>({
-      queryFn: reading((context, {pageId, versionId}) =>
-        readVersion(context, pageId, versionId),
-      ),
       keepUnusedDataFor: 0,
     }),
     addPage: build.mutation<string, string>({
@@ -167,7 +160,6 @@ export const {
   usePageSummaryQuery,
   useSearchPagesInfiniteQuery,
   useVersionsQuery,
-  useVersionQuery,
   useAddPageMutation,
   useAddQuickPageMutation,
   useReorderPageMutation,
