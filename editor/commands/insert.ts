@@ -1,9 +1,9 @@
 import {Fragment} from 'prosemirror-model';
 import type {Command, EditorState} from 'prosemirror-state';
-import {runsToHtml} from '../../common/inlineHtml';
 import type {MarkTag} from '../../common/inlineHtml';
 import {EMPTY_LINE} from '../../common/pageLines';
 import type {Line, LineItem, LineShape} from '../../common/pageLines';
+import {LINE_ENDING, plainLines} from '../../common/pageText';
 import {storable} from '../../common/storable';
 import type {DocLine} from '../model/docLines';
 import {lineToNode} from '../model/lineNodes';
@@ -96,15 +96,14 @@ export const deleteSelection = lineCommand(
   span => !isCaret(span),
 );
 
-export const LINE_ENDING = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+export {LINE_ENDING};
 
-/** Plain text as lines in the format at the caret, with blank lines and tabs kept. */
-export const textToLines = (text: string, state: EditorState): Line[] => {
-  const marks = caretMarks(state).map(mark => mark.type.name as MarkTag);
-  return text
-    .split(LINE_ENDING)
-    .map(row => ({kind: 'p', html: runsToHtml([{text: row, marks}])}));
-};
+/** Plain text as lines in the format at the caret. */
+export const textToLines = (text: string, state: EditorState): Line[] =>
+  plainLines(
+    text,
+    caretMarks(state).map(mark => mark.type.name as MarkTag),
+  );
 
 export const insertText =
   (text: string): Command =>
