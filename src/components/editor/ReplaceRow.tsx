@@ -1,10 +1,10 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {TextInputProps} from 'react-native';
 import {useEditor, useEditorMessage} from '../../hooks/editor/useEditor';
 import {useStoreDispatch} from '../../hooks/useStore';
 import {KEEPS_FOCUS} from '../../native/browserProps';
-import {dismissNotices, showToast} from '../../store/toastsSlice';
+import {showToast} from '../../store/toastsSlice';
 import Tappable from '../Tappable';
 import TextField from '../TextField';
 import Typography from '../Typography';
@@ -41,14 +41,19 @@ const ReplaceRow = ({hasMatches}: ReplaceRowProps) => {
   const dispatch = useStoreDispatch();
   const editor = useEditor();
   const [text, setText] = useState('');
+  const wasAll = useRef(false);
 
+  // One replacement shows in the count of matches, and needs no toast.
   useEditorMessage('replaced', ({count}) => {
-    dispatch(dismissNotices());
-    dispatch(showToast({message: describeReplaced(count)}));
+    if (wasAll.current || count === 0) {
+      dispatch(showToast({message: describeReplaced(count)}));
+    }
   });
 
-  const replace = (isAll: boolean) =>
+  const replace = (isAll: boolean) => {
+    wasAll.current = isAll;
     editor.send({type: 'replace', text, isAll});
+  };
 
   return (
     <View className="flex-row pl-11">

@@ -3,13 +3,14 @@ import {View, useWindowDimensions} from 'react-native';
 import {useEditor, useHasCaret} from '../../hooks/editor/useEditor';
 import {KEEPS_FOCUS} from '../../native/browserProps';
 import ToolbarButton, {CommandButton} from './ToolbarButton';
-import {layOutToolbar} from './toolbarCommands';
+import {FULL_ROW_WIDTH, layOutToolbar} from './toolbarCommands';
 
 /** One fixed row, shown while the page has the caret, and a panel with the rest. */
 const Toolbar = () => {
   const editor = useEditor();
   const hasCaret = useHasCaret();
-  const {row, panel} = layOutToolbar(useWindowDimensions().width);
+  const isWide = useWindowDimensions().width >= FULL_ROW_WIDTH;
+  const {row, panel} = layOutToolbar(isWide);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   return (
@@ -21,9 +22,12 @@ const Toolbar = () => {
         {...KEEPS_FOCUS}>
         {/* The panel opens above the row, so no button moves under the thumb. */}
         {isPanelOpen && (
-          <View className="gap-1 bg-ground p-1">
+          <View
+            className={`gap-1 bg-ground py-1.5 ${isWide ? 'px-1.5' : 'px-0.5'}`}>
             {panel.map((groups, index) => (
-              <View key={index} className="flex-row gap-0.5">
+              <View
+                key={index}
+                className={`flex-row ${isWide ? 'gap-1.5' : 'gap-1'}`}>
                 {groups.map(group => (
                   <View
                     key={group[0]}

@@ -32,7 +32,7 @@ export const COMMAND_FACES: Record<CommandName, CommandFace> = {
 };
 
 /** Eight buttons of 44 points. */
-const FULL_ROW_WIDTH = 352;
+export const FULL_ROW_WIDTH = 352;
 
 interface ToolbarLayout {
   /** The commands between More formats and Hide keyboard. */
@@ -45,22 +45,19 @@ interface ToolbarLayout {
  * Where each command but Undo goes. On a narrow phone Outdent alone moves to
  * the panel, whose two rows of seven are then full.
  */
-export const layOutToolbar = (width: number): ToolbarLayout => {
-  const isWide = width >= FULL_ROW_WIDTH;
-  return {
-    row: isWide
-      ? ['bold', 'checkbox', 'bullet', 'outdent', 'indent']
-      : ['bold', 'checkbox', 'bullet', 'indent'],
-    panel: [
-      [
-        ['h1', 'h2', 'h3', 'quote', 'number'],
-        ['moveUp', 'moveDown'],
-      ],
-      [
-        ['redo'],
-        ['italic', 'underline', 'strike', 'clear'],
-        isWide ? ['lineBreak'] : ['outdent', 'lineBreak'],
-      ],
+export const layOutToolbar = (isWide: boolean): ToolbarLayout => ({
+  row: isWide
+    ? ['bold', 'checkbox', 'bullet', 'outdent', 'indent']
+    : ['bold', 'checkbox', 'bullet', 'indent'],
+  panel: [
+    [
+      ['h1', 'h2', 'h3', 'quote', 'number'],
+      ['moveUp', 'moveDown'],
     ],
-  };
-};
+    [
+      ['redo'],
+      ['italic', 'underline', 'strike', 'clear'],
+      isWide ? ['lineBreak'] : ['outdent', 'lineBreak'],
+    ],
+  ],
+});

@@ -1,7 +1,11 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Profiler} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Linking, Platform} from 'react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import {
   ReanimatedLogLevel,
   configureReanimatedLogger,
@@ -12,8 +16,11 @@ import {pass, startPage} from '../../../test/playEditorPage';
 import {renderWithStore} from '../../../test/renderWithStore';
 import {storedPage} from '../../../test/storedPages';
 import {openTestDatabase} from '../../../test/testDatabase';
+import {bodyOf} from '../../database/pages/pageBody';
 import ScreenStack from '../../navigation/ScreenStack';
 import {createNotebook} from '../../services/NotebookService';
+import {savePage} from '../../services/PageContentService';
+import {readLinesOf} from '../../services/readLinesOf';
 import {addPage} from '../../services/PageService';
 
 jest.mock('react-native-webview', () => require('../../../test/fakes/webView'));
@@ -27,7 +34,15 @@ const press = async name => {
   await pass(100);
 };
 
-const openEditor = async () => {
+const IN_TEXT = {type: 'focusChanged', isFocused: true, part: 'text'};
+const page = (title, text) => ({
+  title,
+  body: bodyOf(readLinesOf(`<p>${text}</p>`)),
+});
+const isEditorShown = () => !!screen.queryByRole('button', {name: 'Page menu'});
+
+/** Launches with one page, made by `change`, and stops at its notebook. */
+const openNotebook = async change => {
   const database = await openTestDatabase();
   const {context, sqlite} = database;
   const notebook = {name: 'Notes', color: 'slate'};
@@ -35,6 +50,9 @@ const openEditor = async () => {
     context,
     await createNotebook(context, notebook),
   );
+  if (change) {
+    await savePage(context, pageId, change);
+  }
   const onRender = jest.fn();
   await renderWithStore(
     <Profiler id="app" onRender={onRender}>
@@ -42,11 +60,17 @@ const openEditor = async () => {
     </Profiler>,
     database,
   );
-  fireEvent.press(screen.getByLabelText('Notebooks'));
+  fireEvent.press(await screen.findByLabelText('Notebooks'));
   await press(/^Notes/);
-  await press(/^Untitled/);
+  await pass(300);
   const stored = () => storedPage(sqlite, pageId).html;
   return {...(await startPage()), stored, onRender};
+};
+
+const openEditor = async change => {
+  const opened = await openNotebook(change);
+  await press(new RegExp(`^${change?.title ?? 'Untitled'}`));
+  return opened;
 };
 
 afterEach(() => jest.clearAllTimers());
@@ -55,7 +79,7 @@ test('Back waits for a key that is still crossing the bridge', async () => {
   const {write, stored} = await openEditor();
   write('milk');
   await press('Back');
-  expect(screen.queryByLabelText('Page title')).toBeNull();
+  expect(isEditorShown()).toBe(false);
   expect(stored()).toBe('<p>milk</p>');
   expect(await screen.findByRole('button', {name: /^milk/})).toBeOnTheScreen();
 });
@@ -63,7 +87,7 @@ test('Back waits for a key that is still crossing the bridge', async () => {
 test('going inactive writes with no timer and no word from the page', async () => {
   const {write, stored} = await openEditor();
   write('milk');
-  await pass(20);
+  await pass(30);
   expect(stored()).toBe('');
   changeAppState('inactive');
   await pass(0);
@@ -73,7 +97,7 @@ test('going inactive writes with no timer and no word from the page', async () =
 test('a page that is slow to open says so until it has', async () => {
   const {view} = await openEditor();
   const note = () => screen.queryByText('Opening the page…');
-  act(() => view.props.onRenderProcessGone({}));
+  act(() => view.kill());
   await pass(300);
   expect(note()).toBeNull();
   await pass(700);
@@ -84,12 +108,16 @@ test('a page that is slow to open says so until it has', async () => {
 });
 
 test('a key renders nothing, and a toolbar change leaves the screen alone', async () => {
-  const {write, report, view, onRender} = await openEditor();
+  const {write, retitle, report, view, onRender} = await openEditor();
+  await report(IN_TEXT);
+  await press('More formats');
+  await pass(500);
   write('m');
   await pass(50);
   expect(screen.getByText('Saving')).toBeOnTheScreen();
   onRender.mockClear();
   write('mi');
+  retitle('Shop');
   await pass(50);
   expect(onRender).not.toHaveBeenCalled();
 
@@ -100,6 +128,7 @@ test('a key renders nothing, and a toolbar change leaves the screen alone', asyn
     mixed: ['h1'],
     disabled: ['redo'],
   });
+  await pass(10);
   expect(button('Bold')).toBeSelected();
   expect(button('Italic')).not.toBeSelected();
   expect(button('Heading 1').props.accessibilityState.checked).toBe('mixed');
@@ -110,10 +139,12 @@ test('a key renders nothing, and a toolbar change leaves the screen alone', asyn
 test('a killed view is replaced, and gets the text, the theme and the keyboard', async () => {
   const first = await openEditor();
   first.write('v2');
-  await first.report({type: 'focusChanged', isFocused: true});
-  act(() => first.view.props.onRenderProcessGone({}));
+  await first.report(IN_TEXT);
+  await pass(10);
+  act(() => first.view.kill());
 
   const second = await startPage();
+  await pass(100);
   expect(second.view).not.toBe(first.view);
   expect(second.opened).toEqual(['<p>v2</p>']);
   expect(second.received('appearance').at(-1).appearance.colors.surface).toBe(
@@ -126,7 +157,7 @@ test('a view that fails to load offers Retry', async () => {
   const {view} = await openEditor();
   act(() => view.props.onError({preventDefault: () => {}}));
   await press('Retry');
-  expect((await startPage()).opened).toEqual(['']);
+  expect((await startPage()).opened).toEqual(['<p></p>']);
   expect(screen.queryByText("Couldn't open this page")).toBeNull();
 });
 
@@ -137,15 +168,16 @@ test('the page is told of a screen reader', async () => {
 });
 
 test('a simplified or refused paste is toasted, and a bad message is ignored', async () => {
-  const {report, view} = await openEditor();
+  const {report, received, view} = await openEditor();
   view.postFromPage('{"type":"toolbar","active":7}');
   view.postFromPage('not JSON');
   await report({type: 'simplified', parts: ['links', 'images']});
+  await press('Remove addresses');
+  expect(received('removeAddresses')).toHaveLength(1);
   await report({type: 'tooLarge'});
+  await pass(10);
   expect(
-    screen.getByText(
-      'Paste simplified. Links became plain text. Images were left out.',
-    ),
+    screen.getByText('Paste simplified. Images were left out.'),
   ).toBeOnTheScreen();
   expect(screen.getByText(PAGE_TOO_LARGE_MESSAGE)).toBeOnTheScreen();
 });
@@ -166,4 +198,109 @@ test("the menu copies to and pastes from the phone's clipboard", async () => {
     screen.getByText('There is no text on the clipboard.'),
   ).toBeOnTheScreen();
   expect(received('pasteText')).toEqual([{type: 'pasteText', text: 'a\nb'}]);
+});
+
+test('the web view runs before the tap, and is blanked and kept after Back', async () => {
+  const {view, shown, received} = await openNotebook(page('Shop', 'milk'));
+  expect(received('appearance')).not.toEqual([]);
+  expect(shown()).toBeUndefined();
+  await press(/^Shop/);
+  expect(shown().html).toBe('<p>milk</p>');
+  await press('Back');
+  // It keeps its text while it slides away.
+  expect(shown()).toBeDefined();
+  await pass(300);
+  await pass(10);
+  expect(shown()).toBeUndefined();
+  expect(view.isAlive).toBe(true);
+});
+
+test('two taps on Back leave only the editor', async () => {
+  const {write} = await openEditor();
+  write('milk');
+  fireEvent.press(button('Back'));
+  fireEvent.press(button('Back'));
+  await pass(500);
+  expect(isEditorShown()).toBe(false);
+  expect(button('Add page')).toBeOnTheScreen();
+});
+
+test('on iOS a long swipe from the edge leaves, and a short one does not', async () => {
+  await openEditor();
+  const swipe = async translationX => {
+    const move = {translationX, velocityX: 0};
+    fireGestureHandler(getByGestureTestId('swipe back'), [move, move, move]);
+    await pass(500);
+  };
+  await swipe(60);
+  expect(isEditorShown()).toBe(true);
+  await swipe(600);
+  expect(isEditorShown()).toBe(Platform.OS !== 'ios');
+});
+
+test('a quick page asks for the keyboard in its text', async () => {
+  const {view, received, report} = await openNotebook();
+  await press('Back');
+  await press('New page');
+  await pass(100);
+  expect(received('focus')).toEqual([{type: 'focus', part: 'text'}]);
+  expect(view.requestFocus).toHaveBeenCalledTimes(1);
+  await report(IN_TEXT);
+  await pass(10);
+  expect(view.requestFocus).toHaveBeenCalledTimes(2);
+});
+
+test('the status stays Saving through the saves and pauses of typing', async () => {
+  const {write, report, stored} = await openEditor();
+  await report(IN_TEXT);
+  for (const text of ['m', 'mi', 'mil']) {
+    write(text);
+    await pass(1600);
+    expect(stored()).toBe(`<p>${text}</p>`);
+    expect(screen.getByText('Saving')).toBeOnTheScreen();
+  }
+  await pass(1100);
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('Open link hands the address to the system only when it is tapped', async () => {
+  const {report} = await openEditor();
+  await report({type: 'link', address: 'https://example.org/map'});
+  await pass(10);
+  expect(Linking.openURL).not.toHaveBeenCalled();
+  await press('Open link');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.org/map');
+});
+
+test('a version is listed by its length, read in the web view and restored', async () => {
+  const {shown, stored} = await openEditor({
+    ...page('Shop', 'milk'),
+    versions: [page('Market', 'milk and rye bread')],
+  });
+  await press('Page menu');
+  await press('Earlier versions');
+  await press(/4 words · 3 more than now/);
+  await pass(100);
+  expect(shown()).toMatchObject({title: 'Market', isReadOnly: true});
+
+  await press('Restore this version');
+  await pass(100);
+  expect(stored()).toBe('<p>milk and rye bread</p>');
+  expect(shown()).toMatchObject({title: 'Market', isReadOnly: false});
+  expect(
+    screen.getByText('Version restored. The title is now “Market”.'),
+  ).toBeOnTheScreen();
+});
+
+test('a page deleted from its menu can be read, and then restored', async () => {
+  const {shown} = await openEditor(page('Shop', 'milk'));
+  await press('Page menu');
+  await press('Delete');
+  await pass(500);
+  await press('Notebook menu');
+  await press(/^Deleted pages/);
+  await press(/^Shop/);
+  expect(shown()).toMatchObject({html: '<p>milk</p>', isReadOnly: true});
+  await press('Restore');
+  expect(await screen.findByText('No deleted pages')).toBeOnTheScreen();
 });
