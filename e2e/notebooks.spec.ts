@@ -17,7 +17,7 @@ test('acceptance 6: a bold word on page 2 is still bold after a relaunch', async
   await editor.addPage('Tuesday');
   await page.keyboard.type('A good day');
   await page.keyboard.press('Control+Shift+ArrowLeft');
-  await app.button('Bold').tap();
+  await editor.format('Bold');
   await app.button('Back').tap();
   await expect(editor.row('Tuesday')).toContainText('A good day');
 
@@ -40,7 +40,7 @@ test('2,000 words in all eleven formats reopen identically', async ({
   const editor = new Editor(app);
   const write = text => text && page.keyboard.insertText(text);
   const toggle = async (name, isOn) => {
-    await app.button(name).tap();
+    await editor.format(name);
     await expect(app.button(name)).toHaveAttribute('aria-pressed', `${isOn}`);
   };
   // The editor draws a page in sections, which are no part of it.
@@ -112,7 +112,10 @@ test('2,000 words in all eleven formats reopen identically', async ({
   expect(await editor.stored()).toEqual(stored);
 });
 
-test('a notebook is renamed, recoloured and deleted', async ({app, page}) => {
+test('a notebook is renamed, recoloured, deleted, restored and deleted for good', async ({
+  app,
+  page,
+}) => {
   const editor = new Editor(app);
   const dialog = page.getByRole('dialog');
   await editor.seed([{title: 'One'}, {title: 'Two'}, {title: 'Three'}]);
@@ -134,9 +137,31 @@ test('a notebook is renamed, recoloured and deleted', async ({app, page}) => {
   await app.button('Delete').tap();
   await app.button('Notebook menu').tap();
   await app.button('Delete').tap();
+  await expect(page.getByText('No notebooks yet')).toBeVisible();
+  await app.button('Undo').last().tap();
+  await expect(editor.row('Garden')).toContainText('2 pages');
+  await expect(app.button('Deleted notebooks')).toBeHidden();
+
+  const deleteAndFind = async () => {
+    await app.button('Options for Garden').tap();
+    await app.button('Delete').tap();
+    await expect(page.getByText('No notebooks yet')).toBeVisible();
+    await app.relaunch();
+    await app.button('Deleted notebooks').tap();
+  };
+  await deleteAndFind();
+  await editor.row('Garden').tap();
+  await expect(editor.row('Three')).toBeVisible();
+  await app.button('Back').tap();
+  await app.button('Restore').tap();
+  await app.button('Back').tap();
+  await expect(editor.row('Garden')).toContainText('2 pages');
+
+  await deleteAndFind();
+  await app.button('Delete for good').tap();
   await expect(dialog).toContainText('It holds 2 pages and 1 deleted page.');
   await app.button('Delete').tap();
-  await expect(page.getByText('No notebooks yet')).toBeVisible();
+  await expect(page.getByText('No deleted notebooks')).toBeVisible();
   expect(await app.sql('SELECT id FROM pages')).toEqual([]);
 });
 
@@ -195,11 +220,15 @@ test('without access, the lists can be read but offer no change', async ({
   await app.relaunch();
   await app.openTab('Notebooks');
   await expect(editor.row('Notes')).toBeVisible();
-  await expect(app.button(/^(Options|New notebook)/)).toHaveCount(0);
+  await expect(app.button(/^(Options|New notebook|New page)/)).toHaveCount(0);
   await editor.row('Notes').tap();
   await expect(editor.row('One')).toBeVisible();
   await expect(app.button(/^(Options|Add page)/)).toHaveCount(0);
   await app.button('Notebook menu').tap();
-  await expect(page.getByRole('dialog').getByRole('button')).toHaveCount(2);
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
+    /./,
+    /Share notebook/,
+    /Deleted pages/,
+  ]);
   await expect(app.button('Deleted pages')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import {addQuickPage} from '../services/notebooks/QuickPageService';
 import {readNotebook, restoreNotebook} from '../services/NotebookService';
 import {
-  PAGE_MISSING_MESSAGE,
   addPage,
   deletePage,
   deletePageForGood,
@@ -11,12 +10,11 @@ import {
   readNeighbours,
   readPageSummary,
   reorderPage,
+  requirePageSummary,
   restorePage,
 } from '../services/PageService';
 import {listVersions} from '../services/PageVersionService';
 import {findPages} from '../services/SearchService';
-import type {ServiceContext} from '../services/ServiceContext';
-import {Refusal} from '../services/write';
 import type {
   FoundPages,
   PageNeighbours,
@@ -26,14 +24,6 @@ import type {
 } from '../types/notebooks';
 import {notebooksApi} from './notebooksApi';
 import {reading, writing} from './serviceCalls';
-
-const requirePageSummary = async (context: ServiceContext, pageId: string) => {
-  const page = await readPageSummary(context, pageId);
-  if (!page) {
-    throw new Refusal(PAGE_MISSING_MESSAGE);
-  }
-  return page;
-};
 
 type PageInNotebook = {pageId: string; notebookId: string};
 type VersionOfPage = {pageId: string; versionId: number};
