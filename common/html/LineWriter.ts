@@ -23,7 +23,8 @@ export interface SourceLine {
   runs: SourceRun[];
   isQuoted: boolean;
   isVerbatim: boolean;
-  isCode: boolean;
+  /** Code, or a row that opens with empty cells, where a typed marker is only text. */
+  isLiteral: boolean;
   item?: SourceItem;
 }
 
@@ -261,8 +262,9 @@ export class LineWriter {
   }
 
   private startLine(scope: Scope) {
-    const {kind, isQuoted, isVerbatim, isCode, item} = scope;
-    const source: SourceLine = {kind, isQuoted, isVerbatim, isCode, runs: []};
+    const {kind, isQuoted, isVerbatim, isCode, isInRow, item} = scope;
+    const isLiteral = isCode || (isInRow && !!this.tabs);
+    const source: SourceLine = {kind, isQuoted, isVerbatim, isLiteral, runs: []};
     if (item && !item.hasLine) {
       item.hasLine = true;
       source.item = item;

@@ -26,7 +26,7 @@ const ORDINAL_ENDING = /^(st|nd|rd|th|er|re|ère|ème)$/i;
 const WORD = /\p{L}{4}/u;
 
 /** Brackets anything but one number or one word, so that its extent is plain. */
-export const grouped = (text: string): string =>
+const grouped = (text: string): string =>
   /^(\d+([.,]\d+)?|\p{L}+|.|\([^()]*\))$/u.test(text) ? text : `(${text})`;
 
 /** Writes raised or lowered text on the line, given the text that comes before it. */

@@ -23,20 +23,21 @@ const rowAt = ({src, bMarks, tShift, eMarks}: StateBlock, row: number) =>
   src.slice(bMarks[row] + tShift[row], eMarks[row]);
 
 /**
- * In pasted text, a row at the margin ends the list or quote above it, as it
- * does in a page copied as text. CommonMark would join it to the last item.
+ * In pasted text, as in a page copied as text, a row at the margin ends the list
+ * or quote above it, and a list may resume at any number. CommonMark would join
+ * both to the text above, as it takes them for wrapped rows.
  */
-const endAtMargin = (
-  state: StateBlock,
-  row: number,
-  _: number,
-  isAsked: boolean,
-) =>
-  isAsked &&
-  state.env.isPasted === true &&
-  (state.parentType === 'blockquote' || state.sCount[row] < state.blkIndent) &&
-  (rowAt(state, row - 1).length < WRAPPED_ROW_LENGTH ||
-    !/^\p{Ll}/u.test(rowAt(state, row)));
+const endAtMargin = (state: StateBlock, row: number, _: number, isAsked: boolean) => {
+  if (!isAsked || state.env.isPasted !== true) {
+    return false;
+  }
+  const text = rowAt(state, row);
+  const isAtMargin =
+    state.parentType === 'blockquote' || state.sCount[row] < state.blkIndent;
+  const mayBeWrapped =
+    rowAt(state, row - 1).length >= WRAPPED_ROW_LENGTH && /^\p{Ll}/u.test(text);
+  return isAtMargin ? !mayBeWrapped : /^\d{1,2}\. /.test(text);
+};
 
 const readTaskBoxes = ({tokens}: StateCore) =>
   tokens.forEach((token, at) => {

@@ -8,40 +8,44 @@ import {splitFrontMatter} from './frontMatter';
 import {getParser} from './parser';
 
 const ANY_SIGN =
-  /^[ >]*(#+ |[-*+] |\d+[.)] |```|~~~)|\*\*|~~|\]\(|-\s*\||^===/m;
+  /^[ >]*(#+ |[-*+] |\d+[.)] |```|~~~)|\*\*|~~|\]\(|-\s*\||^===|^> /m;
 const OPENS_A_PROGRAM =
-  /^\s*(#!|\/[/*]|<\?|<(!doctype|html|script|template|svg)\b|"""|'''|diff |--- \S)/i;
+  /^\s*(#!|\[?\s*\{\s*"|\/[/*]|<\?|<(!doctype|html|script|template|svg)\b|"""|'''|diff |--- \S)/i;
 
-// Each is tried on a row of ordinary text, without its code spans and links.
-const CODE_ROWS = [
+// Rows are tried without their code spans and links. These count in an item too.
+const SETTINGS_AND_SUMS = [
   /[{}]\s*[,;)]*$|[([]$|^[}\])]/,
-  /[\w)\]'"];$/,
-  /^(\/[/*]|\*\/|"""|'''|@@|\+\+\+|\$ |>>> |--\s|#(include|define|if|pragma)\b|@\w+\()/,
   /^(export |set |const |let |var )?[\w.$[\]"'-]+\s*([-+*/:?]?=)(?!=)|^=\s*\d/,
   /^["']?[a-z_][\w.-]*["']?:(\s+\S+)?$|^[a-z]+[_-][\w.-]*:\s|^"[^"]*":/,
-  /^\[[\w. "-]{2,}\]$/,
-  /^[\w.$]+\(.*\):?$/,
-  /^(import|from|def|class|if|elif|for|while|return|fn|func|package|use)\b.*[:()"'=.]\S*$/,
-  /^(fi|done|esac|then|do|end|else:?)$/,
-  /^(sudo|echo|cd|rm|cp|mv|ls|mkdir|chmod|curl|git|npm|npx|yarn|pip3?|apt(-get)?|brew|docker|make|FROM|RUN|SELECT) /,
-  /\$[{(]|&&|=>|^[*!./~][\w./*-]*\w\/?$/,
-  // Stars that multiply and names such as __init__ would be taken for emphasis.
+  // Stars that multiply, and names such as __init__, would be taken for emphasis.
   /[\w)]\*[\w(]|[\d)]\*\*[\d(]|\b\w\*\*\w\b|__\w+__[(.]|[/*]\*[/.]\w/,
 ];
-const SENTENCE = /^\P{Ll}\S*( \S+){2,}[.!?:]$|[。！？]$/mu;
+// People's lists say "make dinner" and end items with a semicolon, so these do not.
+const STATEMENTS = [
+  /[\w)\]'"…];$|\$[{(]|&&|=>|^[\w.$]+\(.*\):?$/,
+  /^(\/[/*]|\*\/|"{3}|'{3}|@@|\+\+\+|\$ |>>> |--\s|#(include|define|if|pragma)\b|@\w+\()/,
+  /^\[[\w. "-]{2,}\]$|^[A-Za-z]+[a-z][A-Z]\w* \S+$|^[*!./~][\w./*-]*\w\/?$/,
+  /^(import|from|def|class|if|elif|for|while|return|fn|func|package|use)\b.*[:()"'=]\S*$/,
+  /^(fi|done|esac|do|else:?)$/,
+  /^(sudo|echo|cd|rm|cp|mv|ls|mkdir|chmod|curl|git|npm|npx|yarn|pip3?|apt(-get)?|brew|docker|make|FROM|RUN|SELECT) /,
+];
+const PROSE = /^\p{Lu}[\p{Ll}']*,? \p{Ll}|^\P{Ll}\S*( \S+){2,}[.!?:]$|^\p{Lo}{2}/mu;
 const BOLD_WORDS = /(^|[^\w*])(\*\*|~~)[^\s*~][^*~]*\2(?![\w*])/;
-/** Where some rows look like code, this many signs must stand against each. */
-const SIGNS_AGAINST_A_CODE_ROW = 3;
+/** No row of code is told by anything past this. */
+const ROW_START = 500;
 
-const isCodeRow = (row: string) => {
+// What each finding adds to the score. Text converts when the score is above 0.
+const SURE_SIGN = 4;
+const SIGN = 1;
+const CODE_ROW = -3;
+
+const isCodeRow = (row: string, isItem = false) => {
   const text = row
-    .slice(0, 500)
-    .replace(
-      /`[^`]*`|!?\[[^\]]*\](\([^)]*\)|\[[^\]]*\])|https?:\S+|&#?\w+;/g,
-      '…',
-    )
+    .slice(0, ROW_START)
+    .replace(/`[^`]*`|!?\[[^\]]*\](\([^)]*\)|\[[^\]]*\])|https?:\S+|&#?\w+;/g, '…')
     .trim();
-  return CODE_ROWS.some(pattern => pattern.test(text));
+  const matches = (pattern: RegExp) => pattern.test(text);
+  return SETTINGS_AND_SUMS.some(matches) || (!isItem && STATEMENTS.some(matches));
 };
 
 const isWebLink = (token: Token) =>
@@ -49,61 +53,70 @@ const isWebLink = (token: Token) =>
   token.markup !== 'autolink' &&
   isAddress(String(token.attrGet('href')));
 
-const countInlineSigns = ({children, content}: Token) =>
-  Number(!!children?.some(isWebLink)) +
-  Number(
-    !!children?.some(({tag}) => tag === 'strong' || tag === 's') &&
-      /\p{L}/u.test(BOLD_WORDS.exec(content)?.[0] ?? ''),
-  );
+const scoreParagraph = ({children, content}: Token, isItem: boolean) => {
+  const isBold =
+    children?.some(({tag}) => tag === 'strong' || tag === 's') &&
+    /\p{L}/u.test(BOLD_WORDS.exec(content)?.[0] ?? '');
+  const codeRows = content.split('\n').filter(row => isCodeRow(row, isItem));
+  const hasSign = isBold || children?.some(isWebLink);
+  return (hasSign ? 2 * SIGN : 0) + codeRows.length * CODE_ROW;
+};
 
-/** Counts what only Markdown would hold, and the rows that look like code. */
-const weigh = (tokens: Token[], rows: string[]) => {
-  let signs = 0;
+/** `isAlone` is for a first item with nothing above it, which may be a signature. */
+const scoreItem = (item: Token, row: string, isAlone: boolean) => {
+  if (item.attrGet('data-checked') !== null) {
+    return 2 * SURE_SIGN;
+  }
+  // Sums and diffs start rows with a plus, and block comments with a space and a star.
+  if (item.markup === '+' || row.startsWith(' *')) {
+    return -SIGN;
+  }
+  return !isAlone && /\p{L}/u.test(row) ? SIGN : 0;
+};
+
+// A comment in a script also starts with #, but has code straight below it.
+const isHeading = ({markup, map}: Token, rows: string[]) => {
+  const below = rows[map?.[1] ?? 0]?.trim();
+  return markup === '#'
+    ? !below || PROSE.test(below) || /^([-*>]|\d+\.|##+) /.test(below)
+    : markup !== '-';
+};
+
+const score = (tokens: Token[], rows: string[]) => {
+  let total = 0;
   let headings = 0;
-  let hasSentence = false;
-  let codeRows = 0;
-  // How many items with words each open list has had.
-  const lists: number[] = [];
+  let subheadings = 0;
+  let hasProse = false;
+  // Mail has quotes and prose has stars, but two of these together are a sign.
+  const hints = new Set<string>();
 
   tokens.forEach((token, at) => {
-    const {type, tag, map} = token;
+    const {type, tag, map, level} = token;
     const [first = 0, end = 0] = map ?? [];
-    if (type === 'inline' && tokens[at - 1].type === 'paragraph_open') {
-      signs += countInlineSigns(token);
-      hasSentence ||= SENTENCE.test(token.content);
-      // A list's own words are notes, however terse, unless they are settings or sums.
-      const isItem = tokens[at - 2]?.type === 'list_item_open';
-      codeRows += token.content
-        .split('\n')
-        .filter(
-          row =>
-            isCodeRow(row) && !(isItem && /^\p{Ll}+ [^=(){}$*]*$/u.test(row)),
-        ).length;
-    } else if (type === 'heading_open') {
-      // A comment in a script starts with one # and has its code straight below.
-      const standsApart = token.markup === '#' ? !rows[end]?.trim() : true;
-      headings += Number(standsApart && token.markup !== '-');
-      signs += Number(tag !== 'h1' && token.markup !== '-' && headings > 1);
-    } else if (type.endsWith('_list_open')) {
-      lists.push(0);
-    } else if (type.endsWith('_list_close')) {
-      lists.pop();
+    const before = tokens[at - 1]?.type;
+    if (type === 'inline' && before === 'paragraph_open') {
+      total += scoreParagraph(token, tokens[at - 2]?.type === 'list_item_open');
+      hasProse ||= PROSE.test(token.content);
+      token.children
+        ?.filter(part => part.type === 'em_open' || part.type === 'code_inline')
+        .forEach(part => hints.add(part.type));
+    } else if (type === 'heading_open' && isHeading(token, rows)) {
+      headings += 1;
+      subheadings += Number(tag !== 'h1');
     } else if (type === 'list_item_open') {
-      // The rows of a block comment start with a space and a star.
-      const isWorded = /\p{L}/u.test(rows[first]) && !/^ \*/.test(rows[first]);
-      lists[lists.length - 1] += Number(isWorded);
-      signs += Number(
-        token.attrGet('data-checked') !== null ||
-          (isWorded &&
-            (lists[lists.length - 1] > 1 || lists.length > 1 || headings > 0)),
-      );
-    } else if (type === 'fence') {
-      signs += Number(end - first > 2 && rows[end - 1].includes('```'));
-    } else {
-      signs += Number(type === 'table_open');
+      const isAlone = before !== 'list_item_close' && level < 2 && !headings;
+      total += scoreItem(token, rows[first], isAlone);
+    } else if (type === 'blockquote_open') {
+      hints.add(type);
+    } else if (
+      type === 'table_open' ||
+      (type === 'fence' && end - first > 2 && rows[end - 1].includes('```'))
+    ) {
+      total += SURE_SIGN;
     }
   });
-  return {signs: signs + (hasSentence ? headings : 0), codeRows};
+  const headingSigns = hasProse ? headings : subheadings && headings - 1;
+  return total + SIGN * (headingSigns + Number(hints.size > 1));
 };
 
 /** The HTML of a pasted text, if it is clearly Markdown. */
@@ -115,12 +128,10 @@ export const htmlOfPastedMarkdown = (text: string): string | undefined => {
   const parser = getParser();
   const env = {isPasted: true};
   const tokens = parser.parse(body, env);
-  const rows = body.split('\n');
-  const {signs, codeRows} = weigh(tokens, rows);
   const opensWithCode =
     tokens[0]?.type === 'paragraph_open' &&
     isCodeRow(tokens[1].content.split('\n', 1)[0]);
-  if (opensWithCode || signs <= codeRows * SIGNS_AGAINST_A_CODE_ROW) {
+  if (opensWithCode || score(tokens, body.split('\n')) <= 0) {
     return undefined;
   }
   const front =

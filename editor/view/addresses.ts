@@ -54,7 +54,7 @@ const decoratePage = (doc: Node) =>
   DecorationSet.create(doc, decorateLines(doc, 0, doc.content.size));
 
 /** Carries the decorations over an edit, reading only the lines that it changed. */
-export const redecorate = (set: DecorationSet, before: Node, doc: Node) => {
+const redecorate = (set: DecorationSet, before: Node, doc: Node) => {
   const start = before.content.findDiffStart(doc.content);
   const end = before.content.findDiffEnd(doc.content);
   if (start === null || end === null) {

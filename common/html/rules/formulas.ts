@@ -1,6 +1,6 @@
 import {childElements, findElement, wordsOf} from '../htmlTree';
 import type {HtmlElement} from '../htmlTree';
-import {grouped, spellShifted} from '../raisedText';
+import {spellShifted} from '../raisedText';
 import type {Shift} from '../raisedText';
 import type {Rule, Tag} from '../scope';
 
@@ -26,11 +26,9 @@ const shifted = (text = '', shift: Shift) =>
 
 // A power binds closer than a fraction's bar, so it needs no brackets.
 const term = (text = '') =>
-  /^\p{L}\p{L}$/u.test(text) && !text.startsWith('d')
-    ? `(${text})`
-    : /^(\d+|\p{L})[\p{No}\p{Lm}!]+$/u.test(text)
-      ? text
-      : grouped(text);
+  /^(\d+(\.\d+)?|[d∂]?\p{L}|\([^()]*\))[\p{No}\p{Lm}!]*$/u.test(text)
+    ? text
+    : `(${text})`;
 
 const joinRow = (elements: HtmlElement[], parts: string[]) =>
   parts
@@ -41,14 +39,15 @@ const joinRow = (elements: HtmlElement[], parts: string[]) =>
         return ` ${part} `;
       }
       // Without brackets, a half beside a 2 or an x would read as 21/2 or 1/2x.
-      const hasFactor = [index - 1, index + 1].some(
-        at => elements[at] && elements[at].name !== 'mo',
-      );
-      if (name === 'mfrac' && hasFactor) {
+      const isFactor = (at: number) => elements[at] && elements[at].name !== 'mo';
+      if (
+        (name === 'mfrac' && isFactor(index - 1)) ||
+        (/^m(frac|sqrt|root)$/.test(name) && isFactor(index + 1))
+      ) {
         return `(${part})`;
       }
       // A name such as sin, or a sum with its limits, stands apart from what follows.
-      const isOperator = /^([a-z]{2}|[∑∏∫])/.test(part) && name !== 'mrow';
+      const isOperator = /^([a-z]{2}|[∑∏∫])/.test(part) && name !== 'mrow' && !parts.slice(index + 1, index + 3).join('').startsWith('(');
       return isOperator ? `${part} ` : part;
     })
     .join('');

@@ -15,7 +15,7 @@ export const boxOfGlyph = (glyph: string): ItemKind | undefined => {
 /** Turns a bullet or box that was typed at a line's start into a real one. */
 export const readTypedMarker = (source: SourceLine) => {
   const {runs, item} = source;
-  if (source.isCode || source.kind !== 'p' || item?.kind === 'number') {
+  if (source.isLiteral || source.kind !== 'p' || item?.kind === 'number') {
     return;
   }
   const start = runs.slice(0, MARKER_REACH).map(run => run.text);

@@ -1,1 +1,0 @@
-export {isTooMuch as isTooMuchText} from './readClipboard';
