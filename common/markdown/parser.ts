@@ -6,6 +6,7 @@ import type {
   RendererRule,
   StateBlock,
   StateCore,
+  StateInline,
   Token,
 } from 'markdown-it';
 import {FROM_MARKDOWN, namesIn} from '../html/scope';
@@ -37,6 +38,21 @@ const endAtMargin = (state: StateBlock, row: number, _: number, isAsked: boolean
   const mayBeWrapped =
     rowAt(state, row - 1).length >= WRAPPED_ROW_LENGTH && /^\p{Ll}/u.test(text);
   return isAtMargin ? !mayBeWrapped : /^\d{1,2}\. /.test(text);
+};
+
+// Up to the next sign that any inline rule starts at or looks for.
+const PLAIN_TEXT = /[^\n!&*<[\\\]_`~]+/y;
+
+/** Does what markdown-it's own rule does, several times faster without a JIT. */
+const readPlainText = (state: StateInline, isSkipping: boolean) => {
+  const {src, pos, posMax} = state;
+  PLAIN_TEXT.lastIndex = pos;
+  if (!PLAIN_TEXT.test(src)) {
+    return false;
+  }
+  state.pos = Math.min(PLAIN_TEXT.lastIndex, posMax);
+  state.pending += isSkipping ? '' : src.slice(pos, state.pos);
+  return true;
 };
 
 const readTaskBoxes = ({tokens}: StateCore) =>
@@ -160,7 +176,7 @@ const createParser = () => {
   made.validateLink = () => true;
   made.normalizeLink = made.normalizeLinkText = address => address;
 
-  const {block, core, renderer} = made;
+  const {block, inline, core, renderer} = made;
   const [paragraph] = block.ruler.getRules('').slice(-1);
   // markdown-it drops what nests too deep, and a one-word footnote.
   block.ruler.before(
@@ -174,6 +190,7 @@ const createParser = () => {
   block.ruler.before('paragraph', 'end_at_margin', endAtMargin, {
     alt: ['paragraph', 'blockquote'],
   });
+  inline.ruler.at('text', readPlainText);
   core.ruler.after('block', 'task_boxes', readTaskBoxes);
   core.ruler.after('block', 'extra_cells', keepExtraCells);
   core.ruler.push('tidy_inlines', tidyInlines);

@@ -68,14 +68,11 @@ test('pasted markup neither runs nor loads', async ({editor, page}) => {
   expect(requests).toEqual([]);
 });
 
-test('a stored page outside our format opens with its text', async ({
-  editor,
-  page,
-}) => {
+test('Markdown converts, and its raw HTML neither runs nor loads', async ({editor, page}) => {
   const requests = watchRequests(page);
-  await editor.load(HOSTILE);
-  await editor.expectStored(p('one') + p('two'));
-  expect(await editor.last('patch')).toBeNull();
+  await editor.edit();
+  await editor.paste({'text/plain': `- a![](/picture)\n- b\n\n${HOSTILE}`});
+  await editor.expectStored(ul(li('a'), li('b')) + p('one') + p('two'));
   expect(requests).toEqual([]);
 });
 

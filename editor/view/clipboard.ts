@@ -129,6 +129,7 @@ export const clipboardProps = (
         endComposition();
         paste(view, event.clipboardData, report);
       }
+      return true;
     },
     drop: (view, event) => {
       if (view.dragging) {
