@@ -264,7 +264,13 @@ export class LineWriter {
   private startLine(scope: Scope) {
     const {kind, isQuoted, isVerbatim, isCode, isInRow, item} = scope;
     const isLiteral = isCode || (isInRow && !!this.tabs);
-    const source: SourceLine = {kind, isQuoted, isVerbatim, isLiteral, runs: []};
+    const source: SourceLine = {
+      kind,
+      isQuoted,
+      isVerbatim,
+      isLiteral,
+      runs: [],
+    };
     if (item && !item.hasLine) {
       item.hasLine = true;
       source.item = item;

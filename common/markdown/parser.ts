@@ -28,7 +28,12 @@ const rowAt = ({src, bMarks, tShift, eMarks}: StateBlock, row: number) =>
  * or quote above it, and a list may resume at any number. CommonMark would join
  * both to the text above, as it takes them for wrapped rows.
  */
-const endAtMargin = (state: StateBlock, row: number, _: number, isAsked: boolean) => {
+const endAtMargin = (
+  state: StateBlock,
+  row: number,
+  _: number,
+  isAsked: boolean,
+) => {
   if (!isAsked || state.env.isPasted !== true) {
     return false;
   }

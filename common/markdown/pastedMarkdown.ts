@@ -29,7 +29,8 @@ const STATEMENTS = [
   /^(fi|done|esac|do|else:?)$/,
   /^(sudo|echo|cd|rm|cp|mv|ls|mkdir|chmod|curl|git|npm|npx|yarn|pip3?|apt(-get)?|brew|docker|make|FROM|RUN|SELECT) /,
 ];
-const PROSE = /^\p{Lu}[\p{Ll}']*,? \p{Ll}|^\P{Ll}\S*( \S+){2,}[.!?:]$|^\p{Lo}{2}/mu;
+const PROSE =
+  /^\p{Lu}[\p{Ll}']*,? \p{Ll}|^\P{Ll}\S*( \S+){2,}[.!?:]$|^\p{Lo}{2}/mu;
 const BOLD_WORDS = /(^|[^\w*])(\*\*|~~)[^\s*~][^*~]*\2(?![\w*])/;
 /** No row of code is told by anything past this. */
 const ROW_START = 500;
@@ -42,10 +43,15 @@ const CODE_ROW = -3;
 const isCodeRow = (row: string, isItem = false) => {
   const text = row
     .slice(0, ROW_START)
-    .replace(/`[^`]*`|!?\[[^\]]*\](\([^)]*\)|\[[^\]]*\])|https?:\S+|&#?\w+;/g, '…')
+    .replace(
+      /`[^`]*`|!?\[[^\]]*\](\([^)]*\)|\[[^\]]*\])|https?:\S+|&#?\w+;/g,
+      '…',
+    )
     .trim();
   const matches = (pattern: RegExp) => pattern.test(text);
-  return SETTINGS_AND_SUMS.some(matches) || (!isItem && STATEMENTS.some(matches));
+  return (
+    SETTINGS_AND_SUMS.some(matches) || (!isItem && STATEMENTS.some(matches))
+  );
 };
 
 const isWebLink = (token: Token) =>

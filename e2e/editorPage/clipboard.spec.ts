@@ -68,7 +68,10 @@ test('pasted markup neither runs nor loads', async ({editor, page}) => {
   expect(requests).toEqual([]);
 });
 
-test('Markdown converts, and its raw HTML neither runs nor loads', async ({editor, page}) => {
+test('Markdown converts, and its raw HTML neither runs nor loads', async ({
+  editor,
+  page,
+}) => {
   const requests = watchRequests(page);
   await editor.edit();
   await editor.paste({'text/plain': `- a![](/picture)\n- b\n\n${HOSTILE}`});

@@ -3,7 +3,7 @@ import {MARK_TAGS, runsToHtml} from '../../common/inlineHtml';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
 import {ITEM_KINDS, LINE_KINDS, normaliseLines} from '../../common/pageLines';
 import {linesToClipboardHtml} from '../../common/html/writeHtml';
-import {readPastedHtml} from './readClipboard';
+import {readPastedHtml} from './readerScript';
 
 // Everything that the rules for other apps would tidy away or read as a marker.
 const PIECES = [

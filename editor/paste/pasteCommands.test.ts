@@ -1,10 +1,22 @@
 import {undo} from 'prosemirror-history';
 import {TextSelection} from 'prosemirror-state';
 import fc from 'fast-check';
-import {fromMarked, h2, li, p, run, select, storedHtml, toMarked, type, ul} from '../__tests__/markedPage';
+import {
+  fromMarked,
+  h2,
+  li,
+  p,
+  run,
+  select,
+  storedHtml,
+  toMarked,
+  type,
+  ul,
+} from '../__tests__/markedPage';
 import {insertText} from '../commands/insert';
 import {addressPlugin, removeAddresses} from '../view/addresses';
 import {clipboardProps, pasteText} from '../view/clipboard';
+import './readerScript';
 
 /** Pastes through the view's own handler, with a state in place of the view. */
 const paste = (marked, text, html = '') => {
@@ -15,7 +27,10 @@ const paste = (marked, text, html = '') => {
     dispatch: tr => (view.state = view.state.apply(tr)),
   };
   const data = {'text/plain': text, 'text/html': html};
-  clipboardProps(message => reports.push(message), () => {}).handleDOMEvents.paste(view, {
+  clipboardProps(
+    message => reports.push(message),
+    () => {},
+  ).handleDOMEvents.paste(view, {
     preventDefault: () => {},
     clipboardData: {getData: kind => data[kind] ?? '', files: []},
   });
@@ -24,14 +39,19 @@ const paste = (marked, text, html = '') => {
 
 test('Markdown is converted, one Undo gives the text, and another the page', () => {
   const {state} = paste(p('|'), '## A\n- **b**\n- c');
-  expect(toMarked(state)).toBe(h2('A') + ul(li('<strong>b</strong>'), li('c|')));
+  expect(toMarked(state)).toBe(
+    h2('A') + ul(li('<strong>b</strong>'), li('c|')),
+  );
   const raw = run(state, undo);
   expect(toMarked(raw)).toBe(p('## A') + p('- **b**') + p('- c|'));
   expect(toMarked(run(raw, undo))).toBe(p('|'));
 });
 
 test('Paste as plain text never converts', () => {
-  const view = {state: fromMarked(p('|')), dispatch: tr => (view.state = view.state.apply(tr))};
+  const view = {
+    state: fromMarked(p('|')),
+    dispatch: tr => (view.state = view.state.apply(tr)),
+  };
   pasteText(view, '- a\n- b', () => {});
   expect(storedHtml(view.state)).toBe(p('- a') + p('- b'));
 });
@@ -40,16 +60,23 @@ test.each([
   ['', '<span>word </span>'],
   ['', '<p>word <o:p></o:p></p>'],
   ['', '<div>word&nbsp;</div>'],
-  ['', '<b style="font-weight:normal"><p><span style="white-space:pre-wrap">word </span></p></b>'],
+  [
+    '',
+    '<b style="font-weight:normal"><p><span style="white-space:pre-wrap">word </span></p></b>',
+  ],
   ['', '<span>word </span><br class="Apple-interchange-newline">'],
   ['word ', '<p>word\n</p>'],
 ])('a word keeps its space, from %j and %j', (text, html) => {
-  expect(storedHtml(paste(p('a |next'), text, html).state)).toBe(p('a word next'));
+  expect(storedHtml(paste(p('a |next'), text, html).state)).toBe(
+    p('a word next'),
+  );
 });
 
 test('a space ahead of a word is kept, and none is made up', () => {
   expect(storedHtml(paste(p('a|'), '', '<p> b</p>').state)).toBe(p('a b'));
-  expect(storedHtml(paste(p('a|c'), 'b', '\n<p>b</p> \n').state)).toBe(p('abc'));
+  expect(storedHtml(paste(p('a|c'), 'b', '\n<p>b</p> \n').state)).toBe(
+    p('abc'),
+  );
 });
 
 test('Remove addresses takes out those that the paste added, after typing too', () => {
@@ -78,7 +105,12 @@ describe('addresses in a page', () => {
   test('end before the punctuation around them', () => {
     const text =
       '|(https://a.org/b_(c)), http://<em>d</em>.org. mailto:e@f.org<br />https://g.cn。 ftp://h https://';
-    expect(shownBy(addressPlugin(() => {}), fromMarked(p(text)))).toEqual([
+    expect(
+      shownBy(
+        addressPlugin(() => {}),
+        fromMarked(p(text)),
+      ),
+    ).toEqual([
       'http://d.org',
       'https://a.org/b_(c)',
       'https://g.cn',
@@ -87,17 +119,33 @@ describe('addresses in a page', () => {
   });
 
   test('are the same after any edits as on opening', () => {
-    const edit = fc.tuple(fc.nat(), fc.nat(6), fc.constantFrom('', ' ', 'a', '\n', 'https://a.b', '\nhttp://c\n'));
+    const edit = fc.tuple(
+      fc.nat(),
+      fc.nat(6),
+      fc.constantFrom('', ' ', 'a', '\n', 'https://a.b', '\nhttp://c\n'),
+    );
     fc.assert(
       fc.property(fc.array(edit, {maxLength: 12}), edits => {
         const plugin = addressPlugin(() => {});
-        let state = fromMarked(p('|https://a.org b') + ul(li('c'), li('http://d.org')));
+        let state = fromMarked(
+          p('|https://a.org b') + ul(li('c'), li('http://d.org')),
+        );
         for (const [at, length, text] of edits) {
           const near = position =>
-            TextSelection.near(state.doc.resolve(Math.min(position, state.doc.content.size))).head;
+            TextSelection.near(
+              state.doc.resolve(Math.min(position, state.doc.content.size)),
+            ).head;
           const from = near(at % state.doc.content.size);
-          state = run(select(state, from, near(from + length)), insertText(text));
-          expect(shownBy(plugin, state)).toEqual(shownBy(addressPlugin(() => {}), state));
+          state = run(
+            select(state, from, near(from + length)),
+            insertText(text),
+          );
+          expect(shownBy(plugin, state)).toEqual(
+            shownBy(
+              addressPlugin(() => {}),
+              state,
+            ),
+          );
         }
       }),
       {seed: 16, numRuns: 200},

@@ -39,7 +39,8 @@ const joinRow = (elements: HtmlElement[], parts: string[]) =>
         return ` ${part} `;
       }
       // Without brackets, a half beside a 2 or an x would read as 21/2 or 1/2x.
-      const isFactor = (at: number) => elements[at] && elements[at].name !== 'mo';
+      const isFactor = (at: number) =>
+        elements[at] && elements[at].name !== 'mo';
       if (
         (name === 'mfrac' && isFactor(index - 1)) ||
         (/^m(frac|sqrt|root)$/.test(name) && isFactor(index + 1))
@@ -47,7 +48,13 @@ const joinRow = (elements: HtmlElement[], parts: string[]) =>
         return `(${part})`;
       }
       // A name such as sin, or a sum with its limits, stands apart from what follows.
-      const isOperator = /^([a-z]{2}|[∑∏∫])/.test(part) && name !== 'mrow' && !parts.slice(index + 1, index + 3).join('').startsWith('(');
+      const isOperator =
+        /^([a-z]{2}|[∑∏∫])/.test(part) &&
+        name !== 'mrow' &&
+        !parts
+          .slice(index + 1, index + 3)
+          .join('')
+          .startsWith('(');
       return isOperator ? `${part} ` : part;
     })
     .join('');

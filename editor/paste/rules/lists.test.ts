@@ -1,5 +1,5 @@
 import {linesToText} from '../../../common/pageText';
-import {readPastedHtml} from '../readClipboard';
+import {readPastedHtml} from '../readerScript';
 
 const expectOutline = (_, html, expected) =>
   expect(linesToText(readPastedHtml(html).lines)).toBe(expected);

@@ -1,5 +1,5 @@
 import {linesToHtml} from '../../../common/pageHtml';
-import {readPastedHtml} from '../readClipboard';
+import {readPastedHtml} from '../readerScript';
 
 const expectStored = (_, html, expected) =>
   expect(linesToHtml(readPastedHtml(html).lines)).toBe(expected);

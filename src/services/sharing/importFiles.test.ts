@@ -73,7 +73,16 @@ describe('importing', () => {
     const report = await bring([
       file('b 10.md', 'x ![](x.png)'),
       file('B 2.TXT', 'x'),
-      file('a.zip', zip({'z/1.md': 'x', 'z/x.png': 'x', '__MACOSX/._1.md': '\0', 'y.md': '', 'z/': ''})),
+      file(
+        'a.zip',
+        zip({
+          'z/1.md': 'x',
+          'z/x.png': 'x',
+          '__MACOSX/._1.md': '\0',
+          'y.md': '',
+          'z/': '',
+        }),
+      ),
       file('latin.txt', Buffer.from('café', 'latin1')),
       file('unmarked.md', Buffer.from('abc', 'utf16le')),
       file('long.md', '&'.repeat(MAX_PAGE_LENGTH / 5)),
@@ -116,7 +125,10 @@ describe('importing', () => {
     await bring([file('old.md', 'a')]);
     await setAddsAtTop(context, notebookId, true);
     await bring(numbered(250));
-    expect(await titles()).toEqual([...numbered(250).map((_, at) => `${at}`), 'old']);
+    expect(await titles()).toEqual([
+      ...numbered(250).map((_, at) => `${at}`),
+      'old',
+    ]);
   });
 
   test('says what came in before it was cancelled', async () => {
@@ -135,9 +147,18 @@ describe('importing', () => {
   });
 
   test.each([
-    ['is larger than it claims', bytes => bytes.writeUInt32LE(600, lastRecord(bytes) + 24)],
-    ['is smaller than it claims', bytes => bytes.writeUInt32LE(9000, lastRecord(bytes) + 24)],
-    ['fails its checksum', bytes => bytes.writeUInt32LE(1, lastRecord(bytes) + 16)],
+    [
+      'is larger than it claims',
+      bytes => bytes.writeUInt32LE(600, lastRecord(bytes) + 24),
+    ],
+    [
+      'is smaller than it claims',
+      bytes => bytes.writeUInt32LE(9000, lastRecord(bytes) + 24),
+    ],
+    [
+      'fails its checksum',
+      bytes => bytes.writeUInt32LE(1, lastRecord(bytes) + 16),
+    ],
   ])('passes over an entry that %s', async (_, damage) => {
     const bytes = zip({'a.md': 'x', 'b.md': 'word '.repeat(1000)});
     damage(bytes);
@@ -147,15 +168,23 @@ describe('importing', () => {
   });
 
   test.each([
-    [REASONS.tooLarge, bytes => bytes.writeUInt32LE(MAX_ZIP_BYTES, lastRecord(bytes) + 24)],
-    [REASONS.tooMany, bytes => bytes.writeUInt16LE(MAX_ZIP_ENTRIES + 1, bytes.length - 12)],
+    [
+      REASONS.tooLarge,
+      bytes => bytes.writeUInt32LE(MAX_ZIP_BYTES, lastRecord(bytes) + 24),
+    ],
+    [
+      REASONS.tooMany,
+      bytes => bytes.writeUInt16LE(MAX_ZIP_ENTRIES + 1, bytes.length - 12),
+    ],
   ])('refuses a zip from its directory alone: %s', async (reason, enlarge) => {
     const bytes = zip({'a.md': 'x'.repeat(200_000), 'b.md': 'x'}, {level: 0});
     enlarge(bytes);
     const chosen = file('a.zip', bytes);
     const {pages, passedOver} = await bring([chosen]);
     expect([pages, passedOver]).toEqual([0, [{name: 'a.zip', reason}]]);
-    expect(Math.min(...chosen.read.mock.calls.map(([at]) => at))).toBeGreaterThan(100_000);
+    expect(
+      Math.min(...chosen.read.mock.calls.map(([at]) => at)),
+    ).toBeGreaterThan(100_000);
   });
 });
 
@@ -166,12 +195,26 @@ describe('sharing', () => {
   };
 
   test('a notebook gives a zip that imports as the same pages', async () => {
-    const heads = ['# ../Z', '# ../Z', '---\ntitle: ""\n---\n# Kept', '# 10', '# 9'];
-    await bring(heads.map((head, at) => file(`${at}.md`, `${head}\n- [x] ${at}`)));
+    const heads = [
+      '# ../Z',
+      '# ../Z',
+      '---\ntitle: ""\n---\n# Kept',
+      '# 10',
+      '# 9',
+    ];
+    await bring(
+      heads.map((head, at) => file(`${at}.md`, `${head}\n- [x] ${at}`)),
+    );
     const before = await readPages();
     await shareNotebook(context, {notebookId, readText, pace: createPace()});
     expect(shared.name).toBe('Trips 2027.zip');
-    expect(Object.keys(unzipSync(shared.bytes))).toEqual(['01 Z.md', '02 Z.md', '03 Kept.md', '04 10.md', '05 9.md']);
+    expect(Object.keys(unzipSync(shared.bytes))).toEqual([
+      '01 Z.md',
+      '02 Z.md',
+      '03 Kept.md',
+      '04 10.md',
+      '05 9.md',
+    ]);
 
     notebookId = await newNotebook('Copy');
     await bring([file(shared.name, shared.bytes)]);

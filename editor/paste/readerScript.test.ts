@@ -3,7 +3,7 @@ import {readStoredHtml} from '../../common/html/readHtml';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
 import {MAX_PAGE_LENGTH} from '../../common/pageLines';
 import {parseInert} from './parseInert';
-import {readPastedHtml} from './readClipboard';
+import {readPastedHtml} from './readerScript';
 
 // jsdom parses as browsers do, except that it has no limit on a tree's depth
 // and no named properties on forms.
