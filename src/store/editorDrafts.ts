@@ -5,7 +5,6 @@ import {createEditorSession} from '../services/editor/EditorSession';
 import type {EditorSession} from '../services/editor/EditorSession';
 import type {ServiceContext} from '../services/ServiceContext';
 import type {Thunk} from './createStore';
-import {editorSlice} from './editorSlice';
 import {notebooksApi} from './notebooksApi';
 import {showToast} from './toastsSlice';
 
@@ -40,7 +39,7 @@ export const createEditing = (
     },
     onFailure: message => dispatch(showToast({message})),
   });
-  const session = createEditorSession(drafts, {onRest: refreshLists});
+  const session = createEditorSession(drafts, refreshLists);
   return {drafts, session};
 };
 
@@ -51,5 +50,3 @@ export const getDrafts =
 export const getSession =
   (): Thunk<EditorSession> => (_dispatch, _state, context) =>
     context.session;
-
-export const closeEditor = editorSlice.actions.editorClosed;

@@ -30,8 +30,6 @@ export interface EditorSnapshot {
   phase: 'idle' | 'loading' | 'ready' | 'failed' | 'missing';
   /** The page whose draft is on screen. */
   pageId: string | null;
-  title: string;
-  titleError: string | null;
   status: SaveStatus;
   /** The web view's React key. */
   viewKey: number;
@@ -70,10 +68,7 @@ const isRepeat = (earlier: Request, {place, ...later}: Request) =>
 export type EditorSession = ReturnType<typeof createEditorSession>;
 
 /** `onRest` is called after a flush or a close, when the user may be leaving. */
-export const createEditorSession = (
-  drafts: DraftStore,
-  {onRest = () => {}}: {onRest?(): void; isLocked?: boolean} = {},
-) => {
+export const createEditorSession = (drafts: DraftStore, onRest = () => {}) => {
   const router = createMessageRouter();
   let wanted: Wanted | undefined;
   let view: {link: ViewLink; post(message: ToEditor): void} | undefined;
@@ -87,10 +82,6 @@ export const createEditorSession = (
 
   /** While turning pages, the old one stays until the new one is confirmed. */
   const onScreen = () => (!isCovered && view?.link.shown) || wanted?.page;
-  const draftOnScreen = () => {
-    const page = onScreen();
-    return page instanceof Draft ? page : undefined;
-  };
 
   /** Any other draft was saved when it was left, and is on each later patch. */
   const saveWanted = () =>
@@ -111,13 +102,12 @@ export const createEditorSession = (
   };
 
   const snapshots = createSnapshots((): EditorSnapshot => {
-    const draft = draftOnScreen();
+    const page = onScreen();
+    const draft = page instanceof Draft ? page : undefined;
     const status = draft?.status ?? 'saved';
     return {
       phase: readPhase(),
       pageId: draft?.pageId ?? null,
-      title: draft?.text.title ?? '',
-      titleError: null,
       status: status === 'saved' && view?.link.isBehind ? 'saving' : status,
       viewKey,
       isCovered,
@@ -329,14 +319,6 @@ export const createEditorSession = (
       hasFailed = true;
       if (wanted) {
         read(wanted.request);
-      }
-    },
-
-    leave: flush,
-    setTitle: (title: string) => {
-      const draft = draftOnScreen();
-      if (draft && !isLocked) {
-        view?.link.retitle(draft, title);
       }
     },
   };

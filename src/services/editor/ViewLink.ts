@@ -112,19 +112,6 @@ export class ViewLink {
     this.postLoad();
   }
 
-  retitle(draft: Draft, title: string) {
-    const after = {...draft.text, title};
-    const patch = {title, from: 0, removed: 0, lines: [], place: draft.place};
-    if (this.latest.page === draft && this.latest.text) {
-      this.latest.text = {...this.latest.text, title};
-    }
-    draft.edit(
-      {type: 'patch', loadId: 0, revision: 0, ...patch},
-      draft.text,
-      after,
-    );
-  }
-
   markStale(page: ShownPage) {
     if (this.latest.page === page) {
       this.latest.isStale = true;
