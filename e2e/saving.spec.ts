@@ -203,6 +203,66 @@ test('on a full disk the write rolls back, and the text waits until there is roo
   await editor.expectStored(`<p>Kept${long}!</p>`);
 });
 
+test('text removed by holding Backspace is in Earlier versions, whole', async ({
+  app,
+  page,
+}) => {
+  const editor = await startTyping(app);
+  const text = 'The tide was out and boats lay on their old sides.'.repeat(5);
+  await page.keyboard.insertText(text);
+  await editor.expectStored(`<p>${text}</p>`);
+  for (let left = text.length; left > 0; left -= 1) {
+    await page.keyboard.press('Backspace', {delay: 10});
+  }
+  await editor.leave();
+  await editor.expectStored('<p></p>');
+  await editor.openPage('A');
+  await editor.chooseFromMenu('Earlier versions');
+  await app.button(/words/).tap();
+  await expect(editor.text).toHaveText(text);
+});
+
+test('a restore or a rename that cannot be written says so once, and changes nothing', async ({
+  app,
+  page,
+}) => {
+  const editor = await startTyping(app, '<p>old</p>');
+  await page.keyboard.type('er');
+  await editor.chooseFromMenu('Earlier versions');
+  await app.button(/1 word/).tap();
+  const before = await editor.stored();
+  await hinderWrites(page, {isFailing: true});
+  await app.button('Restore this version').tap();
+  await expect(page.getByRole('alert')).toHaveText([SAVE_FAILED]);
+  await app.button('Back').tap();
+  await expect(editor.text).toHaveText('older');
+  await expect(editor.status).toHaveText('Saved');
+  await editor.leave();
+
+  await app.button('Options for A').tap();
+  await app.button('Rename').tap();
+  const field = page.getByRole('textbox', {name: 'Title', exact: true});
+  await field.fill('Z');
+  await app.button('Rename').tap();
+  await expect(page.getByRole('alert')).toHaveText([SAVE_FAILED]);
+  await expect(field).toHaveValue('Z');
+
+  // Going to the background writes whatever a draft still holds.
+  await hinderWrites(page, {});
+  await app.setInBackground(true);
+  await page.waitForTimeout(300);
+  expect(await editor.stored()).toEqual(before);
+});
+
+test('Back waits for a paste that is slow to cross', async ({app, page}) => {
+  const editor = await startTyping(app);
+  const pasted = 'word '.repeat(2000);
+  await delayBridge(page, {toApp: 1500});
+  await page.keyboard.insertText(pasted);
+  await editor.leave();
+  expect((await editor.stored()).html).toBe(`<p>${pasted}</p>`);
+});
+
 test('deleting everything is undone after it was saved, ticks too', async ({
   app,
   page,
@@ -250,7 +310,7 @@ test('a page is read and copied without access, and editing returns with it', as
     "UPDATE entitlement SET expires_at = '2999-01-01T00:00:00.000Z'",
   );
   await app.setInBackground(false);
-  await expect(page.getByRole('toolbar')).toBeVisible();
+  await expect(editor.text).toHaveAttribute('contenteditable', 'true');
   await box.tap();
   await editor.expectStored(
     '<ul><li data-checked="true"><p>milk</p></li></ul>',
@@ -278,5 +338,5 @@ test('a page reopens at the line that was edited, with no keyboard', async ({
   await editor.openPage();
   await expect(editor.text.getByText('Line 150. Edited')).toBeInViewport();
   await expect(editor.text).not.toBeFocused();
-  await expect(app.button('Hide keyboard')).toBeDisabled();
+  await expect(page.getByRole('toolbar')).toBeHidden();
 });
