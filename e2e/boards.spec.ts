@@ -275,6 +275,10 @@ test("a card's fields and tags fit their text on a narrow phone", async ({
     .getByText(tag)
     .boundingBox();
   expect(x + width).toBeLessThanOrEqual(300);
+  // The row is gone by the time that the finger lifts.
+  await longPress(page.getByRole('checkbox'));
+  await app.button('Rename or recolour').tap();
+  await expect(field(page, 'Name')).toHaveValue(tag);
 });
 
 for (const [timezoneId, state] of [

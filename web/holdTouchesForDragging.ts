@@ -27,6 +27,7 @@ export const holdTouchesForDragging = () => {
     (target as HTMLElement).addEventListener('touchmove', handleMove, {
       passive: false,
     });
+    (target as HTMLElement).addEventListener('touchend', handleEnd);
   };
 
   const handleMove = (event: TouchEvent) => {

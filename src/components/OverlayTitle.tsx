@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import type {ComponentProps} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import type {Text} from 'react-native';
+import {focusScreenReader} from '../native/announce';
 import Typography from './Typography';
 
 // A screen reader passes over what is still transparent or off the screen.
@@ -14,8 +14,7 @@ const OverlayTitle = (props: ComponentProps<typeof Typography>) => {
   useEffect(() => {
     const timer = setTimeout(() => {
       if (title.current) {
-        // react-native-web lacks the call.
-        AccessibilityInfo.sendAccessibilityEvent?.(title.current, 'focus');
+        focusScreenReader(title.current);
       }
     }, ARRIVAL_MS);
     return () => clearTimeout(timer);

@@ -10,19 +10,20 @@ import IconButton from './IconButton';
 import Overlay from './Overlay';
 import OverlayTitle from './OverlayTitle';
 
-// The library's sheet is clear and fills the screen, and the panel is laid out
-// inside it. A sheet that is resized for the keyboard can stay behind it.
-const SNAP_POINTS = ['100%'];
+// A form's sheet is clear and fills the screen, and the panel is laid out inside
+// it. A sheet that is resized for the keyboard can stay behind it.
+const SNAP_POINTS = {form: ['100%'], picker: ['55%']};
 const REOPEN_AFTER_MS = [500, 1500];
 
 const styles = StyleSheet.create({room: {flex: 1}, content: {flexGrow: 0}});
 
 interface SlideProps {
-  onDraggedAway?(): void;
+  kind: keyof typeof SNAP_POINTS;
+  onClose(): void;
   children: ReactNode;
 }
 
-const Slide = ({onDraggedAway, children}: SlideProps) => {
+const Slide = ({kind, onClose, children}: SlideProps) => {
   const sheet = useRef<BottomSheet>(null);
   const [hasOpened, setHasOpened] = useState(false);
 
@@ -40,10 +41,10 @@ const Slide = ({onDraggedAway, children}: SlideProps) => {
   return (
     <BottomSheet
       ref={sheet}
-      snapPoints={SNAP_POINTS}
+      snapPoints={SNAP_POINTS[kind]}
       enableDynamicSizing={false}
-      enableContentPanningGesture={!!onDraggedAway}
-      enablePanDownToClose={!!onDraggedAway}
+      enableContentPanningGesture={kind === 'picker'}
+      enablePanDownToClose={kind === 'picker'}
       enableOverDrag={false}
       // Adds no spare height below, which a browser would scroll into view.
       overDragResistanceFactor={0}
@@ -54,7 +55,7 @@ const Slide = ({onDraggedAway, children}: SlideProps) => {
       handleComponent={null}
       backgroundComponent={null}
       onChange={() => setHasOpened(true)}
-      onClose={onDraggedAway}>
+      onClose={onClose}>
       {children}
     </BottomSheet>
   );
@@ -64,7 +65,7 @@ interface SheetProps {
   title: string;
   /** Controls in the title's row, before Close. */
   controls?: ReactNode;
-  /** A menu just appears. A form slides in, and a picker can also be dragged away. */
+  /** A menu just appears. A form slides in. A picker slides in to a fixed height, and can be dragged away. */
   kind?: 'menu' | 'form' | 'picker';
   /** The children are a list that scrolls by itself. */
   hasOwnList?: boolean;
@@ -72,7 +73,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A panel at the foot of the screen, as tall as its children, that stays above the keyboard. */
+/** A panel at the foot of the screen. A form's stays above the keyboard. */
 export const Sheet = ({
   title,
   controls,
@@ -92,15 +93,17 @@ export const Sheet = ({
       behavior="padding"
       enabled={kind === 'form'}
       style={styles.room}>
-      <OutsideArea
-        className="grow"
-        style={{height: leastRoomAbove}}
-        onPress={handleClose}
-      />
+      {kind !== 'picker' && (
+        <OutsideArea
+          className="grow"
+          style={{height: leastRoomAbove}}
+          onPress={handleClose}
+        />
+      )}
       <View
         role="dialog"
         aria-label={title}
-        className="shrink rounded-t-[20px] bg-surface"
+        className={`rounded-t-[20px] bg-surface ${kind === 'picker' ? 'flex-1' : 'shrink'}`}
         style={{paddingBottom: bottom}}>
         <View className="flex-row items-center border-b border-line py-2 pl-5 pr-2">
           <OverlayTitle variant="name" numberOfLines={1} className="flex-1">
@@ -128,7 +131,7 @@ export const Sheet = ({
       {kind === 'menu' ? (
         panel
       ) : (
-        <Slide onDraggedAway={kind === 'picker' ? handleClose : undefined}>
+        <Slide kind={kind} onClose={handleClose}>
           {panel}
         </Slide>
       )}

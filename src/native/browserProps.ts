@@ -13,3 +13,6 @@ export const MEASURES_FROM_CONTENT: object = {};
 export const submitsOnReturn = (onSubmitEditing: () => void): object => ({
   onSubmitEditing,
 });
+
+/** For a Switch: its thumb has this colour both on and off. */
+export const thumbColored = (thumbColor: string): object => ({thumbColor});

@@ -24,3 +24,8 @@ export const submitsOnReturn = (onSubmit: () => void): object => ({
     }
   },
 });
+
+export const thumbColored = (thumbColor: string): object => ({
+  thumbColor,
+  activeThumbColor: thumbColor,
+});

@@ -3,6 +3,11 @@ import type {RowActions} from './rowActions';
 
 // A browser's screen readers have no custom actions, so keys serve.
 export const rowActions = (actions: RowActions): object => ({
-  onKeyDown: ({key}: KeyboardEvent) =>
-    ({F2: actions.edit, Delete: actions.delete})[key]?.(),
+  onKeyDown: ({key}: KeyboardEvent) => {
+    if (key === 'F2') {
+      actions.edit?.();
+    } else if (key === 'Delete') {
+      actions.delete?.();
+    }
+  },
 });

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSavedText} from '../../hooks/boards/useSavedText';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {submitsOnReturn} from '../../native/browserProps';
 import FormScrollView from '../../native/FormScrollView';
 import {
   useDeleteCardMutation,
@@ -64,15 +65,14 @@ const CardForm = ({card}: CardFormProps) => {
       keyboardShouldPersistTaps="handled">
       <View className="gap-5 p-4" style={{marginBottom: bottom}}>
         <FormSection label="Title" problem={title.problem}>
-          {/* react-native-web submits a multiline field only by blurOnSubmit. */}
           <CardTextField
             label="Title"
             value={title.text}
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
-            blurOnSubmit
             onChangeText={text => title.change(onOneLine(text))}
             onBlur={title.endEdit}
+            {...submitsOnReturn(title.endEdit)}
           />
         </FormSection>
         <FormSection label="Description" problem={description.problem}>

@@ -48,14 +48,12 @@ const TagSheet = ({card, onCreate, onOptions, onClose}: TagSheetProps) => {
       kind="picker"
       controls={<Button label="New tag" kind="plain" onPress={onCreate} />}
       onClose={onClose}>
-      <View className="min-h-48">
-        {card.boardTags.map(renderTag)}
-        {card.boardTags.length === 0 && (
-          <Typography tone="softInk" className="px-5 py-3">
-            This board has no tags yet. Choose New tag to make one.
-          </Typography>
-        )}
-      </View>
+      {card.boardTags.map(renderTag)}
+      {card.boardTags.length === 0 && (
+        <Typography tone="softInk" className="px-5 py-3">
+          This board has no tags yet. Choose New tag to make one.
+        </Typography>
+      )}
     </SheetModal>
   );
 };

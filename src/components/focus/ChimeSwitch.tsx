@@ -1,5 +1,6 @@
 import {Switch, View} from 'react-native';
 import {usePalette} from '../../hooks/usePalette';
+import {thumbColored} from '../../native/browserProps';
 import Typography from '../Typography';
 
 interface ChimeSwitchProps {
@@ -10,9 +11,6 @@ interface ChimeSwitchProps {
 
 const ChimeSwitch = ({isOn, isDisabled, onChange}: ChimeSwitchProps) => {
   const {palette, isDark} = usePalette();
-  const thumb = isDark ? palette.ink : palette.ground;
-  // A browser's switch takes the colour for "on" from a prop of its own.
-  const thumbColors = {thumbColor: thumb, activeThumbColor: thumb};
   return (
     <View className="min-h-11 flex-row items-center justify-between">
       <Typography aria-hidden>Chime</Typography>
@@ -24,7 +22,7 @@ const ChimeSwitch = ({isOn, isDisabled, onChange}: ChimeSwitchProps) => {
         disabled={isDisabled}
         hitSlop={12}
         trackColor={{false: palette.line, true: palette.accent}}
-        {...thumbColors}
+        {...thumbColored(isDark ? palette.ink : palette.ground)}
         onValueChange={onChange}
       />
     </View>

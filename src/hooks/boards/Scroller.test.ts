@@ -25,3 +25,17 @@ test.each([
   resize(900);
   expect(offsets()).toEqual([100]);
 });
+
+test.each([
+  ['past the end', 300, [416]],
+  ['before the start', -100, [84]],
+  ['in view', 50, []],
+])('a column %s is scrolled to no further than it takes', (_, x, expected) => {
+  const offsets = [];
+  const scroller = new Scroller('x', offset => offsets.push(offset));
+  scroller.props.onLayout({nativeEvent: {layout: {width: 360}}});
+  scroller.props.onContentSizeChange(2000, 600);
+  scroller.props.onScroll({nativeEvent: {contentOffset: {x: 200}}});
+  scroller.reveal({x, width: 260}, {x: 0, width: 360});
+  expect(offsets).toEqual(expected);
+});

@@ -62,6 +62,7 @@ const FocusScreen = () => {
       </ScrollView>
       <Button
         label="History"
+        className="rounded-none border-t border-line"
         kind="plain"
         onPress={() => navigation.navigate('History')}
       />
