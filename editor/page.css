@@ -33,7 +33,7 @@ blockquote {
 
 .title {
   position: relative;
-  margin: 0.25rem 20px 0;
+  margin: 0.75rem 20px 0;
   font-size: 1.7rem;
   font-weight: 700;
   line-height: 1.18;
@@ -90,15 +90,18 @@ blockquote {
 /* With a title of one line, it fills the window and no more. */
 .ProseMirror {
   box-sizing: border-box;
-  min-height: calc(100vh - 2.9rem);
+  min-height: calc(100vh - 3.4rem);
   padding-block: 0 96px;
   outline: none;
   tab-size: 4;
 }
 
-/* It holds its margins in, as it does while skipped, so that it keeps one height. */
-.section {
+/* A section holds its margins in, as it does while skipped, and so keeps one height. */
+.section > div {
   display: flow-root;
+}
+
+.section {
   padding-inline: 20px;
 }
 
@@ -106,6 +109,23 @@ blockquote {
 html:not(.is-read-aloud) .is-long > .section:not(.is-live),
 html.is-opening .section:not(.is-live) {
   content-visibility: auto;
+}
+
+/* See view/wideSelection.ts. `content-visibility: hidden` would cost Chromium seconds a frame. */
+@supports (content-visibility: auto) {
+  html:not(.is-read-aloud)
+    .is-long.has-wide-selection
+    > .section:not(.is-live, [data-near]) {
+    content-visibility: visible;
+    contain: size;
+  }
+
+  html:not(.is-read-aloud)
+    .is-long.has-wide-selection
+    > .section:not(.is-live, [data-near])
+    > div {
+    display: none;
+  }
 }
 
 ::selection {

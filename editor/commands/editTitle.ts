@@ -10,6 +10,7 @@ import type {Step} from 'prosemirror-transform';
 import {runsToHtml} from '../../common/inlineHtml';
 import {MAX_TITLE_LENGTH} from '../../common/pageLines';
 import type {Line} from '../../common/pageLines';
+import {LINE_ENDING} from '../../common/pageText';
 import {storable} from '../../common/storable';
 import type {Place} from '../../common/syncMessages';
 import type {DocLine} from '../model/docLines';
@@ -17,7 +18,6 @@ import {lineToNode} from '../model/lineNodes';
 import {applyLineEdit, spanBetween} from '../model/lineSpan';
 import {schema} from '../model/schema';
 import {changeTitle, setCaretInTitle, titleState} from '../model/title';
-import {LINE_ENDING} from './insert';
 import {asOwnUndoStep} from './lineCommand';
 import {isPlain} from './lineFormats';
 

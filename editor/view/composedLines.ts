@@ -1,6 +1,7 @@
 import {TextSelection} from 'prosemirror-state';
 import type {EditorProps} from 'prosemirror-view';
-import {insertText, LINE_ENDING} from '../commands/insert';
+import {LINE_ENDING} from '../../common/pageText';
+import {insertText} from '../commands/insert';
 
 /**
  * A composition that ends in several lines can't be cancelled, and the browser

@@ -15,6 +15,7 @@ import {
   revealItem,
   undoneTick,
 } from './scrolling';
+import {wideSelection} from './wideSelection';
 
 interface PageViewOwner {
   isEditable(): boolean;
@@ -64,6 +65,7 @@ export const createPageView = (
       new Plugin({props: composedLines.props}),
       new Plugin({props: draggingProps}),
       addressPlugin(owner.report),
+      wideSelection,
       new Plugin({
         props: clipboardProps(owner.report, () => endComposition(view)),
       }),
