@@ -52,7 +52,13 @@ export const syncToEditor = [
 export const syncToApp = [
   // `instance` tells a repeated message from a page that has started again.
   z.object({type: z.literal('ready'), instance: z.string()}),
-  z.object({type: z.literal('loaded'), loadId, revision: count}),
+  z.object({
+    type: z.literal('loaded'),
+    loadId,
+    revision: count,
+    // The HTML was not in our format, so the editor shows no page.
+    isUnreadable: z.optional(z.boolean()),
+  }),
   z.object({
     type: z.literal('patch'),
     loadId,

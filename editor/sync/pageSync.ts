@@ -4,7 +4,8 @@
  * the text. A load that lacks a change made here is ignored, so a page never
  * reopens with older text than the user last saw. It needs no DOM.
  */
-import type {Splice} from '../../common/pageLines';
+import {htmlToLines} from '../../common/pageHtml';
+import type {Line, Splice} from '../../common/pageLines';
 import {createRepeater} from '../../common/repeat';
 import type {
   Place,
@@ -20,8 +21,8 @@ const NO_SPLICE: Splice = {from: 0, removed: 0, lines: []};
 export interface PageToOpen {
   pageId: string;
   title: string;
-  /** Always in our format. */
   html: string;
+  lines: Line[];
   place: Place;
   /** An earlier version or a deleted page, whatever access the user has. */
   isReadOnly: boolean;
@@ -92,14 +93,20 @@ export const createPageSync = (
     // Whatever the surface reports as it swaps pages belongs to neither.
     current = undefined;
     loadId = message.loadId;
-    if (message.type === 'load') {
+    const lines = message.type === 'load' && htmlToLines(message.html);
+    if (message.type === 'load' && lines) {
       const {pageId, title = '', html, place, isReadOnly = false} = message;
-      surface.open({pageId, title, html, place, isReadOnly});
+      surface.open({pageId, title, html, lines, place, isReadOnly});
       current = {pageId, title};
     } else {
       surface.close();
     }
-    send({type: 'loaded', loadId, revision: ++revision});
+    send({
+      type: 'loaded',
+      loadId,
+      revision: ++revision,
+      ...(lines === null && {isUnreadable: true}),
+    });
   };
 
   announcer.start();

@@ -189,6 +189,21 @@ test('a patch that does not fit the text keeps its words and reloads the page', 
   expect(phone.stored(phone.pageIds[0]).html).toBe('<p>A</p><p>B</p>');
 });
 
+test('stored HTML with a wrong byte opens with its words, and is rewritten only when edited', async () => {
+  const phone = await startPhone(['<p>one</p><p>two</p>']);
+  const [page] = phone.pageIds;
+  phone.sqlite.exec("UPDATE page_pieces SET html = '<p>one</p><r>two</p>'");
+  phone.session.open(page);
+  await wait(3000);
+  expect(phone.screen()).toMatchObject({phase: 'ready', status: 'saved'});
+  expect(phone.editor.html()).toContain('<p>one</p><p>two</p>');
+  expect(phone.commits).toBe(0);
+
+  phone.editor.type('!');
+  await phone.leave();
+  expect(phone.stored(page).html).toBe('<p>one</p><p>two!</p>');
+});
+
 describe('an unsaved draft', () => {
   const leaveUnsaved = async () => {
     const phone = await startEditing('');

@@ -1,5 +1,5 @@
 import {AllSelection, Selection} from 'prosemirror-state';
-import {htmlToLines, linesToHtml} from '../../common/pageHtml';
+import {linesToHtml} from '../../common/pageHtml';
 import {COMMANDS} from '../../editor/commands/commandTable';
 import {editTitle} from '../../editor/commands/editTitle';
 import {deleteSelection, insertText} from '../../editor/commands/insert';
@@ -70,7 +70,7 @@ export const createSimulatedEditor = (post, observer = {}) => {
 
   const open = page => {
     close();
-    state = createPageState(htmlToLines(page.html), page.title);
+    state = createPageState(page.lines, page.title);
     state = state.apply(state.tr.setSelection(Selection.atEnd(state.doc)));
     editor.page = page;
     editor.opened += 1;

@@ -19,7 +19,7 @@ import type {NewVersion} from '../PageVersionService';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal, explainFailure} from '../write';
-import {TOP_OF_PAGE, isSameText} from './pageText';
+import {TOP_OF_PAGE, isSameText, repairBody} from './pageText';
 import type {PageText} from './pageText';
 import {createSaveTimer} from './saveTimer';
 import {VersionKeeper} from './VersionKeeper';
@@ -94,6 +94,15 @@ export class Draft {
       this.versions.keep(after);
     }
     this.saveSoon();
+  }
+
+  /** This is no edit: the stored text is left alone until the user changes it. */
+  repair() {
+    const body = repairBody(this.text.body);
+    if (this.stored.body === this.text.body) {
+      this.stored = {...this.stored, body};
+    }
+    this.text = {...this.text, body};
   }
 
   setPlace(place: Place) {

@@ -13,7 +13,7 @@ import type {Patch, Revised, SyncToApp} from '../../../common/syncMessages';
 import {bodyToHtml, lineCount} from '../../database/pages/pageBody';
 import {Draft} from './Draft';
 import type {DraftStore, Hold} from './DraftStore';
-import {applyPatch, isSameText} from './pageText';
+import {applyPatch, isSameText, repairBody} from './pageText';
 import type {PageText, ShownPage} from './pageText';
 
 const RESEND_LOAD_MS = 500;
@@ -190,14 +190,21 @@ export class ViewLink {
       const load = this.loads.get(next.loadId);
       if (load && next.type === 'patch') {
         this.patch(load, next);
-      } else if (load) {
-        this.confirm(load);
+      } else if (load && next.type === 'loaded') {
+        this.confirm(load, next.isUnreadable);
       }
     }
     this.acknowledge();
   }
 
-  private confirm(load: Load) {
+  /** A page is not parsed here on opening, so only the editor finds it unreadable. */
+  private confirm(load: Load, isUnreadable = false) {
+    const {page} = load;
+    if (isUnreadable && page instanceof Draft) {
+      page.repair();
+    } else if (isUnreadable && page) {
+      page.text = {...page.text, body: repairBody(page.text.body)};
+    }
     this.confirmed = load;
     if (load === this.latest) {
       this.unconfirmed = undefined;

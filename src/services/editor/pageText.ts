@@ -1,6 +1,12 @@
 import type {Patch, Place} from '../../../common/syncMessages';
-import {previewsOf, spliceBody} from '../../database/pages/pageBody';
+import {
+  bodyOf,
+  bodyToHtml,
+  previewsOf,
+  spliceBody,
+} from '../../database/pages/pageBody';
 import type {PageBody} from '../../database/pages/pageBody';
+import {readLinesOf} from '../readLinesOf';
 
 /** A page's title and text at one moment. It is replaced, and never changed. */
 export interface PageText {
@@ -23,6 +29,10 @@ export const isSameText = (a?: PageText, b?: PageText) =>
   a?.body === b?.body && a?.title === b?.title;
 
 export const hasWords = (body: PageBody) => previewsOf(body)[0] !== '';
+
+/** The same words in our format, for stored HTML that damage has put out of it. */
+export const repairBody = (body: PageBody) =>
+  bodyOf(readLinesOf(bodyToHtml(body)));
 
 export const applyPatch = (text: PageText, patch: Patch): PageText => {
   const isTitleOnly = patch.removed === 0 && patch.lines.length === 0;
