@@ -9,8 +9,6 @@ import type {
   ControlToEditor,
   PagePart,
 } from '../../common/controlMessages';
-import {htmlToLines} from '../../common/pageHtml';
-import {EMPTY_LINE} from '../../common/pageLines';
 import {findText, stepFind} from '../model/findMatches';
 import {forgetLineHtml} from '../model/lineNodes';
 import {outlineOf, wordCountOf} from '../model/pageFacts';
@@ -54,12 +52,12 @@ export class PageEditor implements Surface {
     setTimeout(() => isWaiting() && warmUp(isWaiting), WARM_UP_DELAY_MS);
   }
 
-  open({pageId, title, html, place, isReadOnly}: PageToOpen) {
+  open({pageId, title, html, lines, place, isReadOnly}: PageToOpen) {
     const {wantedFocus} = this;
     this.removePage();
     const state =
       this.recentStates.take(pageId, title, html) ??
-      createPageState(htmlToLines(html) ?? [EMPTY_LINE], title);
+      createPageState(lines, title);
     const caret = TextSelection.create(state.doc, positionOf(state.doc, place));
     const {reportChange, reportPlace} = this.sync();
     const page = new ShownPage(
