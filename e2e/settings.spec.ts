@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
-import {EVERY_FORMAT, addEveryRecord, dumpTables} from '../test/everyRecord';
+import {EVERY_FORMAT, addEveryRecord} from '../test/everyRecord';
 import {openTestDatabase} from '../test/testDatabase';
+import {exportOf} from '../test/transfer';
 import {expect, test} from './support';
 import {Editor} from './support/editor';
 import {hinderWrites} from './support/faults';
@@ -10,25 +11,34 @@ const TABS = ['Boards', 'Lists', 'Notebooks', 'Focus', 'Settings'];
 const DARK_INK = 'rgb(236, 237, 238)';
 const DARK_SURFACE = 'rgb(30, 33, 36)';
 
-/** Copies in every kind of content, as the services write it. */
-const seed = async app => {
+const chooseFile = async (app, json, button = app.button('Import data')) => {
+  const chooser = app.page.waitForEvent('filechooser');
+  await button.tap();
+  await (
+    await chooser
+  ).setFiles({
+    name: 'export.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(json),
+  });
+};
+
+/** An export with every kind of content, as the services write it. */
+const everyRecord = async () => {
   const source = await openTestDatabase();
   await addEveryRecord(source);
-  const tables = dumpTables(source.sqlite);
-  delete tables.entitlement;
-  for (const [table, rows] of Object.entries(tables)) {
-    for (const row of rows) {
-      const marks = Object.keys(row).map(() => '?');
-      // Triggers count a list's items as they are copied in.
-      const counts = table === 'checklists' && {item_count: 0, done_count: 0};
-      await app.sql(
-        `REPLACE INTO ${table} VALUES (${marks})`,
-        Object.values({...row, ...counts}),
-      );
-    }
-  }
-  await app.relaunch();
-  return tables;
+  return exportOf(source.context);
+};
+
+/** Imports every kind of content, and gives the file's. */
+const seed = async app => {
+  const json = await everyRecord();
+  await app.openTab('Settings');
+  await chooseFile(app, json);
+  await app.button('Import').tap();
+  await expect(app.page.getByRole('alert')).toContainText('Imported 2 boards');
+  await app.openTab('Boards');
+  return JSON.parse(json);
 };
 
 const skipDays = async (app, days) => {
@@ -56,7 +66,7 @@ test('acceptance 9: 8 days on, every tab is read-only and shows its content', as
   app,
   page,
 }) => {
-  const tables = await seed(app);
+  const content = await seed(app);
   const editor = new Editor(app);
   await expect(app.button('New board')).toBeVisible();
   await skipDays(app, 8);
@@ -100,11 +110,12 @@ test('acceptance 9: 8 days on, every tab is read-only and shows its content', as
   await expect(editor.text).toHaveAttribute('contenteditable', 'false');
   await expect(page.getByRole('toolbar')).toBeHidden();
 
-  for (const [table, rows] of Object.entries(tables)) {
-    expect(await app.sql(`SELECT * FROM ${table} ORDER BY rowid`)).toEqual(
-      rows,
-    );
-  }
+  await app.relaunch();
+  expect(await exportAll(app)).toEqual({
+    ...content,
+    exportedAt: expect.any(String),
+  });
+  await expectInert(app, 'Import data');
 });
 
 test('acceptance 10: Restore finds a subscription, and editing returns', async ({
@@ -168,13 +179,12 @@ test('acceptance 11: Dark applies at once everywhere, and outlasts a relaunch', 
 test('acceptance 12: the export holds every board, checklist, notebook and session', async ({
   app,
 }) => {
-  const tables = await seed(app);
+  const content = await seed(app);
   const data = await exportAll(app);
-  const ids = records => records.map(record => record.id);
-  expect(ids(data.boards)).toEqual(ids(tables.boards));
-  expect(ids(data.checklists)).toEqual(ids(tables.checklists));
-  expect(ids(data.notebooks)).toEqual(ids(tables.notebooks));
-  expect(ids(data.sessions)).toEqual(ids(tables.focus_sessions));
+  expect(data).toEqual({...content, exportedAt: expect.any(String)});
+  await expect(app.button('Export all data')).toContainText(
+    'Last export: Today',
+  );
   expect(data.notebooks[0].pages[0].contentHtml).toBe(EVERY_FORMAT);
 });
 
@@ -189,4 +199,83 @@ test('an export rescues text that cannot be saved', async ({app, page}) => {
   const {notebooks} = await exportAll(app);
   expect(notebooks[0].pages[0].contentHtml).toBe('<p>Kept and more</p>');
   expect((await editor.stored()).html).toBe('<p>Kept</p>');
+});
+
+test('imported content shows at once, and a second import finds nothing new', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Notebooks');
+  const content = await seed(app);
+  await expect(app.button(/^Home/)).toBeVisible();
+  await app.openTab('Notebooks');
+  await expect(app.button(/^Garden/)).toBeVisible();
+  await page.getByLabel('Search pages').fill('cafe');
+  await expect(app.button(/^Spring/)).toBeVisible();
+
+  await app.openTab('Settings');
+  await chooseFile(app, JSON.stringify(content));
+  await expect(page.getByRole('dialog')).toContainText('Nothing in it is new');
+  await app.button('OK').tap();
+  content.notebooks[0].pages[0].title = 'x'.repeat(121);
+  await chooseFile(app, JSON.stringify(content));
+  await expect(page.getByRole('dialog')).toContainText(
+    'in notebook “Garden”: Title is 1 character over the limit of 120.',
+  );
+});
+
+test('a long import shows progress, and Cancel or a reload leaves nothing', async ({
+  app,
+  page,
+}) => {
+  const content = JSON.parse(await everyRecord());
+  const [first] = content.notebooks[0].pages;
+  content.notebooks[1].pages = Array.from({length: 3000}, (_, position) => ({
+    ...first,
+    id: `page-${position}`,
+    position,
+  }));
+  for (const stop of [() => app.button('Cancel').tap(), () => app.relaunch()]) {
+    await app.openTab('Settings');
+    await chooseFile(app, JSON.stringify(content));
+    await app.button('Import').tap();
+    await expect(
+      page.getByRole('progressbar', {name: 'Importing'}),
+    ).toHaveAttribute('aria-valuenow', /^[1-9]/);
+    await stop();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    expect(
+      await app.sql('SELECT id FROM boards UNION SELECT id FROM pages'),
+    ).toEqual([]);
+  }
+});
+
+test('a database that has gone is told of once, with a way to import', async ({
+  app,
+  page,
+}) => {
+  // Leaves the app, so that its files are free.
+  await page.route('**/blank', route =>
+    route.fulfill({contentType: 'text/html', body: ''}),
+  );
+  await page.goto('/blank');
+  await expect(() =>
+    page.evaluate(async () =>
+      (await navigator.storage.getDirectory()).removeEntry('content', {
+        recursive: true,
+      }),
+    ),
+  ).toPass();
+  await page.goto('/');
+  const dialog = page.getByRole('dialog', {name: "Your data wasn't found"});
+  await chooseFile(
+    app,
+    await everyRecord(),
+    dialog.getByRole('button', {name: 'Import data'}),
+  );
+  await app.button('Import').tap();
+  await expect(app.button(/^Home/)).toBeVisible();
+  await app.relaunch();
+  await expect(app.button(/^Home/)).toBeVisible();
+  await expect(dialog).toBeHidden();
 });

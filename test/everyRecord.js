@@ -1,7 +1,7 @@
 import {bodyOf} from '../src/database/pages/pageBody';
 import {createBoard, readBoard} from '../src/services/BoardService';
 import * as cards from '../src/services/CardService';
-import {addItem, setItemDone} from '../src/services/ChecklistItemService';
+import {addItems, setItemDone} from '../src/services/ChecklistItemService';
 import {createChecklist} from '../src/services/ChecklistService';
 import {addColumn, moveColumn} from '../src/services/ColumnService';
 import {addComment} from '../src/services/CommentService';
@@ -41,10 +41,10 @@ const addBoards = async context => {
 const addChecklists = async context => {
   const checklist = await createChecklist(context, 'Shopping');
   await createChecklist(context, 'Packing');
-  const item = await addItem(context, checklist, 'Milk');
+  const [item] = await addItems(context, checklist, ['Milk']);
   await setItemDone(
     context,
-    (await addItem(context, checklist, 'Tea')).id,
+    (await addItems(context, checklist, ['Tea']))[0].id,
     true,
   );
   return {checklist, item};

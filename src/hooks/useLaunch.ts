@@ -14,6 +14,8 @@ export const useLaunch = () => {
     if (!outcome) {
       latest ??= launch();
       latest.then(setOutcome);
+      // Missing data is told of once, not at each remount.
+      latest = latest.then(told => ({...told, isDataMissing: false}));
     }
   }, [outcome]);
 

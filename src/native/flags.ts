@@ -1,19 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {themePreferenceSchema} from '../types/theme';
 import type {ThemePreference} from '../types/theme';
+import {reportError} from '../utils/reportError';
 
-// The only two things kept outside the database. An unreadable theme falls back
-// to the database's, and the database alone decides the trial.
+// The only two things kept outside the database. Nothing here rejects, since the
+// app works without them: the database decides both the theme and the trial.
 const THEME = 'theme';
 const HAS_LAUNCHED = 'hasLaunched';
 
-export const readThemeFlag = (): Promise<ThemePreference | null> =>
-  AsyncStorage.getItem(THEME)
-    .then(flag => themePreferenceSchema.parse(flag))
-    .catch(() => null);
+const readFlag = (name: string) =>
+  AsyncStorage.getItem(name).catch(error =>
+    reportError('Reading a flag', error),
+  );
+
+const writeFlag = (name: string, value: string) =>
+  AsyncStorage.setItem(name, value).catch(error =>
+    reportError('Writing a flag', error),
+  );
+
+/** A copy of the theme, for the moments before the database opens. */
+export const readThemeFlag = async (): Promise<ThemePreference> =>
+  themePreferenceSchema.catch('system').parse(await readFlag(THEME));
 
 export const writeThemeFlag = (preference: ThemePreference) =>
-  AsyncStorage.setItem(THEME, preference);
+  writeFlag(THEME, preference);
 
-export const markLaunched = () =>
-  AsyncStorage.setItem(HAS_LAUNCHED, 'true').catch(() => {});
+export const readHasLaunched = async () => !!(await readFlag(HAS_LAUNCHED));
+
+export const markLaunched = () => writeFlag(HAS_LAUNCHED, 'true');

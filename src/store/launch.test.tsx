@@ -1,4 +1,4 @@
-import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {storedFlags} from '../../test/fakes/asyncStorage';
 import {DocumentDirectoryPath, mkdir} from '../../test/fakes/documents';
 import {closeSqlite} from '../../test/fakes/quickSqlite';
@@ -44,18 +44,33 @@ test('losing the first-launch marker does not restart the trial', async () => {
   expect((await launch()).store.getState().access.status).toBe('expired');
 });
 
+test('the database decides the theme, and corrects its flag', async () => {
+  await launch();
+  await (await openDatabase()).query("UPDATE settings SET theme = 'dark'");
+  storedFlags.set('theme', 'light');
+  expect((await launch()).store.getState().theme).toBe('dark');
+  expect(storedFlags.get('theme')).toBe('dark');
+});
+
 test.each([
   ['dark', 'dark'],
   ['sepia', 'system'],
-])('the theme flag %s starts the store as %s', async (flag, theme) => {
+])('with no database to ask, the flag %s gives %s', async (flag, theme) => {
   storedFlags.set('theme', flag);
-  expect((await launch()).store.getState().theme).toBe(theme);
+  await (await openDatabase()).query('PRAGMA user_version = 999');
+  expect((await launch()).theme).toBe(theme);
 });
 
-test('without its flag, the theme comes from the database', async () => {
-  await launch();
-  await (await openDatabase()).query("UPDATE settings SET theme = 'dark'");
-  expect((await launch()).store.getState().theme).toBe('dark');
+test.each([
+  ['missing', () => rmSync(FILE)],
+  ['empty', () => writeFileSync(FILE, '')],
+])('a database that is %s after a launch is told of once', async (_, lose) => {
+  expect((await launch()).isDataMissing).toBe(false);
+  expect((await launch()).isDataMissing).toBe(false);
+  closeSqlite();
+  lose();
+  expect((await launch()).isDataMissing).toBe(true);
+  expect((await launch()).isDataMissing).toBe(false);
 });
 
 test('a file that is no database is reported and left as it is', async () => {

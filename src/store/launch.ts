@@ -1,41 +1,69 @@
 import {prepareDatabase} from '../database/prepareDatabase';
 import {setSystemAppearance} from '../native/appearance';
 import {openDatabase} from '../native/database';
-import {markLaunched, readThemeFlag} from '../native/flags';
+import {
+  markLaunched,
+  readHasLaunched,
+  readThemeFlag,
+  writeThemeFlag,
+} from '../native/flags';
 import {newId} from '../native/ids';
 import {removePickedFiles} from '../native/pickFiles';
 import {removeSharedFiles} from '../native/share';
 import {beginTrial, readAccess} from '../services/AccessService';
 import {createLocalBilling} from '../services/localBilling';
+import {dropBlankQuickPages} from '../services/notebooks/QuickPageService';
 import {createServiceContext} from '../services/ServiceContext';
 import {readTheme} from '../services/ThemeService';
 import type {ThemePreference} from '../types/theme';
 import {messageOf} from '../utils/messageOf';
+import {reportError} from '../utils/reportError';
 import {createStore} from './createStore';
 import type {Store} from './createStore';
 
 export type LaunchOutcome =
-  {store: Store} | {store?: undefined; theme: ThemePreference; reason: string};
+  | {
+      store: Store;
+      /** The app has launched before, but its database had to be made anew. */
+      isDataMissing: boolean;
+    }
+  | {store?: undefined; theme: ThemePreference; reason: string};
 
 /** Opens the database and builds the store, or says why it can't. Safe to repeat. */
 export const launch = async (): Promise<LaunchOutcome> => {
   const flag = await readThemeFlag();
   // Until the database has opened, the bare window is all that shows.
-  setSystemAppearance(flag ?? 'system');
+  setSystemAppearance(flag);
   try {
     const db = await openDatabase();
     await prepareDatabase(db);
     const now = () => Date.now();
     const billing = createLocalBilling({db, now});
     const context = createServiceContext({db, billing, now, newId});
-    await beginTrial(context);
+    // The first launch to finish with a database is the one that starts its trial.
+    const isNew = (await db.query('SELECT 1 FROM entitlement')).length === 0;
+    const isDataMissing = isNew && (await readHasLaunched());
+    if (isNew) {
+      await beginTrial(context);
+    }
     const access = await readAccess(context);
-    const theme = flag ?? (await readTheme(context));
+    // Damaged settings must not keep the user from the rest, or from an export.
+    const theme = await readTheme(context).catch(error => {
+      reportError('Reading the theme', error);
+      return flag;
+    });
+    if (theme !== flag) {
+      writeThemeFlag(theme);
+    }
+    await dropBlankQuickPages(context).catch(error =>
+      reportError('Dropping blank pages', error),
+    );
     markLaunched();
     removeSharedFiles();
     removePickedFiles();
-    return {store: createStore(context, {access, theme})};
+    return {store: createStore(context, {access, theme}), isDataMissing};
   } catch (error) {
-    return {theme: flag ?? 'system', reason: messageOf(error)};
+    reportError('Opening the database', error);
+    return {theme: flag, reason: messageOf(error)};
   }
 };

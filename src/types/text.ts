@@ -2,20 +2,21 @@ import {z} from 'zod';
 import {storable} from '../../common/storable';
 import {countOf} from '../utils/countOf';
 
+// Each rule starts here. Trimming first would leave the blanks that a dropped
+// character had hidden, and a stored name would change when it is imported.
+const storableText = z.string().overwrite(storable);
+
 /** Text of at most `max` code points, kept as typed. */
 export const boundedText = (label: string, max: number) =>
-  z
-    .string()
-    .overwrite(storable)
-    .superRefine((text, context) => {
-      const over = Array.from(text).length - max;
-      if (over > 0) {
-        context.addIssue({
-          code: 'custom',
-          message: `${label} is ${countOf(over, 'character')} over the limit of ${max}.`,
-        });
-      }
-    });
+  storableText.superRefine((text, context) => {
+    const over = Array.from(text).length - max;
+    if (over > 0) {
+      context.addIssue({
+        code: 'custom',
+        message: `${label} is ${countOf(over, 'character')} over the limit of ${max}.`,
+      });
+    }
+  });
 
 /** Makes a space of each line break, with the blanks around it. */
 export const onOneLine = (text: string) =>
@@ -25,8 +26,7 @@ export const onOneLine = (text: string) =>
 
 /** Trimmed text of 1 to `max` code points. */
 export const requiredText = (label: string, max: number) =>
-  z
-    .string()
+  storableText
     .trim()
     .pipe(boundedText(label, max))
     .refine(
@@ -36,7 +36,7 @@ export const requiredText = (label: string, max: number) =>
 
 /** Trimmed text on one line. Android's one-line fields keep pasted breaks, unseen. */
 export const optionalLine = (label: string, max: number) =>
-  z.string().overwrite(onOneLine).trim().pipe(boundedText(label, max));
+  storableText.overwrite(onOneLine).trim().pipe(boundedText(label, max));
 
 export const requiredLine = (label: string, max: number) =>
-  z.string().overwrite(onOneLine).pipe(requiredText(label, max));
+  storableText.overwrite(onOneLine).pipe(requiredText(label, max));

@@ -1,8 +1,10 @@
 import {readFileSync} from 'node:fs';
 import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {storedFlags} from '../../../test/fakes/asyncStorage';
+import AsyncStorage, {storedFlags} from '../../../test/fakes/asyncStorage';
+import {filePicker} from '../../../test/fakes/picker';
 import {shareSheet} from '../../../test/fakes/share';
+import released from '../../../test/releases/1.0.0.json';
 import {renderWithStore} from '../../../test/renderWithStore';
 import {openTestDatabase} from '../../../test/testDatabase';
 import {readTheme} from '../../services/ThemeService';
@@ -43,6 +45,61 @@ test('a theme is stored in both places, unless saving fails', async () => {
   expect(screen.getByRole('radio', {name: 'Dark'})).toBeChecked();
   expect(await readTheme(context)).toBe('dark');
   expect(storedFlags.get('theme')).toBe('dark');
+});
+
+test('a theme applies although its flag cannot be written', async () => {
+  const {context, store} = await renderExpired(SettingsScreen);
+  jest.spyOn(AsyncStorage, 'setItem').mockRejectedValueOnce(new Error('Full'));
+  await press('Dark', 'radio');
+  expect(toasts(store)).toEqual([]);
+  expect(screen.getByRole('radio', {name: 'Dark'})).toBeChecked();
+  expect(await readTheme(context)).toBe('dark');
+});
+
+test('the Export row tells of the last export that a receiver took', async () => {
+  await renderExpired(SettingsScreen);
+  shareSheet.outcome = 'cancelled';
+  await press('Export all data');
+  expect(screen.getByText(/^No export yet/)).toBeOnTheScreen();
+  shareSheet.outcome = 'shared';
+  await press('Export all data');
+  expect(screen.getByText(/^Last export: .*\d:\d\d/)).toBeOnTheScreen();
+});
+
+test('Import data asks first, and then shows what came in', async () => {
+  const {sqlite, store} = await renderWithStore(
+    <NavigationContainer>
+      <SettingsScreen />
+    </NavigationContainer>,
+  );
+  const countBoards = () =>
+    sqlite.prepare('SELECT count(*) FROM boards').pluck().get();
+  const choose = content => {
+    filePicker.files = [{name: 'export.json', content}];
+    return press('Import data');
+  };
+
+  await choose(JSON.stringify(released).slice(0, 500));
+  expect(screen.getByText(/cut off/)).toBeOnTheScreen();
+  await press('OK');
+  await choose(JSON.stringify(released));
+  expect(screen.getByText(/^This file holds 2 boards/)).toBeOnTheScreen();
+  await press('Cancel');
+  expect(countBoards()).toBe(0);
+
+  await choose(JSON.stringify(released));
+  await press('Import');
+  expect(countBoards()).toBe(2);
+  expect(toasts(store)).toEqual([expect.stringMatching(/^Imported 2 boards/)]);
+  expect(screen.getByRole('radio', {name: 'Dark'})).toBeChecked();
+  expect(storedFlags.get('theme')).toBe('dark');
+  expect(screen.getByText(/^Focus 30 min/)).toBeOnTheScreen();
+});
+
+test('in read-only mode Import data is off', async () => {
+  await renderExpired(SettingsScreen);
+  expect(await screen.findByText('Off in read-only mode')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Import data'})).toBeNull();
 });
 
 test('a double tap on Export opens one sheet, and closing it is no error', async () => {

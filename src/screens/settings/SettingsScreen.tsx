@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {ScrollView} from 'react-native';
 import {version} from '../../../package.json';
+import DataRows from '../../components/settings/DataRows';
 import {describeAccess} from '../../components/settings/describeAccess';
 import GroupedRow from '../../components/settings/GroupedRow';
 import RowGroup from '../../components/settings/RowGroup';
@@ -8,16 +9,12 @@ import ThemePicker from '../../components/settings/ThemePicker';
 import TimerDefaultsRow from '../../components/settings/TimerDefaultsRow';
 import TabHeader from '../../components/TabHeader';
 import {useStoreSelector} from '../../hooks/useStore';
-import {
-  useExportAllMutation,
-  useRestorePurchasesMutation,
-} from '../../store/settingsApi';
+import {useRestorePurchasesMutation} from '../../store/settingsApi';
 
 const SettingsScreen = () => {
   const navigation = useNavigation();
   const access = useStoreSelector(state => state.access);
   const [restore, {isLoading: isRestoring}] = useRestorePurchasesMutation();
-  const [exportAll, {isLoading: isExporting}] = useExportAllMutation();
 
   return (
     <>
@@ -44,12 +41,7 @@ const SettingsScreen = () => {
           />
         </RowGroup>
         <RowGroup title="Data">
-          <GroupedRow
-            icon="export-variant"
-            title="Export all data"
-            detail={isExporting ? 'Exporting…' : 'Everything, as one JSON file'}
-            onPress={exportAll}
-          />
+          <DataRows />
         </RowGroup>
         <RowGroup title="About">
           <GroupedRow
@@ -60,7 +52,7 @@ const SettingsScreen = () => {
           <GroupedRow
             icon="shield-check-outline"
             title="Your content stays on this device"
-            detail="The developer can't see it, and cloud backups and phone transfers leave it out. Export it to keep a copy."
+            detail="The developer can't see it, and cloud backups and phone transfers leave it out. Export it to keep a copy, or to move it to a new phone."
           />
         </RowGroup>
       </ScrollView>

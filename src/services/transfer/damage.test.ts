@@ -1,0 +1,138 @@
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {addEveryRecord} from '../../../test/everyRecord';
+import {executeOn, openTestDatabase} from '../../../test/testDatabase';
+import {exportOf, exportWithGaps, importInto} from '../../../test/transfer';
+import {connectionOver} from '../../database/Connection';
+import {describeExport} from './describeTransfer';
+
+const BLOCK = 4096;
+const PAGE_COUNT = Number(process.env.DAMAGE_PAGES ?? 30);
+
+let folder, image, whole, blocks, healthy;
+
+const pagesIn = json => {
+  const {notebooks, deletedNotebooks} = JSON.parse(json);
+  return [...notebooks, ...deletedNotebooks].flatMap(notebook => [
+    ...notebook.pages,
+    ...notebook.deletedPages,
+  ]);
+};
+
+beforeAll(async () => {
+  folder = mkdtempSync(join(tmpdir(), 'damage-'));
+  const seed = await openTestDatabase();
+  await addEveryRecord(seed);
+  const file = JSON.parse(await exportOf(seed.context));
+  file.notebooks[1].pages = Array.from({length: PAGE_COUNT}, (_, position) => ({
+    id: `page-${position}`,
+    title: `Page ${position}`,
+    position,
+    updatedAt: file.exportedAt,
+    // Some paragraphs are longer than a block.
+    contentHtml:
+      `<p>${`w${position} `.repeat(position % 10 ? 50 : 3000)}</p>`.repeat(2),
+  }));
+  healthy = await openTestDatabase();
+  await importInto(healthy.context, JSON.stringify(file));
+  whole = await exportOf(healthy.context);
+  image = healthy.sqlite.serialize();
+  // Without its schema, the database does not open at all.
+  blocks = healthy.sqlite
+    .prepare("SELECT pageno, name FROM dbstat WHERE name <> 'sqlite_schema'")
+    .all();
+});
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+afterAll(() => rmSync(folder, {recursive: true}));
+
+const withZeroed = async ({pageno}, task) => {
+  const path = join(folder, 'damaged.sqlite');
+  writeFileSync(
+    path,
+    Buffer.from(image).fill(0, (pageno - 1) * BLOCK, pageno * BLOCK),
+  );
+  const sqlite = new Sqlite(path);
+  try {
+    return await task({
+      ...healthy.context,
+      db: connectionOver(executeOn(sqlite)),
+    });
+  } finally {
+    sqlite.close();
+  }
+};
+
+test('whichever block is zeroed, the export ends, owns up to its gaps and imports', async () => {
+  const texts = new Map(
+    pagesIn(whole).map(page => [page.id, page.contentHtml]),
+  );
+  const lossy = [];
+  for (const block of blocks) {
+    const {json, gaps} = await withZeroed(block, exportWithGaps);
+    const pages = pagesIn(json);
+    const outcome = {
+      block,
+      isTold: describeExport(gaps, {size: 0}).length > 0,
+      pageCount: pages.length + gaps.pages.length,
+      garbled: pages.filter(page => page.contentHtml !== texts.get(page.id)),
+    };
+    expect(outcome).toEqual({
+      block,
+      isTold: json !== whole,
+      pageCount: texts.size,
+      garbled: [],
+    });
+    if (json !== whole) {
+      lossy.push({...block, lost: gaps.pages.length});
+      await importInto((await openTestDatabase()).context, json);
+    }
+  }
+  expect(lossy.some(({lost}) => lost === 1)).toBe(true);
+  // An index holds nothing that its table does not.
+  expect(lossy.filter(({name}) => /_by_|autoindex/.test(name))).toEqual([]);
+});
+
+const findBlockOfOnePage = async () => {
+  for (const block of blocks) {
+    const {gaps} = await withZeroed(block, exportWithGaps);
+    if (gaps.pages.length === 1) {
+      return {block, gaps};
+    }
+  }
+};
+
+test('a page that cannot be read is named', async () => {
+  const {gaps} = await findBlockOfOnePage();
+  expect(describeExport(gaps, {size: 0})[1]).toMatch(
+    /^1 page could not be read:\n• page “Page \d+” in notebook “Ideas”$/,
+  );
+});
+
+test('an import passes over a page that cannot be read, and brings in the rest', async () => {
+  const {block} = await findBlockOfOnePage();
+  const file = JSON.parse(whole);
+  file.sessions[0].id = 'another';
+  expect(
+    await withZeroed(block, context =>
+      importInto(context, JSON.stringify(file)),
+    ),
+  ).toMatchObject({
+    added: {'focus session': 1},
+    damagedPageIds: [expect.stringMatching('page-')],
+  });
+});
+
+test('a colour with a wrong byte is replaced, so that the file imports', async () => {
+  const {context, sqlite} = await openTestDatabase();
+  await importInto(context, whole);
+  sqlite.exec("UPDATE notebooks SET color = 'texl' WHERE name = 'Garden'");
+  const {json, gaps} = await exportWithGaps(context);
+  expect(JSON.parse(json).notebooks[0]).toEqual({
+    ...JSON.parse(whole).notebooks[0],
+    color: 'stone',
+  });
+  expect(gaps.kinds).toEqual(['notebook']);
+});

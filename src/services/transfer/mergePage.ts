@@ -1,0 +1,94 @@
+import {bodyOf, bodyToHtml, previewsOf} from '../../database/pages/pageBody';
+import type {PageBody} from '../../database/pages/pageBody';
+import type {Statement} from '../../database/transaction';
+import {reportError} from '../../utils/reportError';
+import {planNewPage, readPage} from '../PageContentService';
+import type {PageChange} from '../PageContentService';
+import {readHasVersion} from '../PageVersionService';
+import {readLinesOf} from '../readLinesOf';
+import type {ServiceContext} from '../ServiceContext';
+
+/** A checked page of a file. */
+export interface FilePage {
+  id: string;
+  notebookId: string;
+  title: string;
+  contentHtml: string;
+  position: number;
+  updatedAt: string;
+  deletedAt: string | null;
+}
+
+interface PageText {
+  title: string;
+  body: PageBody;
+}
+
+const bodyOfHtml = (html: string) => bodyOf(readLinesOf(html));
+
+/** Any HTML in the stored format, with its text kept. */
+export const sanitisePage = (html: string) =>
+  html && bodyToHtml(bodyOfHtml(html));
+
+export const planImportedPage = (page: FilePage): Statement[] =>
+  planNewPage({
+    id: page.id,
+    notebookId: page.notebookId,
+    title: page.title,
+    body: page.contentHtml ? bodyOfHtml(page.contentHtml) : undefined,
+    position: page.position,
+    updatedAt: page.updatedAt,
+    deletedAt: page.deletedAt,
+  });
+
+const readOwnPage = async (context: ServiceContext, id: string) => {
+  try {
+    const [{updatedAt}] = await context.db.query<{updatedAt: string}>(
+      'SELECT updated_at AS updatedAt FROM pages WHERE id = ?',
+      [id],
+    );
+    const page = await readPage(context, id);
+    return page && {...page, updatedAt, html: bodyToHtml(page.body)};
+  } catch (error) {
+    reportError('Comparing a page with its import', error);
+    return null;
+  }
+};
+
+/** Whether the text that gives way has anything that the page would otherwise lack. */
+const isWorthKeeping = async (
+  context: ServiceContext,
+  pageId: string,
+  earlier: PageText,
+  later: PageText,
+) =>
+  (previewsOf(earlier.body)[0] !== '' ||
+    ![later.title, ''].includes(earlier.title)) &&
+  !(await readHasVersion(context, pageId, earlier));
+
+/**
+ * Decides what happens to a page that both sides have. The later text is the page
+ * and the other becomes an earlier version. On a tie the device's text stays.
+ */
+export const mergePage = async (
+  context: ServiceContext,
+  {id, title, contentHtml, updatedAt}: FilePage,
+): Promise<PageChange | 'same' | 'damaged'> => {
+  const own = await readOwnPage(context, id);
+  if (!own) {
+    return 'damaged';
+  }
+  if (own.title === title && own.html === (contentHtml || '<p></p>')) {
+    return 'same';
+  }
+  const inFile = {title, body: bodyOfHtml(contentHtml), updatedAt};
+  const isFileLater = updatedAt > own.updatedAt;
+  const [earlier, later] = isFileLater ? [own, inFile] : [inFile, own];
+  const versions = (await isWorthKeeping(context, id, earlier, later))
+    ? [{title: earlier.title, body: earlier.body}]
+    : [];
+  if (isFileLater) {
+    return {...inFile, versions};
+  }
+  return versions.length > 0 ? {versions} : 'same';
+};
