@@ -1,5 +1,7 @@
 import type {ZodType} from 'zod';
+import {PAGE_DAMAGED_MESSAGE} from '../database/pages/Piece';
 import type {Statement} from '../database/transaction';
+import {messageOf} from '../utils/messageOf';
 import {reportError} from '../utils/reportError';
 import {readAccess} from './AccessService';
 import type {ServiceContext} from './ServiceContext';
@@ -30,6 +32,9 @@ export const explainFailure = (
     return error.message;
   }
   reportError(where, error);
+  if (messageOf(error) === PAGE_DAMAGED_MESSAGE) {
+    return PAGE_DAMAGED_MESSAGE;
+  }
   return CODE_FAULTS.some(kind => error instanceof kind)
     ? APP_FAULT_MESSAGE
     : storageMessage;
