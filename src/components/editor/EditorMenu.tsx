@@ -38,7 +38,8 @@ const EditorMenu = ({pageId, onFind, onOpenNew}: EditorMenuProps) => {
   const [sheet, setSheet] = useState<Sheet>();
   const [wordCount, setWordCount] = useState<number>();
   const pageActions = usePageActions({
-    pageId,
+    // Its reads wait, so that the page's text comes first.
+    pageId: isReady ? pageId : null,
     onOpenNew,
     onDeleted: navigation.goBack,
   });

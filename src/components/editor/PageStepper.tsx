@@ -1,4 +1,6 @@
+import {useState} from 'react';
 import {View} from 'react-native';
+import {useEditorState} from '../../hooks/editor/useEditor';
 import {useNeighboursQuery} from '../../store/pagesApi';
 import IconButton from '../IconButton';
 import Typography from '../Typography';
@@ -9,7 +11,15 @@ interface PageStepperProps {
 }
 
 const PageStepper = ({pageId, onStep}: PageStepperProps) => {
-  const {data} = useNeighboursQuery(pageId);
+  // The first read waits, so that the page's text comes first.
+  const isLoading = useEditorState(
+    ({phase}) => phase === 'idle' || phase === 'loading',
+  );
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!isLoading && !hasLoaded) {
+    setHasLoaded(true);
+  }
+  const {data} = useNeighboursQuery(pageId, {skip: !hasLoaded});
   if (!data || data.count < 2) {
     return null;
   }
