@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import PaletteProvider from './src/components/PaletteProvider';
+import MissingDataModal from './src/components/settings/MissingDataModal';
 import StoreProviders from './src/components/StoreProviders';
 import {useLaunch} from './src/hooks/useLaunch';
 import {KeyboardProvider} from './src/native/keyboard';
@@ -20,6 +21,7 @@ const App = () => {
           {outcome?.store ? (
             <StoreProviders store={outcome.store}>
               <ScreenStack />
+              {outcome.isDataMissing && <MissingDataModal />}
             </StoreProviders>
           ) : (
             outcome && (

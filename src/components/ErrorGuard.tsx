@@ -3,13 +3,14 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStoreDispatch} from '../hooks/useStore';
+import {useTransfer} from '../hooks/useTransfer';
 import {readAllAgain} from '../store/api';
-import {useExportAllMutation} from '../store/settingsApi';
 import {reportError} from '../utils/reportError';
 import BackHeader from './BackHeader';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import {OverlayHost} from './Overlay';
+import TransferModal from './settings/TransferModal';
 
 interface ErrorNoticeProps {
   onRetry(): void;
@@ -17,7 +18,7 @@ interface ErrorNoticeProps {
 
 const ErrorNotice = ({onRetry}: ErrorNoticeProps) => {
   const {top, bottom} = useSafeAreaInsets();
-  const [exportAll] = useExportAllMutation();
+  const {startExport, dialogs} = useTransfer();
   return (
     <View className="flex-1" style={{paddingTop: top, paddingBottom: bottom}}>
       <EmptyState
@@ -29,9 +30,10 @@ const ErrorNotice = ({onRetry}: ErrorNoticeProps) => {
           kind="plain"
           label="Export all data"
           className="mt-2"
-          onPress={() => exportAll()}
+          onPress={startExport}
         />
       </EmptyState>
+      <TransferModal {...dialogs} />
     </View>
   );
 };

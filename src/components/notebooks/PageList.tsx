@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type {RenderItemParams} from 'react-native-draggable-flatlist';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useOpenPage} from '../../hooks/editor/useOpenPage';
 import {useReturnToRow} from '../../hooks/notebooks/useReturnToRow';
 import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {MEASURES_FROM_CONTENT} from '../../native/browserProps';
@@ -33,7 +33,7 @@ interface PageListProps {
 }
 
 const PageList = ({pages}: PageListProps) => {
-  const navigation = useNavigation();
+  const openPage = useOpenPage();
   const {bottom} = useSafeAreaInsets();
   const isReadOnly = useIsReadOnly();
   const [reorder] = useReorderPageMutation();
@@ -41,8 +41,8 @@ const PageList = ({pages}: PageListProps) => {
   const {listProps, measureRow} = useReturnToRow(pages, PADDING);
 
   const handleOpen = useCallback(
-    ({id}: PageSummary) => navigation.navigate('PageEditor', {pageId: id}),
-    [navigation],
+    ({id}: PageSummary) => openPage({pageId: id}),
+    [openPage],
   );
   const handleOptions = useCallback(
     (page: PageSummary) => setDialog({page, step: 'menu'}),

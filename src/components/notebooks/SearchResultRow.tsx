@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {useOpenPage} from '../../hooks/editor/useOpenPage';
 import {useFormatWhen} from '../../hooks/useFormatWhen';
 import {usePalette} from '../../hooks/usePalette';
 import {dismissKeyboard} from '../../native/keyboard';
@@ -16,13 +16,13 @@ interface SearchResultRowProps {
 
 const SearchResultRow = ({result}: SearchResultRowProps) => {
   const {pageId, label, snippet, match} = result;
-  const navigation = useNavigation();
+  const openPage = useOpenPage();
   const formatWhen = useFormatWhen();
   const {swatches} = usePalette().palette;
 
   const handlePress = () => {
     dismissKeyboard();
-    navigation.navigate('PageEditor', {pageId, ...match});
+    openPage({pageId, ...match});
   };
 
   return (
