@@ -1,5 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, test} from './support';
+import {Editor} from './support/editor';
 
 const GAPS_MS = [60, 300];
 
@@ -107,4 +108,26 @@ test('quick ticks down a list all count, and a double tap on an item or on Undo 
   await doubleTap(toast.getByRole('button'), 150);
   await expect(items).toHaveCount(15);
   await expect(ticked).toHaveCount(4);
+});
+
+test("a second tap never reaches a page, and a run of taps on the toolbar's Undo all count", async ({
+  app,
+  page,
+}) => {
+  const editor = new Editor(app);
+  const lines = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].map(text => `<p>${text}</p>`);
+  await editor.seed([{title: 'Page', html: lines.join('')}]);
+  await editor.openNotebook();
+  await doubleTap(editor.row('Page'), 250);
+  await editor.waitForPage();
+  await expect(page.getByRole('toolbar')).toBeHidden();
+
+  await editor.focusEnd();
+  for (const name of ['Heading 1', 'Heading 2', 'Heading 3']) {
+    await editor.format(name);
+  }
+  await expect(editor.text.locator('h3')).toHaveCount(1);
+  await tapSpots(page, Array(3).fill(await centreOf(app.button('Undo'))), 100);
+  await editor.expectStored(lines.join(''));
+  await expect(editor.text.locator('h1, h2, h3')).toHaveCount(0);
 });
