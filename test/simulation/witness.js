@@ -22,21 +22,19 @@ const isBulk = (before, after) => {
   );
 };
 
-/**
- * The text, and those that it came from without growing. The run of removals
- * may have begun at any of them.
- */
-const withFullerForms = text => {
-  const count = ({html}) => charactersOf(html).length;
-  const forms = [text];
-  for (let at = text; at.previous; at = at.previous) {
-    if (count(at.previous) < count(at)) {
-      break;
-    }
-    forms.push(at.previous);
+/** Whether every character of `part` is in `whole`, in order. */
+const holdsAllOf = (whole, part) => {
+  const wanted = charactersOf(part);
+  let found = 0;
+  for (const unit of charactersOf(whole).split('')) {
+    found += unit === wanted[found] ? 1 : 0;
   }
-  return forms;
+  return found === wanted.length;
 };
+
+/** Each line is looked for alone, since a line that moved is still there. */
+const givesBack = (version, html) =>
+  html.split(/(?<=<\/(?:p|h\d)>)/).every(line => holdsAllOf(version, line));
 
 /**
  * Watches from outside. It records every text that an editor ever showed and
@@ -64,13 +62,13 @@ export const createWitness = () => {
   const followRemoval = (watch, text, isRemoving) => {
     // Backspace first takes a line's formats off, which removes no text.
     const isFormatOnly =
-      charactersOf(text.html) === charactersOf(text.previous.html);
+      charactersOf(text.html) === charactersOf(watch.previous.html);
     if (!isRemoving || (isFormatOnly && !watch.removal)) {
       watch.removal = undefined;
       return;
     }
     const {openedAt} = watch;
-    const removal = (watch.removal ??= {before: text.previous, openedAt});
+    const removal = (watch.removal ??= {before: watch.previous, openedAt});
     if (!removal.after && isBulk(removal.before, text)) {
       removal.after = text;
       bulkRemovals.push(removal);
@@ -99,15 +97,14 @@ export const createWitness = () => {
           html: editor.html(),
           title,
           parents: watch.parents,
-          previous: watch.previous,
           view,
           typedAt: Date.now(),
         };
         texts.push(text);
         watch.sent.set(revision, text);
         watch.parents = [text];
-        watch.previous = text;
         followRemoval(watch, text, editor.isRemoving);
+        watch.previous = text;
       }
     },
     onArrival: (view, {type, revision}) => {
@@ -163,13 +160,18 @@ export const createWitness = () => {
 
   /** Fails unless what each due bulk removal took is in a stored version. */
   const expectRecoverable = (phone, isDue) => {
-    for (const {before, after, openedAt} of bulkRemovals) {
+    for (const removal of bulkRemovals.filter(each => !each.isKept)) {
+      const {before, after, openedAt} = removal;
       // Keys pressed on text that a restore has replaced remove nothing from the page.
       const isCrossed =
         restoreTimes.get(after.pageId) >= openedAt - LONGEST_DELAY_MS;
       if (!isCrossed && isDue(after)) {
         const kept = phone.everKept(after.pageId);
-        if (!withFullerForms(before).some(({html}) => kept.includes(html))) {
+        // The run may have begun earlier, at a text that this one came from.
+        removal.isKept = [...lineage(after.pageId, [before.html])].some(
+          ({html}) => kept.includes(html) && givesBack(html, before.html),
+        );
+        if (!removal.isKept) {
           throw new Error(
             `Removed text can't be got back.\nBefore: ${before.html}\nAfter:  ${after.html}\nKept:   ${kept.join('\n        ')}`,
           );
