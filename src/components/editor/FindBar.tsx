@@ -40,24 +40,27 @@ const FindBar = ({request, onClose}: FindBarProps) => {
     return () => clearTimeout(timer);
   }, [request]);
 
-  // Each load starts with no find, so another page or a new view is asked again.
+  // A find that is sent ahead of the first page is marked with its first paint.
+  // Later loads start with none, so another page or a new view is asked again.
   useEffect(() => {
     editor.lastQuery = query;
-    if (isReady) {
-      editor.send({type: 'find', query, orWords});
-    }
+    editor.send({type: 'find', query, orWords});
   }, [editor, isReady, orWords, query, shownPageId]);
 
   const step = (direction: 1 | -1) =>
     editor.send({type: 'findStep', step: direction});
 
   const handleClose = () => {
-    editor.send({type: 'closeFind'});
-    // Someone who came from a search to read is not given a keyboard.
-    if (hasMatches && !isReadOnly && !orWords) {
+    if (isReadOnly) {
+      editor.blur();
+      editor.send({type: 'closeFind'});
+    } else if (hasMatches && !orWords) {
+      editor.send({type: 'closeFind'});
       editor.focus();
     } else {
+      // Someone who found nothing, or came from a search to read, gets no keyboard.
       editor.blur();
+      editor.send({type: 'find', query: ''});
     }
     onClose();
   };

@@ -21,6 +21,7 @@ import ScreenStack from '../../navigation/ScreenStack';
 import {createNotebook} from '../../services/NotebookService';
 import {savePage} from '../../services/PageContentService';
 import {readLinesOf} from '../../services/readLinesOf';
+import * as counting from '../../utils/countOf';
 import {addPage} from '../../services/PageService';
 
 jest.mock('react-native-webview', () => require('../../../test/fakes/webView'));
@@ -213,6 +214,29 @@ test('the web view runs before the tap, and is blanked and kept after Back', asy
   await pass(10);
   expect(shown()).toBeUndefined();
   expect(view.isAlive).toBe(true);
+});
+
+test('an error in the screen keeps the web view, and a key still crossing', async () => {
+  const {view, write, stored, shown} = await openEditor();
+  const logs = ['error', 'warn'].map(level =>
+    jest.spyOn(console, level).mockImplementation(() => {}),
+  );
+  await press('Page menu');
+  const countOf = jest.spyOn(counting, 'countOf').mockImplementation(() => {
+    throw new TypeError('broken');
+  });
+  view.postFromPage('{"type":"wordCount","count":1}');
+  write('milk');
+  await pass(1);
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  await pass(100);
+  expect(stored()).toBe('<p>milk</p>');
+
+  countOf.mockRestore();
+  logs.forEach(log => log.mockRestore());
+  await press('Try again');
+  await pass(100);
+  expect(shown().html).toBe('<p>milk</p>');
 });
 
 test('two taps on Back leave only the editor', async () => {
