@@ -13,18 +13,10 @@ const SIGNS: Partial<Record<MarkTag, string>> = {
 /** Outermost first, for formats that cover the same text. */
 const NESTING: readonly MarkTag[] = ['u', 's', 'em', 'strong'];
 
-// Each sign is escaped only where it could mean something.
-const MEANINGFUL = new RegExp(
-  [
-    /`|\\(?![\p{L}\p{N}])/u,
-    /(?<!\S )\*|\*(?! \S)/u,
-    /(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])/u,
-    /\](?=[(:])|&(?=#?\w+;)|<(?=[A-Za-z/!?])/u,
-  ]
-    .map(part => part.source)
-    .join('|'),
-  'gu',
-);
+// A sign is escaped only where it could mean something, so "2 * 3", "snake_case",
+// "[1]", "R&D" and "a < b" stay as they are.
+const MEANINGFUL =
+  /`|\\(?![\p{L}\p{N}])|(?<!\S )\*|\*(?! \S)|(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])|\](?=[(:])|&(?=#?\w+;)|<(?=[A-Za-z/!?])/gu;
 const BLOCK_START =
   /^(?=#{1,6}(\s|$)|>|[-+](\s|$)|=+\s*$|[|:][ \t|:]*-[\s|:-]*$|-[\s|:-]*$)|^\d{1,9}(?=[.)](\s|$))/;
 const OWN_TAG = /<\/?(strong|em|u|s)>/g;
