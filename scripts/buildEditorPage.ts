@@ -34,10 +34,13 @@ const fontFaces = () => {
 };
 
 const script = bundle('main.ts');
-const scriptHash = createHash('sha256').update(script).digest('base64');
+const pasteReader = bundle('paste/readerScript.ts');
+const hashes = [script, pasteReader].map(
+  text => `'sha256-${createHash('sha256').update(text).digest('base64')}'`,
+);
 const policy = [
   "default-src 'none'",
-  `script-src 'sha256-${scriptHash}'`,
+  `script-src ${hashes.join(' ')}`,
   "style-src 'unsafe-inline'",
   'font-src data:',
   "base-uri 'none'",
@@ -50,7 +53,10 @@ const page = [
   '<meta name="viewport" content="width=device-width, initial-scale=1">',
   '<meta name="color-scheme" content="light dark">',
   `<title>Page</title><style>${fontFaces()}${bundle('page.css')}</style>`,
-  `</head><body><script>${script}</script></body></html>`,
+  `</head><body><script>${script}</script>`,
+  // As text it costs the editor's start next to nothing. The first paste runs it.
+  `<script type="text/plain" id="paste-reader">${pasteReader}</script>`,
+  '</body></html>',
 ].join('');
 
 writeFileSync(

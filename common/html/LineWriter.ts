@@ -119,6 +119,7 @@ export class LineWriter {
     const tags = item ? '<li><p></p></li>' : '<p></p>';
     this.leastLength += size && runs.length === 0 ? size + tags.length : size;
     if (tabs) {
+      this.leastLength += tabs.length;
       runs.push({text: tabs, marks: []});
     } else if (
       space &&

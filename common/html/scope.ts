@@ -38,7 +38,7 @@ export interface SourceTable {
 
 export interface SourceLink {
   address: string;
-  start: Position;
+  text: string;
   end: Position;
   /** The address as written after the text; empty where the text spells it. */
   run: SourceRun;

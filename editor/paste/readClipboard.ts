@@ -1,9 +1,5 @@
-import {readVisibleHtml} from '../../common/html/readHtml';
-import type {ReadHtml} from '../../common/html/readHtml';
-import {htmlOfPastedMarkdown} from '../../common/markdown/pastedMarkdown';
 import {MAX_PAGE_LENGTH} from '../../common/pageLines';
 import {LINE_ENDING} from '../../common/pageText';
-import {parseInert} from './parseInert';
 
 const LEAST_LINE_LENGTH = '<p></p>'.length;
 const MOST_LINES = Math.ceil(MAX_PAGE_LENGTH / LEAST_LINE_LENGTH);
@@ -24,12 +20,15 @@ export const isTooMuch = (text: string, html = ''): boolean => {
   return leastLength > MAX_PAGE_LENGTH;
 };
 
-export const readPastedHtml = (html: string): ReadHtml =>
-  readVisibleHtml(parseInert(html));
-
-/** Reads a text as Markdown, if it clearly is. */
-export const readPastedMarkdown = (text: string): ReadHtml | undefined => {
-  const html = htmlOfPastedMarkdown(text);
-  const read = html ? readPastedHtml(html) : undefined;
-  return read?.lines.length ? read : undefined;
+/** The readers of HTML and Markdown. The first call runs `readerScript.ts`. */
+export const loadReader = () => {
+  if (!window.pasteReader) {
+    const script = document.createElement('script');
+    script.text = document.getElementById('paste-reader')?.textContent ?? '';
+    document.head.append(script);
+  }
+  if (!window.pasteReader) {
+    throw new Error('The paste reader did not start.');
+  }
+  return window.pasteReader;
 };

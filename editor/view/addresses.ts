@@ -98,14 +98,15 @@ export const addressPlugin = (report: (message: ControlToApp) => void) => {
     }
   };
 
-  const offerAtCaret = ({state}: EditorView, isTyping: boolean) => {
-    const {from, to} = state.selection;
+  const followCaret = (view: EditorView, isTyping: boolean) => {
+    const {from, to} = view.state.selection;
     // An address that is still being typed is not offered at every key.
-    offer(
-      decorations(state)
-        .find(from, to)
-        .find(found => found.from <= from && to + Number(isTyping) <= found.to),
-    );
+    const found = decorations(view.state)
+      .find(from, to)
+      .find(each => each.from <= from && to + Number(isTyping) <= each.to);
+    // Find and the outline move the caret too, which offers nothing new.
+    const isEditing = view.editable && view.hasFocus();
+    offer(isEditing || found?.spec.address === offered ? found : undefined);
   };
 
   /** Outside editing, the first tap on an address offers it and raises no keyboard. */
@@ -130,11 +131,7 @@ export const addressPlugin = (report: (message: ControlToApp) => void) => {
       update: (view, before) => {
         const isTyping = view.state.doc !== before.doc;
         if (isTyping || !view.state.selection.eq(before.selection)) {
-          if (view.editable && view.hasFocus()) {
-            offerAtCaret(view, isTyping);
-          } else if (isTyping) {
-            offer();
-          }
+          followCaret(view, isTyping);
         }
       },
       destroy: () => offer(),

@@ -13,11 +13,7 @@ import {inOneUndoStep} from '../commands/commandTable';
 import {insertText, textToLines} from '../commands/insert';
 import {cutClip, pasteClip, selectedClip} from '../commands/wholeLines';
 import {convertPasted, withEdgeSpaces} from '../paste/pasteCommands';
-import {
-  isTooMuch,
-  readPastedHtml,
-  readPastedMarkdown,
-} from '../paste/readClipboard';
+import {isTooMuch, loadReader} from '../paste/readClipboard';
 import {notePaste} from './addresses';
 
 type Report = (message: ControlToApp) => void;
@@ -30,6 +26,7 @@ const readClipboard = (data: DataTransfer, report: Report) => {
     report({type: 'tooLarge'});
     return undefined;
   }
+  const {readPastedHtml, readPastedMarkdown} = loadReader();
   const rich = readPastedHtml(html);
   if (rich.lines.length > 0) {
     return {text, rich, areWhole: holdsWholeLines(html)};

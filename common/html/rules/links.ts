@@ -14,14 +14,16 @@ const keepAddress = (address: string, tag: Tag, reading: Reading) => {
     previous.end.line === writer.here().line &&
     writer.isInLine() &&
     !textOfRuns(writer.runsSince(previous.end)).trim();
-  const start = isContinued ? previous.start : writer.here();
+  const start = writer.here();
 
   tag.atEnd.push(() => {
+    let text = textOfRuns(writer.runsSince(start));
     if (isContinued) {
       previous.run.text = '';
       links.pop();
+      // Pieces far back can be no part of an address that the text spells.
+      text = previous.text.slice(-2 * address.length) + text;
     }
-    const text = textOfRuns(writer.runsSince(start));
     if (text.trim()) {
       const run = {
         text: spellsAddress(text, address) ? '' : inBrackets(address),
@@ -29,7 +31,7 @@ const keepAddress = (address: string, tag: Tag, reading: Reading) => {
         isAddress: true,
       };
       writer.addAddress(run);
-      links.push({address, start, end: writer.here(), run});
+      links.push({address, text, end: writer.here(), run});
     }
   });
 };

@@ -104,7 +104,7 @@ describe('a title', () => {
 });
 
 test('a text file is taken as typed', () => {
-  expect(read('# a\r\n\r\n\t*b* <i>\r', 'Name.TXT')).toEqual([
+  expect(read('# a\r\n\r\n\t*b* <i>\r \r\r', 'Name.TXT')).toEqual([
     'Name',
     p('# a') + p('') + p('\t*b* &lt;i&gt;'),
   ]);

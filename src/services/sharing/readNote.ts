@@ -58,12 +58,17 @@ const readMarkdown = (name: string, text: string): Note => {
   };
 };
 
+const withoutBlankEnd = (text: string) => {
+  const end = text.indexOf('\n', text.trimEnd().length);
+  return end < 0 ? text : text.slice(0, end);
+};
+
 /** The page that a Markdown or text file becomes. A text file is taken as typed. */
 export const readNote = (path: string, fileText: string): Note => {
   const text = fileText.replace(/\r\n?/g, '\n');
   return /\.txt$/i.test(path)
     ? {
-        ...titled(nameOf(path), plainLines(text.replace(/\n$/, ''))),
+        ...titled(nameOf(path), plainLines(withoutBlankEnd(text))),
         hadPictures: false,
       }
     : readMarkdown(nameOf(path), text);
