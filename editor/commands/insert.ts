@@ -71,7 +71,9 @@ export const replaceSelected = (
   }
 
   const [upper, lower] = partLine(cut);
-  if (tail.size > 0 && isPlain(incoming[last])) {
+  // Formatted lines that are put before a line don't run on into it.
+  const isBeforeLine = head.size === 0 && !incoming.every(isPlain);
+  if (tail.size > 0 && isPlain(incoming[last]) && !isBeforeLine) {
     middle[last] = withContent(lower, content.append(tail));
   } else if (tail.size > 0) {
     middle.push(withContent(lower, tail));

@@ -2,24 +2,18 @@ import fc from 'fast-check';
 import {undo, undoDepth} from 'prosemirror-history';
 import sanitizeHtml from 'sanitize-html';
 import {COMMAND_NAMES} from '../../common/controlMessages';
-import {MARK_TAGS, runsToHtml} from '../../common/inlineHtml';
+import {MARK_TAGS} from '../../common/inlineHtml';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
-import {
-  applySplice,
-  ITEM_KINDS,
-  LINE_KINDS,
-  normaliseLines,
-} from '../../common/pageLines';
-import {run, select, storedHtml, type} from '../__tests__/markedPage';
-import {COMMANDS} from '../commands/commandTable';
+import {applySplice, LINE_KINDS} from '../../common/pageLines';
+import {run, storedHtml} from '../__tests__/markedPage';
+import {lines, perform, place, step, steps} from '../__tests__/randomEdits';
 import {copiedLines} from '../commands/copy';
-import {deleteSelection, insertLines, insertText} from '../commands/insert';
-import {tickBoxes} from '../commands/lineFormats';
-import {pressBackspace, pressDelete, pressEnter} from '../commands/lineKeys';
+import {moveDown, moveUp} from '../commands/moveLines';
+import {cutClip, pasteClip, selectedClip} from '../commands/wholeLines';
 import {continuedLists} from './continuedLists';
 import {docToLines, spliceBetween} from './docLines';
 import {createPageState} from './pageState';
-import {placeAt, positionOf} from './places';
+import {placeAt} from './places';
 
 const SEED = 20270106;
 const STORED_TAGS = {
@@ -38,108 +32,6 @@ const STORED_TAGS = {
 const FORMATS = COMMAND_NAMES.filter(
   name => !['undo', 'redo', 'lineBreak', 'moveUp', 'moveDown'].includes(name),
 );
-const KEYS = {
-  pressEnter,
-  pressBackspace,
-  pressDelete,
-  deleteSelection,
-  tickBoxes,
-};
-
-const text = fc.constantFrom(
-  'a',
-  'word ',
-  '  ',
-  '\t',
-  '<b>',
-  '&amp;',
-  '"',
-  'שלום',
-  '漢字',
-  '\u00a0',
-  '# ',
-  '- ',
-  '1. ',
-  '[] ',
-  '> ',
-  '**',
-  '*',
-  '~~',
-);
-const line = fc.record({
-  kind: fc.constantFrom('p', 'p', ...LINE_KINDS),
-  html: fc
-    .array(
-      fc.record({
-        text: fc.oneof(text, fc.constant('\n')),
-        marks: fc.subarray([...MARK_TAGS]),
-      }),
-      {maxLength: 2},
-    )
-    .map(runsToHtml),
-  isQuoted: fc.constantFrom(false, false, true),
-  item: fc.option(
-    fc
-      .tuple(
-        fc.constantFrom(...ITEM_KINDS),
-        fc.integer({min: 1, max: 9}),
-        fc.nat(9),
-      )
-      .map(([kind, depth, start]) => ({
-        kind,
-        depth,
-        ...(kind === 'number' && start > 7 && {start}),
-      })),
-    {nil: undefined, freq: 2},
-  ),
-});
-const lines = maxLength =>
-  fc.array(line, {minLength: 1, maxLength}).map(normaliseLines);
-const place = fc.record({
-  line: fc.nat(9),
-  offset: fc.constantFrom(0, 0, 1, 3, 99),
-});
-
-const step = fc.oneof(
-  {weight: 2, arbitrary: fc.record({caret: place})},
-  fc.record({anchor: place, head: place}),
-  {
-    weight: 4,
-    arbitrary: fc.record({command: fc.constantFrom(...COMMAND_NAMES)}),
-  },
-  {
-    weight: 3,
-    arbitrary: fc.record({key: fc.constantFrom(...Object.keys(KEYS))}),
-  },
-  {weight: 2, arbitrary: fc.record({typed: text})},
-  fc.record({pasted: lines(4)}),
-  fc.record({pastedText: fc.constantFrom('a\nb', '\n', 'a\n\n')}),
-);
-const steps = each => fc.array(each, {minLength: 5, maxLength: 25});
-
-const perform = (state, action) => {
-  const at = spot => positionOf(state.doc, spot);
-  if (action.caret) {
-    return select(state, at(action.caret));
-  }
-  if (action.anchor) {
-    return select(state, at(action.anchor), at(action.head));
-  }
-  if (action.typed) {
-    return type(state, action.typed);
-  }
-  if (action.isBrowserDelete) {
-    return state.apply(state.tr.deleteSelection().setMeta('uiEvent', 'input'));
-  }
-  return run(
-    state,
-    COMMANDS[action.command]?.run ??
-      KEYS[action.key] ??
-      (action.pasted
-        ? insertLines(action.pasted)
-        : insertText(action.pastedText)),
-  );
-};
 
 const blocksOf = ({doc}) =>
   doc.children
@@ -227,4 +119,111 @@ test('sections never change what an edit stores, numbers or copies', () => {
     }),
     {seed: SEED, numRuns: 1000},
   );
+});
+
+/** Two numbered lists that touch are stored only where the count jumps. */
+const JUMP = '</ol><ol';
+
+const pagesInSequence = lines(10).filter(
+  page => !linesToHtml(page).includes(JUMP),
+);
+const selections = fc.record({anchor: place, head: place});
+const holds = (...property) =>
+  fc.assert(fc.property(...property), {seed: SEED, numRuns: 500});
+
+test('a move never changes the set of lines or their formats', () => {
+  const linesOf = ({doc}) =>
+    docToLines(doc)
+      .map(({kind, html, isQuoted, item}) =>
+        JSON.stringify([kind, html, isQuoted, item?.kind, item?.depth]),
+      )
+      .sort();
+  const moves = steps(fc.constantFrom(moveUp, moveDown));
+  holds(lines(10), selections, moves, (page, selection, commands) => {
+    const start = perform(createPageState(page), selection);
+    expect(linesOf(commands.reduce(run, start))).toEqual(linesOf(start));
+  });
+});
+
+/** Whether the first line after `index` that is not under it is of its kind, in its list or at its rank. */
+const hasSiblingBelow = (page, index) => {
+  const {kind, isQuoted, item} = page[index];
+  const rest = page.slice(index + 1);
+  if (kind !== 'p' && !isQuoted) {
+    const next = rest.find(
+      line => line.kind !== 'p' && line.kind <= kind && !line.isQuoted,
+    );
+    return next?.kind === kind;
+  }
+  const next = rest.find(line => (line.item?.depth ?? 1) <= (item?.depth ?? 1));
+  return (
+    next?.kind === kind &&
+    next.isQuoted === isQuoted &&
+    next.item?.depth === item?.depth &&
+    (next.item?.kind === 'number') === (item?.kind === 'number')
+  );
+};
+
+test('moving a line past a sibling and back is the identity', () => {
+  holds(pagesInSequence, fc.nat(), (page, pick) => {
+    const movable = [...page.keys()].filter(at => hasSiblingBelow(page, at));
+    fc.pre(movable.length > 0);
+    const caret = {line: movable[pick % movable.length], offset: 1};
+    const start = perform(createPageState(page), {caret});
+    const moved = run(start, moveDown);
+    expect(placeAt(moved.doc, moved.selection.head).line).toBeGreaterThan(
+      caret.line,
+    );
+    const back = run(moved, moveUp);
+    expect(storedHtml(back)).toBe(storedHtml(start));
+    expect(back.selection.head).toBe(start.selection.head);
+  });
+});
+
+const selectWholeLines = (page, from, to, offset) =>
+  perform(createPageState(page), {
+    anchor: {line: Math.min(from, to) % page.length, offset: 0},
+    head: {line: Math.max(from, to), offset},
+  });
+const wholeLines = [fc.nat(8), fc.nat(9), fc.constantFrom(0, Infinity)];
+
+test('cutting whole lines and pasting them in the same place is the identity', () => {
+  holds(lines(10), ...wholeLines, (page, ...range) => {
+    const start = selectWholeLines(page, ...range);
+    const clip = selectedClip(start);
+    fc.pre(clip.areWhole);
+    const back = run(run(start, cutClip), pasteClip(clip));
+    expect(storedHtml(back)).toBe(storedHtml(start));
+  });
+});
+
+test('whole lines with text keep their formats when pasted back on a reopened page', () => {
+  // Sub-items, empty lines and numbers depend on what the cut left around them.
+  const flatPages = lines(10).map(page =>
+    page.map(({html, item, ...line}) => ({
+      ...line,
+      html: `a${html}`,
+      item: item && {kind: item.kind.replace('number', 'bullet'), depth: 1},
+    })),
+  );
+  holds(flatPages, ...wholeLines, (page, ...range) => {
+    const start = selectWholeLines(page, ...range);
+    const clip = selectedClip(start);
+    fc.pre(clip.areWhole);
+    const {doc, selection} = run(start, cutClip);
+    const reopened = perform(createPageState(docToLines(doc)), {
+      caret: placeAt(doc, selection.head),
+    });
+    expect(storedHtml(run(reopened, pasteClip(clip)))).toBe(storedHtml(start));
+  });
+});
+
+test("no command or paste leaves a list's count out of sequence", () => {
+  holds(pagesInSequence, steps(step), (page, actions) => {
+    let state = createPageState(page);
+    for (const action of actions) {
+      state = perform(state, action);
+      expect(storedHtml(state)).not.toContain(JUMP);
+    }
+  });
 });

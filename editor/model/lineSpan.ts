@@ -44,8 +44,13 @@ export const spanBetween = (doc: Node, from: number, to: number): LineSpan => {
     const {line, offset} = placeAt(doc, position);
     return {line: line - firstLine, offset};
   };
+  const lines = linesOfSections(
+    doc.children.slice(firstSection, lastSection + 1),
+  );
+  // Whichever line an edit puts first opens the first section.
+  lines[0] = {...lines[0], opensSection: false};
   return {
-    lines: linesOfSections(doc.children.slice(firstSection, lastSection + 1)),
+    lines,
     from: inSpan(from),
     to: inSpan(to),
     isWholePage:
