@@ -3,7 +3,7 @@ import type {Command, EditorState} from 'prosemirror-state';
 import type {MarkTag} from '../../common/inlineHtml';
 import {EMPTY_LINE} from '../../common/pageLines';
 import type {Line, LineItem, LineShape} from '../../common/pageLines';
-import {LINE_ENDING, plainLines} from '../../common/pageText';
+import {plainLines} from '../../common/pageText';
 import {storable} from '../../common/storable';
 import type {DocLine} from '../model/docLines';
 import {lineToNode} from '../model/lineNodes';
@@ -97,8 +97,6 @@ export const deleteSelection = lineCommand(
   span => replaceSelected(span, [EMPTY_LINE]),
   span => !isCaret(span),
 );
-
-export {LINE_ENDING};
 
 /** Plain text as lines in the format at the caret. */
 export const textToLines = (text: string, state: EditorState): Line[] =>
