@@ -39,6 +39,8 @@ test('whole lines are dragged whole', async ({editor, page}) => {
   const to = await page.getByText('First').boundingBox();
   await page.mouse.move(from.x + 10, from.y + from.height / 2);
   await page.mouse.down();
+  // A drag begins only while the pointer is still on the selected text.
+  await page.mouse.move(from.x + 20, from.y + from.height / 2, {steps: 3});
   await page.mouse.move(to.x + 1, to.y + to.height / 2, {steps: 5});
   await page.mouse.up();
   await editor.expectStored(h2('Second') + p('two') + h2('First'));

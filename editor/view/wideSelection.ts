@@ -80,10 +80,23 @@ export const wideSelection = new Plugin({
     const show = (isOn: boolean) => {
       view.dom.classList.toggle(WIDE_CLASS, isOn);
       const near = isOn ? sectionsNearScreen(view) : [];
-      for (const section of [...marked, ...near]) {
-        section.toggleAttribute('data-near', near.includes(section));
+      const onScreen = near.find(
+        each => each.getBoundingClientRect().bottom > 0,
+      );
+      const top = onScreen?.getBoundingClientRect().top ?? 0;
+      // Select all has the second section laid out too, as it is beside the first.
+      const shown = isOn
+        ? [...near, ...view.dom.querySelectorAll(':scope > :nth-child(2)')]
+        : [];
+      for (const section of [...marked, ...shown]) {
+        section.toggleAttribute('data-near', shown.includes(section));
       }
-      marked = near;
+      marked = shown;
+      // A section above that shows for the first time had only a guessed height.
+      const shift = (onScreen?.getBoundingClientRect().top ?? 0) - top;
+      if (shift !== 0) {
+        window.scrollBy(0, shift);
+      }
     };
     const update = () => show(isWide(view.state));
     const listening = new AbortController();
