@@ -53,7 +53,7 @@ const heightKeeper = new ResizeObserver(entries => {
 });
 
 /** A section with its text in an inner element, so that hiding it restyles one element and not each line. */
-const sectionView: NodeViewConstructor = node => {
+export const sectionView: NodeViewConstructor = node => {
   const {dom} = DOMSerializer.renderSpec(
     document,
     node.type.spec.toDOM?.(node) ?? ['div'],
