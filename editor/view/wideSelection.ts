@@ -40,6 +40,12 @@ const sectionsNearScreen = ({dom: {children}}: EditorView): Element[] => {
   return near;
 };
 
+const markSection = (section: HTMLElement, isShown: boolean) => {
+  section.toggleAttribute('data-near', isShown);
+  // WebKit would otherwise lay it out a frame later, unnoticed.
+  section.style.setProperty('content-visibility', isShown ? 'visible' : '');
+};
+
 /** A hidden section keeps the height that it last had, so that the page does not jump. */
 const heightKeeper = new ResizeObserver(entries => {
   for (const {target, contentRect} of entries) {
@@ -89,7 +95,7 @@ export const wideSelection = new Plugin({
         ? [...near, ...view.dom.querySelectorAll(':scope > :nth-child(2)')]
         : [];
       for (const section of [...marked, ...shown]) {
-        section.toggleAttribute('data-near', shown.includes(section));
+        markSection(section as HTMLElement, shown.includes(section));
       }
       marked = shown;
       // A section above that shows for the first time had only a guessed height.
