@@ -59,6 +59,10 @@ const foldApart = (text: string): string =>
 export const foldText = (text: string): string =>
   NOT_ASCII.test(text) ? foldApart(text).normalize('NFC') : text.toLowerCase();
 
+/** A line or a title as search looks through it, with single spaces. */
+export const foldForSearch = (text: string): string =>
+  foldText(text).replace(/ {2,}/g, ' ');
+
 /** The folded words of a query, in order. */
 export const foldWords = (query: string): string[] =>
   foldText(query).split(' ').filter(Boolean);
@@ -89,14 +93,21 @@ const toPattern = (query: string) =>
     'g',
   );
 
-// Find asks about each line of a page in turn, with the same query.
-let latest = {query: '', pattern: toPattern('')};
+// Find and search ask about line after line, with the same few words.
+const patterns = new Map<string, RegExp>();
+const MAX_PATTERNS = 500;
+
+const patternOf = (query: string) => {
+  if (patterns.size > MAX_PATTERNS) {
+    patterns.clear();
+  }
+  const pattern = patterns.get(query) ?? toPattern(query);
+  patterns.set(query, pattern);
+  return pattern;
+};
 
 const findApart = (apart: string, query: string, limit: number) => {
-  if (latest.query !== query) {
-    latest = {query, pattern: toPattern(query)};
-  }
-  const {pattern} = latest;
+  const pattern = patternOf(query);
   const ranges: TextRange[] = [];
   pattern.lastIndex = 0;
   while (ranges.length < limit) {

@@ -9,10 +9,15 @@ import {createServiceContext} from '../src/services/ServiceContext';
 export const executeOn =
   sqlite =>
   (sql, params = []) => {
-    const statement = sqlite.prepare(sql);
-    return statement.reader
-      ? {rows: statement.all(params), changes: 0}
-      : {rows: [], changes: statement.run(params).changes};
+    try {
+      const statement = sqlite.prepare(sql);
+      return statement.reader
+        ? {rows: statement.all(params), changes: 0}
+        : {rows: [], changes: statement.run(params).changes};
+    } catch (error) {
+      // Under Jest, the library's errors belong to the first test file that loaded it.
+      throw new Error(error.message);
+    }
   };
 
 /** A migrated database on its first day of trial. Move time with `clock.time`. */

@@ -1,7 +1,7 @@
 import {messageOf} from '../utils/messageOf';
 import {inLongTransaction, readPragma} from './Connection';
 import type {Connection} from './Connection';
-import {giveSpaceBack} from './giveSpaceBack';
+import {chooseLayout, giveSpaceBack, rebuildIfOld} from './giveSpaceBack';
 import {migrations} from './migrations';
 
 export const NO_ROOM_TO_UPDATE_MESSAGE =
@@ -14,7 +14,9 @@ const SETTINGS = [
   'synchronous = FULL',
   // Left alone, the log grows to 4 MB, or to the largest write, and stays so.
   'wal_autocheckpoint = 128',
-  'journal_size_limit = 524288',
+  'journal_size_limit = 300000',
+  // 16 MB, so that searching as one types finds the text in memory.
+  'cache_size = -16000',
 ];
 
 /** Runs all of the migrations after `format`, or none. */
@@ -40,8 +42,7 @@ export const prepareDatabase = async (db: Connection) => {
     );
   }
   if (format === 0) {
-    // A file takes this only before anything is written to it.
-    await db.query('PRAGMA auto_vacuum = INCREMENTAL');
+    await chooseLayout(db);
   }
   for (const setting of SETTINGS) {
     await db.query(`PRAGMA ${setting}`);
@@ -53,5 +54,6 @@ export const prepareDatabase = async (db: Connection) => {
         : cause;
     });
   }
+  await rebuildIfOld(db);
   await giveSpaceBack(db);
 };

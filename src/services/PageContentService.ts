@@ -1,5 +1,7 @@
+import {foldForSearch} from '../../common/foldText';
 import {MAX_PAGE_LENGTH} from '../../common/pageLines';
 import type {Place} from '../../common/syncMessages';
+import {storable} from '../../common/storable';
 import {bodyOf, bodyToHtml, isLongerThan} from '../database/pages/pageBody';
 import type {PageBody} from '../database/pages/pageBody';
 import {
@@ -7,7 +9,7 @@ import {
   planText,
   updatePageRow,
 } from '../database/pages/planText';
-import {foldForSearch, readPagePieces} from '../database/pages/storedPieces';
+import {readPagePieces} from '../database/pages/storedPieces';
 import type {SqlRow, Statement} from '../database/transaction';
 import {pageTitleSchema} from '../types/notebooks';
 import type {NewVersion} from './PageVersionService';
@@ -126,8 +128,7 @@ const planChange = async (
     pageId,
     body,
     versions.map(version => ({
-      ...version,
-      createdAt: version.createdAt ?? now,
+...version, title: storable(version.title),      createdAt: version.createdAt ?? now,
     })),
   );
   const row = updatePageRow(pageId, {

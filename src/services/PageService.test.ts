@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {htmlToLines} from '../../common/pageHtml';
 import {openTestDatabase} from '../../test/testDatabase';
 import {bodyOf} from '../database/pages/pageBody';
-import {createNotebook} from './NotebookService';
+import {createNotebook, setAddsAtTop} from './NotebookService';
 import {savePage} from './PageContentService';
 import {
   addPage,
@@ -84,6 +84,7 @@ test('any run of changes matches plain arrays, at positions 0..n', async () => {
     async steps => {
       const {context, notebook, pages} = await openNotebook(5);
       const other = await createNotebook(context, {name: 'O', color: 'rose'});
+      await setAddsAtTop(context, other, true);
       const model = new Map([
         [notebook, [...pages]],
         [other, []],
@@ -97,9 +98,11 @@ test('any run of changes matches plain arrays, at positions 0..n', async () => {
         const target = index % 2 ? notebook : other;
         const list = [...model.values()].find(ids => ids.includes(id));
         const take = ids => ids.splice(ids.indexOf(id), 1);
+        const put = pageId =>
+          model.get(target)[target === other ? 'unshift' : 'push'](pageId);
         if (action === 'add') {
           pages.push(await addPage(context, target));
-          model.get(target).push(pages.at(-1));
+          put(pages.at(-1));
         } else if (action === 'reorder') {
           await reorderPage(context, id, index);
           if (!deleted.has(id)) {
@@ -112,7 +115,7 @@ test('any run of changes matches plain arrays, at positions 0..n', async () => {
         } else if (action === 'move') {
           await movePageToNotebook(context, id, target);
           if (!deleted.has(id) && list !== model.get(target)) {
-            model.get(target).push(...take(list));
+            put(...take(list));
           }
         } else if (action === 'delete') {
           await deletePage(context, id);

@@ -1,5 +1,3 @@
-import type {Line} from '../../common/pageLines';
-import {linesOf} from '../database/pages/pageBody';
 import type {PageBody} from '../database/pages/pageBody';
 import {PieceNumbers} from '../database/pages/PieceNumbers';
 import {inPageRange, selectPieces} from '../database/pages/storedPieces';
@@ -25,8 +23,7 @@ const VERSIONS_OF_PAGE = `
 /** Newest first. */
 export const listVersions = (context: ServiceContext, pageId: string) =>
   context.db.query<PageVersion>(
-    `SELECT version.id, created_at AS createdAt, version.title,
-       version.first_line AS preview, words AS wordCount
+    `SELECT version.id, created_at AS createdAt, version.title, words AS wordCount
      ${VERSIONS_OF_PAGE} ORDER BY created_at DESC, version.id DESC`,
     [pageId],
   );
@@ -36,7 +33,7 @@ export const readVersion = async (
   context: ServiceContext,
   pageId: string,
   versionId: number,
-): Promise<{title: string; body: PageBody; lines: Line[]} | null> => {
+): Promise<{title: string; body: PageBody} | null> => {
   const version = `${VERSIONS_OF_PAGE} AND version.id = ?`;
   const params = [pageId, versionId];
   const [[row], body] = await Promise.all([
@@ -50,9 +47,7 @@ export const readVersion = async (
       params,
     ),
   ]);
-  return row && body.length > 0
-    ? {title: row.title, body, lines: linesOf(body)}
-    : null;
+  return row && body.length > 0 ? {title: row.title, body} : null;
 };
 
 /** Whether the page already has a version with this title and text. */

@@ -7,6 +7,7 @@ import {foldWords} from '../../common/foldText';
 import {
   inPageRange,
   isDamage,
+  readFoldedLines,
   readPagePieces,
 } from '../database/pages/storedPieces';
 import type {FoundPage, FoundPages, PageSearch} from '../types/notebooks';
@@ -17,8 +18,8 @@ import {describeMatch} from './snippet';
 import type {Terms} from './snippet';
 import {checkChange} from './write';
 
-export const RESULTS_AT_ONCE = 30;
-const PAGES_AT_ONCE = 500;
+export const RESULTS_AT_ONCE = 20;
+const PAGES_AT_ONCE = 250;
 const LONGEST_HOLD_MS = 12;
 
 const querySchema = boundedText('The search', 500);
@@ -49,33 +50,50 @@ const joined = (operator: 'AND' | 'OR', parts: Condition[]): Condition => ({
   params: parts.flatMap(part => part.params),
 });
 
-/** Selects the hits. It needs two more parameters, the first and last rowid to look at. */
-const selectHits = ({phrase, words}: Terms, notebookId: string | null) => {
-  // The longest word is likely the rarest, and rules a page out soonest.
-  const byLength = [...words].sort((one, other) => other.length - one.length);
-  const isHit = joined(
-    'AND',
-    byLength.map(word => joined('OR', [inTitle(word), inText(word)])),
-  );
+/**
+ * Selects the hits among the pages from one rowid to another. Those of the lowest
+ * rank are left out if older than `since`, which spares looking for their words.
+ */
+const selectHits = (
+  {phrase, words}: Terms,
+  notebookId: string | null,
+  since: string,
+  rowids: [number, number],
+) => {
+  const anyInTitle = joined('OR', words.map(inTitle));
   const ranks = phrase.includes(' ')
     ? [
         inTitle(phrase),
         joined('AND', words.map(inTitle)),
         inText(phrase),
-        joined('OR', words.map(inTitle)),
+        anyInTitle,
       ]
     : [inTitle(phrase)];
   const cases = ranks.map(({sql}, rank) => `WHEN ${sql} THEN ${rank}`);
+  const isRecent = {sql: 'updated_at >= ?', params: [since]};
+  const isHit = joined('AND', [
+    joined(
+      'OR',
+      phrase.includes(' ')
+        ? [isRecent, anyInTitle, inText(phrase)]
+        : [isRecent, anyInTitle],
+    ),
+    // The longest word is likely the rarest, and rules a page out soonest.
+    ...[...words]
+      .sort((one, other) => other.length - one.length)
+      .map(word => joined('OR', [inTitle(word), inText(word)])),
+  ]);
   return {
-    // One JSON value crosses from SQLite far faster than thousands of rows.
+    // One JSON value crosses from SQLite far faster than hundreds of rows.
     sql: `SELECT json_group_array(json_array(pages.rowid,
             CASE ${cases.join(' ')} ELSE ${ranks.length} END, updated_at)) AS hits
           FROM pages NOT INDEXED
-          WHERE deleted_at IS NULL AND notebook_id IN (
+          WHERE pages.rowid BETWEEN ? AND ? AND deleted_at IS NULL AND notebook_id IN (
               SELECT id FROM notebooks WHERE deleted_at IS NULL AND id = coalesce(?, id))
-            AND ${isHit.sql} AND pages.rowid BETWEEN ? AND ?`,
+            AND ${isHit.sql}`,
     params: [
       ...ranks.flatMap(rank => rank.params),
+      ...rowids,
       notebookId,
       ...isHit.params,
     ],
@@ -107,35 +125,46 @@ const byRankThenNewest = (one: Hit, other: Hit) =>
   one[1] - other[1] ||
   (one[2] === other[2] ? other[0] - one[0] : one[2] < other[2] ? 1 : -1);
 
+/** The best `count` hits, in order. */
 const rankPages = async (
   {db}: ServiceContext,
   terms: Terms,
   notebookId: string | null,
+  count: number,
   breathe: () => Promise<void>,
 ): Promise<Hit[]> => {
-  const {sql, params} = selectHits(terms, notebookId);
+  let best: Hit[] = [];
+  let newestTimes: string[] = [];
 
   /** A damaged page fails its whole span, which is then halved until it is alone. */
-  const scan = async (first: number, last: number): Promise<Hit[]> => {
-    const rows = await unlessDamaged(
-      db.query<{hits: string}>(sql, [...params, first, last]),
-    );
-    if (rows || first === last) {
-      return rows ? JSON.parse(rows[0].hits) : [];
+  const scan = async (first: number, last: number) => {
+    // A page of the lowest rank can't get in if `count` hits are newer.
+    const since = newestTimes[count - 1] ?? '';
+    const {sql, params} = selectHits(terms, notebookId, since, [first, last]);
+    const rows = await unlessDamaged(db.query<{hits: string}>(sql, params));
+    if (rows) {
+      const hits: Hit[] = JSON.parse(rows[0].hits);
+      best = best.concat(hits).sort(byRankThenNewest).slice(0, count);
+      newestTimes = newestTimes
+        .concat(hits.map(hit => hit[2]))
+        .sort()
+        .reverse()
+        .slice(0, count);
+    } else if (first < last) {
+      const middle = Math.floor((first + last) / 2);
+      await scan(middle + 1, last);
+      await scan(first, middle);
     }
-    const middle = Math.floor((first + last) / 2);
-    return (await scan(first, middle)).concat(await scan(middle + 1, last));
   };
 
-  const [{last}] = await db.query<{last: number | null}>(
-    'SELECT max(rowid) AS last FROM pages',
+  const [{newest}] = await db.query<{newest: number | null}>(
+    'SELECT max(rowid) AS newest FROM pages',
   );
-  const spans: Hit[][] = [];
-  for (let first = 1; first <= (last ?? 0); first += PAGES_AT_ONCE) {
-    spans.push(await scan(first, first + PAGES_AT_ONCE - 1));
+  for (let last = newest ?? 0; last > 0; last -= PAGES_AT_ONCE) {
+    await scan(last - PAGES_AT_ONCE + 1, last);
     await breathe();
   }
-  return spans.flat().sort(byRankThenNewest);
+  return best;
 };
 
 type PageRow = Pick<
@@ -145,8 +174,6 @@ type PageRow = Pick<
   title: string;
   firstLine: string;
   secondLine: string;
-  /** A JSON object of each piece's folded text, by its id. */
-  folded: string;
 };
 
 const readResult = async (
@@ -157,23 +184,21 @@ const readResult = async (
   const [row] = await db.query<PageRow>(
     `SELECT pages.id AS pageId, notebook_id AS notebookId, name AS notebookName,
        color AS notebookColor, updated_at AS updatedAt, title,
-       first_line AS firstLine, second_line AS secondLine,
-       (SELECT json_group_object(id, folded) FROM page_search WHERE ${inPageRange('page_search.id')}) AS folded
+       first_line AS firstLine, second_line AS secondLine
      FROM pages JOIN notebooks ON notebooks.id = notebook_id WHERE pages.rowid = ?`,
     [rowid],
   );
   if (!row) {
     return null;
   }
-  const {title, firstLine, secondLine, folded, ...page} = row;
-  const foldedById: Record<number, string | undefined> = JSON.parse(folded);
-  const pieces = (await readPagePieces(db, page.pageId)).map(piece => ({
-    piece,
-    folded: foldedById[piece.id ?? 0] ?? '',
-  }));
+  const {title, firstLine, secondLine, ...page} = row;
+  const [body, foldedLines] = await Promise.all([
+    readPagePieces(db, page.pageId),
+    readFoldedLines(db, page.pageId),
+  ]);
   return {
     ...page,
-    ...describeMatch({title, firstLine, secondLine, pieces}, terms),
+    ...describeMatch({title, firstLine, secondLine, body, foldedLines}, terms),
   };
 };
 
@@ -201,18 +226,22 @@ export const findPages = async (
     words: [...new Set(inOrder)],
   };
   const breathe = createBreather();
-  const hits = await rankPages(context, terms, notebookId ?? null, breathe);
+  const end = offset + RESULTS_AT_ONCE;
+  const hits = await rankPages(
+    context,
+    terms,
+    notebookId ?? null,
+    end + 1,
+    breathe,
+  );
 
   const results: FoundPage[] = [];
-  let next = offset;
-  for (; next < hits.length && results.length < RESULTS_AT_ONCE; next += 1) {
-    const result = await unlessDamaged(
-      readResult(context, hits[next][0], terms),
-    );
+  for (const [rowid] of hits.slice(offset, end)) {
+    const result = await unlessDamaged(readResult(context, rowid, terms));
     if (result) {
       results.push(result);
     }
     await breathe();
   }
-  return {results, nextOffset: next < hits.length ? next : null};
+  return {results, nextOffset: hits.length > end ? end : null};
 };

@@ -4,7 +4,9 @@
  */
 import {findFolded} from '../../common/foldText';
 import type {TextRange} from '../../common/foldText';
-import type {Piece} from '../database/pages/Piece';
+import {htmlToText} from '../../common/inlineHtml';
+import {sliceLines} from '../database/pages/pageBody';
+import type {PageBody} from '../database/pages/pageBody';
 import type {FoundPage} from '../types/notebooks';
 
 const LABEL_LENGTH = 60;
@@ -24,7 +26,8 @@ interface SearchedPage {
   title: string;
   firstLine: string;
   secondLine: string;
-  pieces: readonly {piece: Piece; folded: string}[];
+  body: PageBody;
+  foldedLines: readonly string[];
 }
 
 /** A term where it was found. */
@@ -69,33 +72,24 @@ const markWords = (text: string, words: readonly string[]): TextRange[] => {
 
 /** The first line that holds all of the terms, and the first match of each in it. */
 const findLine = (
-  {pieces}: SearchedPage,
+  {body, foldedLines}: SearchedPage,
   terms: readonly string[],
   firstOffset: (text: string) => number = () => 0,
 ): Spot[] => {
-  const holdsAll = (folded: string) =>
-    terms.every(term => folded.includes(term));
-  let firstLine = 0;
-  for (const {piece, folded} of pieces) {
-    const foldedLines = holdsAll(folded) ? folded.split('\n') : [];
-    for (let at = 0; at < foldedLines.length; at += 1) {
-      if (holdsAll(foldedLines[at])) {
-        const text = piece.texts[at].replace(/\n/g, ' ');
-        const start = firstOffset(text);
-        const spots = terms.flatMap(term =>
-          findFolded(text.slice(start), term, 1).map(({from, to}) => ({
-            line: firstLine + at,
-            text,
-            from: start + from,
-            to: start + to,
-          })),
-        );
-        if (spots.length === terms.length) {
-          return spots;
-        }
+  const [firstTerm, ...others] = terms;
+  for (let line = 0; line < foldedLines.length; line += 1) {
+    const folded = foldedLines[line];
+    if (folded.includes(firstTerm) && others.every(term => folded.includes(term))) {
+      const [found] = sliceLines(body, line, line + 1);
+      const text = htmlToText(found?.html ?? '').replace(/\n/g, ' ');
+      const start = firstOffset(text);
+      const spots = terms.flatMap(term =>
+        findFolded(text.slice(start), term, 1).map(({from, to}) => ({line, text, from: start + from, to: start + to})),
+      );
+      if (spots.length === terms.length) {
+        return spots;
       }
     }
-    firstLine += piece.lineCount;
   }
   return [];
 };

@@ -57,7 +57,6 @@ export interface PageVersion {
   id: number;
   createdAt: string;
   title: string;
-  preview: string;
   wordCount: number;
 }
 

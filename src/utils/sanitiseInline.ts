@@ -1,5 +1,5 @@
 import sanitizeHtml from 'sanitize-html';
-import {MARK_TAGS} from '../../common/inlineHtml';
+import {MARK_TAGS, htmlToRuns, runsToHtml} from '../../common/inlineHtml';
 import {storable} from '../../common/storable';
 
 const INLINE_ONLY: sanitizeHtml.IOptions = {
@@ -11,7 +11,8 @@ const INLINE_ONLY: sanitizeHtml.IOptions = {
 /** A line's inline HTML, reduced to the toolbar's marks and to storable text. */
 export const sanitiseInline = (html: string): string => {
   const text = storable(html);
-  // With none of these characters, sanitize-html would return its input.
-  const clean = /[<>&]/.test(text) ? sanitizeHtml(text, INLINE_ONLY) : text;
+  // sanitize-html would return such a line unchanged, and is slow.
+  const isOurs = !/[<>&]/.test(text) || runsToHtml(htmlToRuns(text)) === text;
+  const clean = isOurs ? text : sanitizeHtml(text, INLINE_ONLY);
   return clean.replace(/\r\n?|\n/g, '<br />');
 };

@@ -4,20 +4,25 @@ import {join} from 'node:path';
 import {version} from '../../package.json';
 import {bodyToHtml} from '../../src/database/pages/pageBody';
 import {readAccess} from '../../src/services/AccessService';
-import {buildExport} from '../../src/services/DataExportService';
 import {listDeletedPages} from '../../src/services/PageService';
 import {listVersions, readVersion} from '../../src/services/PageVersionService';
 import {findPages} from '../../src/services/SearchService';
 import {readTimer} from '../../src/services/TimerService';
 import {addEveryRecord} from '../everyRecord';
 import {openTestDatabase} from '../testDatabase';
+import {exportOf} from '../transfer';
 
 const releases = readdirSync(__dirname)
   .filter(file => file.endsWith('.sqlite'))
   .map(file => file.replace('.sqlite', ''));
 
+// SQLite keeps its own table for a dropped AUTOINCREMENT until a file is rebuilt.
 const schemaOf = ({sqlite}) =>
-  sqlite.prepare('SELECT name, sql FROM sqlite_schema ORDER BY name').all();
+  sqlite
+    .prepare(
+      'SELECT name, sql FROM sqlite_schema WHERE name <> ? ORDER BY name',
+    )
+    .all('sqlite_sequence');
 
 test('this release has its database', () => {
   expect(releases).toContain(version);
@@ -42,7 +47,7 @@ describe.each(releases)('a database written by %s', release => {
 
   test('opens whole', async () => {
     const {context} = opened;
-    const {json} = await buildExport(context, {readUnsaved: () => []});
+    const json = await exportOf(context);
     expect(JSON.parse(json)).toMatchObject(written);
 
     // What an export leaves out.

@@ -2,11 +2,11 @@
 import {existsSync, writeFileSync} from 'node:fs';
 import {format, resolveConfig} from 'prettier';
 import {version} from '../../package.json';
-import {buildExport} from '../../src/services/DataExportService';
 import {subscribe} from '../../src/services/SubscriptionService';
 import {saveTheme} from '../../src/services/ThemeService';
 import {addEveryRecord} from '../everyRecord';
 import {openTestDatabase} from '../testDatabase';
+import {exportOf} from '../transfer';
 
 const writeRelease = async stem => {
   if (existsSync(`${stem}.sqlite`)) {
@@ -16,7 +16,7 @@ const writeRelease = async stem => {
   await addEveryRecord({context, clock});
   await saveTheme(context, 'dark');
   await subscribe(context, 'yearly');
-  const {json} = await buildExport(context, {readUnsaved: () => []});
+  const json = await exportOf(context);
   sqlite.close();
   const filepath = `${stem}.json`;
   const options = {...(await resolveConfig(filepath)), filepath};

@@ -1,8 +1,11 @@
 /**
  * Moves each page and its versions from whole copies of their HTML to shared
- * pieces. It writes them with today's code in ../pages/, so a later change to
+ * pieces, as ../pages/storedPieces.ts describes.
+ *
+ * It writes them with today's code in ../pages/, so a later change to
  * those tables must keep this working; the tests of test/releases check that.
  */
+import {foldForSearch} from '../../../common/foldText';
 import type {Line} from '../../../common/pageLines';
 import {sharedEnds} from '../../../common/sharedEnds';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports
@@ -13,7 +16,7 @@ import type {Connection} from '../Connection';
 import {bodyOf, spliceBody} from '../pages/pageBody';
 import type {PageBody} from '../pages/pageBody';
 import {planText, updatePageRow} from '../pages/planText';
-import {foldForSearch, isDamage} from '../pages/storedPieces';
+import {isDamage} from '../pages/storedPieces';
 
 const OLD_TABLES = ['page_contents', 'page_search', 'page_versions'];
 
@@ -29,13 +32,11 @@ const SCHEMA = [
     characters INTEGER NOT NULL,
     html TEXT NOT NULL
   )`,
-  // A row has its piece's id, and a line of folded text for each of its lines.
   'CREATE TABLE page_search (id INTEGER PRIMARY KEY, folded TEXT NOT NULL)',
   `CREATE TABLE page_versions (
     id INTEGER PRIMARY KEY,
     created_at TEXT NOT NULL,
     title TEXT NOT NULL,
-    first_line TEXT NOT NULL,
     words INTEGER NOT NULL,
     characters INTEGER NOT NULL,
     pieces TEXT NOT NULL

@@ -1,4 +1,5 @@
 import {countWords} from '../../../common/countWords';
+import {foldForSearch} from '../../../common/foldText';
 import {htmlToText} from '../../../common/inlineHtml';
 import {htmlToLines, linesToHtml} from '../../../common/pageHtml';
 import {normaliseLines} from '../../../common/pageLines';
@@ -19,9 +20,10 @@ export const weighLine = (line: Line) => line.html.length + LINE_TAGS_LENGTH;
 const hasStorableStart = ({kind, start}: LineItem) =>
   start === undefined || (kind === 'number' && start !== 1 && start < 1e9);
 
-const toStorable = ({item, ...line}: Line): Line => ({
-  ...line,
-  html: sanitiseInline(line.html),
+const toStorable = ({kind, isQuoted, html, item}: Line): Line => ({
+  kind,
+  isQuoted,
+  html: sanitiseInline(html),
   item: !item || hasStorableStart(item) ? item : {...item, start: undefined},
 });
 
@@ -59,6 +61,7 @@ export class Piece {
   private knownLines?: readonly Line[];
   private knownHtml?: string;
   private knownTexts?: string[];
+  private knownFolded?: string;
   private knownCounts?: TextCounts;
 
   constructor(source: Line[] | PieceRow) {
@@ -86,14 +89,16 @@ export class Piece {
   /** Sanitised, whatever the lines held. */
   get html(): string {
     return (this.knownHtml ??= linesToHtml(
-      normaliseLines(
-        this.lines.map(toStorable),
-      ),
+      normaliseLines(this.lines.map(toStorable)),
     ));
   }
 
   get texts(): readonly string[] {
     return (this.knownTexts ??= textsOf(this.html));
+  }
+
+  get folded(): string {
+    return (this.knownFolded ??= this.texts.map(foldForSearch).join('\n'));
   }
 
   get counts(): TextCounts {

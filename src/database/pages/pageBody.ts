@@ -13,7 +13,7 @@ import type {TextCounts} from './Piece';
 
 export type PageBody = readonly Piece[];
 
-const SMALLEST_TARGET = 600;
+const SMALLEST_TARGET = 300;
 const PREVIEW_LENGTH = 120;
 
 /**
@@ -21,7 +21,7 @@ const PREVIEW_LENGTH = 120;
  * together when pieces grow with the square root of the page.
  */
 const targetWeight = (pageWeight: number) =>
-  Math.max(SMALLEST_TARGET, 2 * Math.sqrt(pageWeight));
+  Math.max(SMALLEST_TARGET, 1.6 * Math.sqrt(pageWeight));
 
 const isNested = (line?: Line) => (line?.item?.depth ?? 1) > 1;
 
@@ -51,6 +51,10 @@ const cut = (lines: readonly Line[], target: number): Piece[] => {
 
 export const bodyOf = (lines: readonly Line[]): PageBody =>
   cut(lines.length > 0 ? lines : [EMPTY_LINE], targetWeight(weighLines(lines)));
+
+/** About the length of its HTML. */
+export const weigh = (body: PageBody): number =>
+  body.reduce((sum, piece) => sum + piece.weight, 0);
 
 export const lineCount = (body: PageBody): number =>
   body.reduce((sum, piece) => sum + piece.lineCount, 0);
@@ -96,9 +100,7 @@ export const spliceBody = (body: PageBody, splice: Splice): PageBody => {
     ...splice,
     from: splice.from - found.firstLine,
   });
-  const target = targetWeight(
-    body.reduce((sum, piece) => sum + piece.weight, weighLines(splice.lines)),
-  );
+  const target = targetWeight(weigh(body) + weighLines(splice.lines));
   // A nested item must stay with its parent, and scraps would pile up.
   const isScrap = lines.length > 0 && weighLines(lines) < target / 8;
   if (first > 0 && (isNested(lines[0]) || isScrap)) {

@@ -10,12 +10,15 @@ import {sharedEnds} from '../../../common/sharedEnds';
 import type {Connection} from '../Connection';
 import {NO_ROW_CHANGED} from '../transaction';
 import type {SqlRow, Statement} from '../transaction';
-import {previewsOf} from './pageBody';
+import {previewsOf, weigh} from './pageBody';
 import type {PageBody} from './pageBody';
 import {PieceNumbers} from './PieceNumbers';
-import {foldForSearch, inPageRange} from './storedPieces';
+import {WHOLE_PAGE, inPageRange} from './storedPieces';
 import {planVersions} from './versionRows';
-import type {DatedVersion} from './versionRows';
+import type {DatedVersion, VersionChanges} from './versionRows';
+
+/** Up to this weight, a page's folded text is one row, which search scans faster. */
+const SHORT_PAGE = 6000;
 
 export interface TextPlan {
   /** Values for the page's own row, which the caller writes with its others. */
@@ -25,16 +28,21 @@ export interface TextPlan {
   markStored(): void;
 }
 
-/** The numbers of `list` that `other` lacks. */
-const missingFrom = (other: readonly number[], list: readonly number[]) => {
-  const {head, tail} = sharedEnds(list, other, Object.is);
-  const others = new Set(other.slice(head, other.length - tail));
-  return list.slice(head, list.length - tail).filter(one => !others.has(one));
-};
+interface StoredText {
+  numbers: PieceNumbers;
+  list: readonly number[];
+  isFoldedWhole: boolean;
+}
 
-/** A statement over a JSON array, or none if the array is empty. */
-const forEach = (pageId: string, sql: string, values: unknown[]): Statement[] =>
-  values.length > 0 ? [{sql, params: [JSON.stringify(values), pageId]}] : [];
+/** The numbers that only the one list has, and those that only the other has. */
+const compare = (one: readonly number[], other: readonly number[]) => {
+  const {head, tail} = sharedEnds(one, other, Object.is);
+  const onlyOne = new Set(one.slice(head, one.length - tail));
+  const onlyOther = other
+    .slice(head, other.length - tail)
+    .filter(number => !onlyOne.delete(number));
+  return [[...onlyOne], onlyOther];
+};
 
 const EACH_OF_PAGE = 'FROM json_each(?) CROSS JOIN pages WHERE pages.id = ?';
 
@@ -54,36 +62,55 @@ const INSERT_PIECES = `
   SELECT first_id + (value ->> 0), value ->> 1, value ->> 2, value ->> 3, value ->> 4
   ${EACH_OF_PAGE}`;
 
-const INSERT_FOLDED = `
-  INSERT INTO page_search (id, folded)
+const REPLACE_FOLDED = `
+  REPLACE INTO page_search (id, folded)
   SELECT first_id + (value ->> 0), value ->> 1 ${EACH_OF_PAGE}`;
+
+/** The numbers of the rows of folded text to delete, and the rows to write. */
+const changeFolded = (
+  {numbers, list, isFoldedWhole}: StoredText,
+  body: PageBody,
+  gone: readonly number[],
+  come: readonly number[],
+) => {
+  if (weigh(body) <= SHORT_PAGE) {
+    const folded = body.map(piece => piece.folded).join('\n');
+    return {deleted: isFoldedWhole ? [] : list, written: [[WHOLE_PAGE, folded]]};
+  }
+  return {
+    deleted: isFoldedWhole ? [WHOLE_PAGE] : gone,
+    written: (isFoldedWhole ? numbers.listOf(body) : come).map(number => [
+      number,
+      numbers.pieceOf(number).folded,
+    ]),
+  };
+};
 
 const planPieces = (
   pageId: string,
-  numbers: PieceNumbers,
-  before: readonly number[],
+  stored: StoredText,
   body: PageBody | undefined,
-  versions: {added: number[][]; dropped: number[][]},
+  {added, dropped}: VersionChanges,
 ) => {
+  const {numbers, list: before} = stored;
   const after = body ? numbers.listOf(body) : before;
-  const gone = missingFrom(after, before);
-  const come = missingFrom(before, after);
-  const freed = versions.dropped.flatMap(list => missingFrom(after, list));
-  const needed = versions.added.flatMap(list => missingFrom(before, list));
+  const [gone, come] = compare(before, after);
+  const freed = new Set(gone.concat(...dropped.map(list => compare(list, after)[0])));
+  const needed = new Set(come.concat(...added.map(list => compare(list, before)[0])));
+  const folded = body && changeFolded(stored, body, gone, come);
   const pieceRow = (number: number) => {
     const {lineCount, counts, html} = numbers.pieceOf(number);
     return [number, lineCount, counts.words, counts.characters, html];
   };
-  const foldedRow = (number: number) => [
-    number,
-    numbers.pieceOf(number).texts.map(foldForSearch).join('\n'),
-  ];
+  const forEach = (sql: string, values: readonly unknown[] = []): Statement[] =>
+    values.length > 0 ? [{sql, params: [JSON.stringify(values), pageId]}] : [];
+
   // Deleting comes first, so that on a full disk new text can take the old's room.
   const statements = [
-    ...forEach(pageId, DELETE_FOLDED, gone),
-    ...forEach(pageId, DELETE_UNLISTED_PIECES, [...new Set(gone.concat(freed))]),
-    ...forEach(pageId, INSERT_PIECES, [...new Set(come.concat(needed))].map(pieceRow)),
-    ...forEach(pageId, INSERT_FOLDED, come.map(foldedRow)),
+    ...forEach(DELETE_FOLDED, folded?.deleted),
+    ...forEach(DELETE_UNLISTED_PIECES, [...freed]),
+    ...forEach(REPLACE_FOLDED, folded?.written),
+    ...forEach(INSERT_PIECES, [...needed].map(pieceRow)),
   ];
   const columns: SqlRow = {next_number: numbers.next};
   if (body) {
@@ -95,7 +122,12 @@ const planPieces = (
 
 /** For a page whose row is inserted earlier in the same transaction. */
 export const planFirstText = (pageId: string, body?: PageBody) =>
-  planPieces(pageId, new PieceNumbers(), [], body, {added: [], dropped: []});
+  planPieces(
+    pageId,
+    {numbers: new PieceNumbers(), list: [], isFoldedWhole: false},
+    body,
+    {added: [], dropped: []},
+  );
 
 /** Rejects if the page is gone. */
 export const planText = async (
@@ -104,17 +136,19 @@ export const planText = async (
   body: PageBody | undefined,
   newVersions: readonly DatedVersion[],
 ): Promise<TextPlan> => {
-  const [page] = await db.query<{firstId: number; next: number; pieces: string}>(
-    'SELECT first_id AS firstId, next_number AS next, pieces FROM pages WHERE id = ?',
+  const [page] = await db.query<{firstId: number; next: number; pieces: string; isFoldedWhole: number}>(
+    `SELECT first_id AS firstId, next_number AS next, pieces,
+       EXISTS (SELECT 1 FROM page_search WHERE id = first_id + ${WHOLE_PAGE}) AS isFoldedWhole
+     FROM pages WHERE id = ?`,
     [pageId],
   );
   if (!page) {
     throw new Error(NO_ROW_CHANGED);
   }
   const numbers = new PieceNumbers(page.firstId, page.next);
+  const stored: StoredText = {numbers, list: JSON.parse(page.pieces), isFoldedWhole: page.isFoldedWhole === 1};
   const versions = await planVersions(db, numbers, newVersions);
-  const before: number[] = JSON.parse(page.pieces);
-  const {columns, statements} = planPieces(pageId, numbers, before, body, versions);
+  const {columns, statements} = planPieces(pageId, stored, body, versions);
   return {
     columns,
     statements: [...versions.statements, ...statements],

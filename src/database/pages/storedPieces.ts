@@ -7,9 +7,12 @@
  * hands out once and never again, so an id always means the same text.
  *
  * A page or a version holds only a JSON list of its pieces' numbers. A piece
- * stays for as long as some list names it. Only the page's own have folded text.
+ * stays for as long as some list names it.
+ *
+ * Search reads the page's folded text, which has a line for each of the page's.
+ * It is one row for a short page, and else a row with the id of each piece.
  */
-import {foldText} from '../../../common/foldText';
+import {messageOf} from '../../utils/messageOf';
 import type {Connection} from '../Connection';
 import type {SqlValue} from '../transaction';
 import {PAGE_DAMAGED_MESSAGE, Piece} from './Piece';
@@ -22,14 +25,13 @@ export const IDS_PER_PAGE = 1_000_000_000;
 export const inPageRange = (id: string) =>
   `${id} BETWEEN first_id AND first_id + ${IDS_PER_PAGE - 1}`;
 
-/** A line or a title as search looks through it. */
-export const foldForSearch = (text: string) =>
-  foldText(text).replace(/ {2,}/g, ' ');
+/** The number of the row that holds all of a short page's folded text. */
+export const WHOLE_PAGE = 0;
 
 /** Whether an error comes from a damaged part of the file. */
 export const isDamage = (error: unknown) =>
-  error instanceof Error &&
-  (error.message === PAGE_DAMAGED_MESSAGE || /malformed/.test(error.message));
+  messageOf(error) === PAGE_DAMAGED_MESSAGE ||
+  messageOf(error).includes('malformed');
 
 /** The pieces in a list. `source` is a SELECT of one `first_id` and `pieces`. */
 export const selectPieces = async (
@@ -56,3 +58,21 @@ export const selectPieces = async (
 /** None for a page that has never had text, or is gone. Rejects if one is damaged. */
 export const readPagePieces = (db: Connection, pageId: string) =>
   selectPieces(db, 'SELECT first_id, pieces FROM pages WHERE id = ?', [pageId]);
+
+/** As `readPagePieces`, without the index of ids, which may be what is damaged. */
+export const readPiecesAtRow = (db: Connection, rowId: number) =>
+  selectPieces(db, 'SELECT first_id, pieces FROM pages WHERE rowid = ?', [
+    rowId,
+  ]);
+
+/** The folded text of each line of a page. */
+export const readFoldedLines = async (db: Connection, pageId: string) => {
+  const rows = await db.query<{folded: string}>(
+    `SELECT folded FROM pages
+       CROSS JOIN json_each(json_insert(pieces, '$[#]', ${WHOLE_PAGE})) AS number
+       CROSS JOIN page_search ON page_search.id = first_id + number.value
+     WHERE pages.id = ? ORDER BY number.key`,
+    [pageId],
+  );
+  return rows.flatMap(({folded}) => folded.split('\n'));
+};

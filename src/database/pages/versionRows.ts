@@ -2,7 +2,7 @@ import {sharedEnds} from '../../../common/sharedEnds';
 import {reportError} from '../../utils/reportError';
 import type {Connection} from '../Connection';
 import type {Statement} from '../transaction';
-import {bodyToHtml, countText, previewsOf} from './pageBody';
+import {bodyToHtml, countText} from './pageBody';
 import type {PageBody} from './pageBody';
 import type {TextCounts} from './Piece';
 import type {PieceNumbers} from './PieceNumbers';
@@ -119,7 +119,12 @@ export const isVersionKept = async (
   numbers: PieceNumbers,
   version: DatedVersion,
 ) =>
-  !!(await findSame(db, numbers, await readRows(db, numbers), toRow(numbers, version)));
+  !!(await findSame(
+    db,
+    numbers,
+    await readRows(db, numbers),
+    toRow(numbers, version),
+  ));
 
 /** The newest, and the longest, so that small edits after a wipe can't push the text out. */
 const withinBound = (rows: VersionRow[]) => {
@@ -131,20 +136,33 @@ const withinBound = (rows: VersionRow[]) => {
 };
 
 const insertRow = (row: NewRow): Statement => ({
-  sql: `INSERT INTO page_versions (id, created_at, title, first_line, words, characters, pieces)
-        VALUES (?, ?, ?, ?, ?, ?, ?)`,
-  params: [row.id, row.createdAt, row.title, previewsOf(row.body)[0], row.words, row.characters, row.pieces],
+  sql: `INSERT INTO page_versions (id, created_at, title, words, characters, pieces)
+        VALUES (?, ?, ?, ?, ?, ?)`,
+  params: [
+    row.id,
+    row.createdAt,
+    row.title,
+    row.words,
+    row.characters,
+    row.pieces,
+  ],
 });
+
+/** The lists of pieces of the versions that come and go. */
+export interface VersionChanges {
+  added: number[][];
+  dropped: number[][];
+}
 
 /**
  * Adds versions, each in place of any that is the same, and drops those past the
- * bound. Gives the lists of pieces of those added and dropped, for the caller to store and free.
+ * bound. The caller stores and frees their pieces.
  */
 export const planVersions = async (
   db: Connection,
   numbers: PieceNumbers,
   versions: readonly DatedVersion[],
-) => {
+): Promise<VersionChanges & {statements: Statement[]}> => {
   const stored = versions.length > 0 ? await readRows(db, numbers) : [];
   let kept = stored;
   for (const version of versions) {
