@@ -36,7 +36,6 @@ const CONTENT_WRITES = {
   createChecklist: () => ['New'],
   renameChecklist: ids => [ids.checklist, 'New'],
   deleteChecklist: ids => [ids.checklist],
-  addItem: ids => [ids.checklist, 'New'],
   setItemDone: ids => [ids.item.id, true],
   addItems: ids => [ids.checklist, ['New']],
   setItemText: ids => [ids.item.id, 'New'],

@@ -3,9 +3,6 @@
 /** For a row of buttons: a press leaves the focus and selection where they are. */
 export const KEEPS_FOCUS: object = {};
 
-/** For a sideways ScrollView: a mouse wheel moves it. */
-export const SCROLLS_SIDEWAYS: object = {};
-
 /** For a draggable list: its rows measure the same wherever it is scrolled to. */
 export const MEASURES_FROM_CONTENT: object = {};
 

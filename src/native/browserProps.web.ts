@@ -1,13 +1,7 @@
-import type {KeyboardEvent, MouseEvent, WheelEvent} from 'react';
+import type {KeyboardEvent, MouseEvent} from 'react';
 
 export const KEEPS_FOCUS: object = {
   onMouseDown: (event: MouseEvent) => event.preventDefault(),
-};
-
-export const SCROLLS_SIDEWAYS: object = {
-  onWheel: ({currentTarget, deltaY}: WheelEvent) => {
-    currentTarget.scrollLeft += deltaY;
-  },
 };
 
 // react-native-web's measureLayout subtracts the scroll of each offset parent,

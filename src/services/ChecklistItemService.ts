@@ -104,12 +104,6 @@ export const addItems = (
     {schema: itemTextsSchema, input},
   );
 
-export const addItem = async (
-  context: ServiceContext,
-  checklistId: string,
-  text: string,
-) => (await addItems(context, checklistId, [text]))[0];
-
 const planUpdate = async (
   context: ServiceContext,
   id: string,
