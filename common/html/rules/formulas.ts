@@ -83,7 +83,9 @@ const spell = (element: HtmlElement, depth: number): string => {
     case 'mroot':
       return `${shifted(second, 'raised')}√${term(first)}`;
     case 'mover':
-      return base + (ACCENTS[second] ?? shifted(second, 'raised'));
+      return ACCENTS[second]
+        ? base.replace(/\S/gu, `$&${ACCENTS[second]}`)
+        : base + shifted(second, 'raised');
     case 'msup':
       return base + shifted(second, 'raised');
     case 'msub':
@@ -95,7 +97,7 @@ const spell = (element: HtmlElement, depth: number): string => {
     case 'mtable':
       return parts.join('; ');
     case 'mtr':
-      return parts.join(', ').replace(/, (?==)/g, ' ');
+      return parts.join(', ').replace(/,\s*(?=[=≠≈<>≤≥])/g, ' ');
     case 'mfenced':
       return `${attributes.open ?? '('}${parts.join(', ')}${attributes.close ?? ')'}`;
     default:

@@ -88,6 +88,11 @@ test.each([
     '<mtable><mtr><mtd><mn>1</mn></mtd><mtd><mn>2</mn></mtd></mtr><mtr><mtd><mn>3</mn></mtd></mtr></mtable>',
     '1, 2; 3',
   ],
+  [
+    '<mtr><mtd><mi>a</mi></mtd><mtd><mi></mi><mo>=</mo><mn>1</mn></mtd></mtr>',
+    'a = 1',
+  ],
+  ['<mover><mi>AB</mi><mo>‾</mo></mover>', 'A\u0304B\u0304'],
 ])('the MathML %s', (markup, expected) => {
   expectText(`<math>${markup}</math>`, expected);
 });
