@@ -61,6 +61,7 @@ const findLists = (lines: readonly CountedLine[]): List[] => {
   return lists;
 };
 
+/** What each numbered item showed before the edit. A list that starts at the next number shares the count above. */
 const readCounts = (lines: readonly CountedLine[]) => {
   const known = new Map<LineItem | undefined, KnownItem>();
   const latest = new Map<number, {count: Count; next: number}>();
@@ -68,7 +69,7 @@ const readCounts = (lines: readonly CountedLine[]) => {
     let {count, next} = latest.get(parent) ?? {count: {start: 1}, next: 1};
     members.forEach(({item, size}, at) => {
       const number = item.start ?? (at === 0 ? 1 : next);
-      if (number !== next || (item.start === undefined && at === 0)) {
+      if ((number === 1 && at === 0) || number !== next) {
         count = {start: number};
       }
       known.set(item, {count, number, itemAbove: members[at - 1]?.item});
@@ -79,39 +80,66 @@ const readCounts = (lines: readonly CountedLine[]) => {
   return known;
 };
 
+/** How far a count has got in the edited page, and under which item. */
+interface Counter {
+  parent: number;
+  next: number;
+}
+
+/** Hands each list, in the page's order, the counter that it is numbered from. */
+const createCounters = () => {
+  const ofCount = new Map<Count, Counter>();
+  const latestUnder = new Map<number, Counter>();
+
+  const choose = ({parent, members}: List, count?: Count): Counter => {
+    if (!count) {
+      // All its items are new, so it starts where they say.
+      const {start = 1} = members[0].item;
+      const above = latestUnder.get(parent);
+      return start !== 1 && above?.next === start
+        ? above
+        : {parent, next: start};
+    }
+    const earlier = ofCount.get(count);
+    return earlier?.parent === parent
+      ? earlier
+      : {parent, next: earlier ? 1 : count.start};
+  };
+
+  /** The list follows the first of its items' counts, and the others merge into it. */
+  return (list: List, counts: readonly Count[]): Counter => {
+    const counter = choose(list, counts[0]);
+    counts.forEach(count => ofCount.set(count, counter));
+    latestUnder.set(list.parent, counter);
+    return counter;
+  };
+};
+
 /** The items whose `start` has to change, by their index in `edited`. */
 const findNewStarts = (
   before: readonly CountedLine[],
   edited: readonly CountedLine[],
 ): Map<number, LineItem> => {
   const known = readCounts(before);
-  const changes = new Map<number, LineItem>();
-  const counters = new Map<Count, {parent: number; next: number}>();
-  const latest = new Map<number, {parent: number; next: number}>();
   const knownAt = (index: number) => known.get(edited[index].item);
+  const counterFor = createCounters();
+  const changes = new Map<number, LineItem>();
 
-  for (const {parent, members} of findLists(normaliseLines(edited))) {
+  for (const list of findLists(normaliseLines(edited))) {
+    const {members} = list;
     const old = members.filter(({index}) => knownAt(index));
     const stayed = old.filter(
       ({index, item}) =>
         !edited[index].hasMoved && edited[index].item?.depth === item.depth,
     );
-    const owners = (stayed.length > 0 ? stayed : old).flatMap(
+    // Items that have moved in bring their count only to a list of their own.
+    const counts = (stayed.length > 0 ? stayed : old).flatMap(
       ({index}) => knownAt(index)?.count ?? [],
     );
-    const [first] = members;
-    const count: Count | undefined = edited[first.index].restartsCount
-      ? {start: 1}
-      : owners[0];
-    const start = count?.start ?? first.item.start ?? 1;
-    const earlier = count ? counters.get(count) : latest.get(parent);
-    const goesOn = count
-      ? earlier?.parent === parent
-      : start !== 1 && earlier?.next === start;
-    const counter =
-      earlier && goesOn
-        ? earlier
-        : {parent, next: count && earlier ? 1 : start};
+    if (edited[members[0].index].restartsCount) {
+      counts.unshift({start: 1});
+    }
+    const counter = counterFor(list, counts);
 
     let isUnchangedAbove = false;
     members.forEach(({index, item, size}, at) => {
@@ -136,8 +164,6 @@ const findNewStarts = (
       isUnchangedAbove = was?.number === number;
       counter.next = number + size;
     });
-    owners.forEach(owner => counters.set(owner, counter));
-    latest.set(parent, counter);
   }
   return changes;
 };
