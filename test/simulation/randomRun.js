@@ -51,6 +51,7 @@ export const randomRun = async (seed, tally) => {
   const world = {isFair: seed % 2 === 0, isActive: true, isSoundSince: 0};
   const openedSinceClose = new Set();
   let words = 0;
+  let deaths = 0;
   let slowUntil = 0;
   phone.pageIds.forEach((id, index) => witness.notePage(id, PAGES[index]));
   phone.route = createRoute(dice, world.isFair);
@@ -155,7 +156,10 @@ export const randomRun = async (seed, tally) => {
       await pass(below(300));
       open();
     },
-    killView: () => phone.killView(),
+    killView: () => {
+      deaths += 1;
+      phone.killView();
+    },
     switchApp: () => {
       world.isActive = !world.isActive;
       phone.drafts.setAppActive(world.isActive);
@@ -213,6 +217,10 @@ export const randomRun = async (seed, tally) => {
   // Once all is well again, everything settles by itself.
   setDisk();
   phone.route = () => [5];
+  // Only a web view that died four times running waits for the user.
+  if (phone.screen().phase === 'failed' && deaths > 3) {
+    phone.session.retry();
+  }
   await pass(RECOVERY_MS);
   phone.editor.type(word());
   const shown = {pageId: phone.editor.page.pageId, html: phone.editor.html()};
