@@ -47,7 +47,7 @@ const markSection = (section: HTMLElement, isShown: boolean) => {
 };
 
 /** A hidden section keeps the height that it last had, so that the page does not jump. */
-const heightKeeper = new ResizeObserver(entries => {
+const keepHeights = (entries: ResizeObserverEntry[]) => {
   for (const {target, contentRect} of entries) {
     if (contentRect.height > 0) {
       target.parentElement?.style.setProperty(
@@ -56,7 +56,12 @@ const heightKeeper = new ResizeObserver(entries => {
       );
     }
   }
-});
+};
+
+// Later, as a size that changes inside the observer's own call is reported as an error.
+const heightKeeper = new ResizeObserver(entries =>
+  setTimeout(() => keepHeights(entries)),
+);
 
 /** A section with its text in an inner element, so that hiding it restyles one element and not each line. */
 export const sectionView: NodeViewConstructor = node => {
