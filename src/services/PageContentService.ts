@@ -128,7 +128,9 @@ const planChange = async (
     pageId,
     body,
     versions.map(version => ({
-...version, title: storable(version.title),      createdAt: version.createdAt ?? now,
+      ...version,
+      title: storable(version.title),
+      createdAt: version.createdAt ?? now,
     })),
   );
   const row = updatePageRow(pageId, {

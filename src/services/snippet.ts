@@ -79,12 +79,20 @@ const findLine = (
   const [firstTerm, ...others] = terms;
   for (let line = 0; line < foldedLines.length; line += 1) {
     const folded = foldedLines[line];
-    if (folded.includes(firstTerm) && others.every(term => folded.includes(term))) {
+    if (
+      folded.includes(firstTerm) &&
+      others.every(term => folded.includes(term))
+    ) {
       const [found] = sliceLines(body, line, line + 1);
       const text = htmlToText(found?.html ?? '').replace(/\n/g, ' ');
       const start = firstOffset(text);
       const spots = terms.flatMap(term =>
-        findFolded(text.slice(start), term, 1).map(({from, to}) => ({line, text, from: start + from, to: start + to})),
+        findFolded(text.slice(start), term, 1).map(({from, to}) => ({
+          line,
+          text,
+          from: start + from,
+          to: start + to,
+        })),
       );
       if (spots.length === terms.length) {
         return spots;
@@ -181,7 +189,7 @@ export const describeMatch = (
 > => {
   const {label, repeatedLength} = labelOf(page);
   const [atPhrase] = findLine(page, [phrase]);
-  const [first] = atPhrase ? [atPhrase] : findWords(page, words);
+  const first: Spot | undefined = atPhrase ?? findWords(page, words)[0];
 
   // A word that the label's end cuts in two is shown whole in the snippet.
   const unlabelled = words.filter(
@@ -206,13 +214,10 @@ export const describeMatch = (
     labelMarks: markWords(label, words),
     snippet,
     snippetMarks: markWords(snippet, words),
-    match: first
-      ? {
-          place: {line: first.line, offset: first.from},
-          find: atPhrase
-            ? atPhrase.text.slice(atPhrase.from, atPhrase.to)
-            : typed,
-        }
-      : null,
+    match: {
+      // When only the title matches, find starts from the top.
+      place: {line: first?.line ?? 0, offset: first?.from ?? 0},
+      find: atPhrase ? atPhrase.text.slice(atPhrase.from, atPhrase.to) : typed,
+    },
   };
 };

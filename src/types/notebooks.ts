@@ -79,8 +79,8 @@ export interface FoundPage {
   /** Never repeats the label, and may be empty. */
   snippet: string;
   snippetMarks: TextRange[];
-  /** Where to open the page, and what to find there; null when only the title matches. */
-  match: {place: Place; find: string} | null;
+  /** Where to open the page, and what to find there. */
+  match: {place: Place; find: string};
 }
 
 export interface FoundPages {

@@ -2,7 +2,7 @@ import {countWords} from '../../../common/countWords';
 import {foldForSearch} from '../../../common/foldText';
 import {htmlToText} from '../../../common/inlineHtml';
 import {htmlToLines, linesToHtml} from '../../../common/pageHtml';
-import {normaliseLines} from '../../../common/pageLines';
+import {MAX_LIST_START, normaliseLines} from '../../../common/pageLines';
 import type {Line, LineItem} from '../../../common/pageLines';
 import {sanitiseInline} from '../../utils/sanitiseInline';
 
@@ -18,7 +18,8 @@ export const weighLine = (line: Line) => line.html.length + LINE_TAGS_LENGTH;
 
 /** Any other start would be written as HTML that can't be read back. */
 const hasStorableStart = ({kind, start}: LineItem) =>
-  start === undefined || (kind === 'number' && start !== 1 && start < 1e9);
+  start === undefined ||
+  (kind === 'number' && start !== 1 && start <= MAX_LIST_START);
 
 const toStorable = ({kind, isQuoted, html, item}: Line): Line => ({
   kind,

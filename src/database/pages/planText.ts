@@ -75,7 +75,10 @@ const changeFolded = (
 ) => {
   if (weigh(body) <= SHORT_PAGE) {
     const folded = body.map(piece => piece.folded).join('\n');
-    return {deleted: isFoldedWhole ? [] : list, written: [[WHOLE_PAGE, folded]]};
+    return {
+      deleted: isFoldedWhole ? [] : list,
+      written: [[WHOLE_PAGE, folded]],
+    };
   }
   return {
     deleted: isFoldedWhole ? [WHOLE_PAGE] : gone,
@@ -95,14 +98,21 @@ const planPieces = (
   const {numbers, list: before} = stored;
   const after = body ? numbers.listOf(body) : before;
   const [gone, come] = compare(before, after);
-  const freed = new Set(gone.concat(...dropped.map(list => compare(list, after)[0])));
-  const needed = new Set(come.concat(...added.map(list => compare(list, before)[0])));
+  const freed = new Set(
+    gone.concat(...dropped.map(list => compare(list, after)[0])),
+  );
+  const needed = new Set(
+    come.concat(...added.map(list => compare(list, before)[0])),
+  );
   const folded = body && changeFolded(stored, body, gone, come);
   const pieceRow = (number: number) => {
     const {lineCount, counts, html} = numbers.pieceOf(number);
     return [number, lineCount, counts.words, counts.characters, html];
   };
-  const forEach = (sql: string, values: readonly unknown[] = []): Statement[] =>
+  const forEach = (
+    sql: string,
+    values: readonly unknown[] = [],
+  ): Statement[] =>
     values.length > 0 ? [{sql, params: [JSON.stringify(values), pageId]}] : [];
 
   // Deleting comes first, so that on a full disk new text can take the old's room.
@@ -136,7 +146,12 @@ export const planText = async (
   body: PageBody | undefined,
   newVersions: readonly DatedVersion[],
 ): Promise<TextPlan> => {
-  const [page] = await db.query<{firstId: number; next: number; pieces: string; isFoldedWhole: number}>(
+  const [page] = await db.query<{
+    firstId: number;
+    next: number;
+    pieces: string;
+    isFoldedWhole: number;
+  }>(
     `SELECT first_id AS firstId, next_number AS next, pieces,
        EXISTS (SELECT 1 FROM page_search WHERE id = first_id + ${WHOLE_PAGE}) AS isFoldedWhole
      FROM pages WHERE id = ?`,
@@ -146,7 +161,11 @@ export const planText = async (
     throw new Error(NO_ROW_CHANGED);
   }
   const numbers = new PieceNumbers(page.firstId, page.next);
-  const stored: StoredText = {numbers, list: JSON.parse(page.pieces), isFoldedWhole: page.isFoldedWhole === 1};
+  const stored: StoredText = {
+    numbers,
+    list: JSON.parse(page.pieces),
+    isFoldedWhole: page.isFoldedWhole === 1,
+  };
   const versions = await planVersions(db, numbers, newVersions);
   const {columns, statements} = planPieces(pageId, stored, body, versions);
   return {
