@@ -93,7 +93,7 @@ blockquote {
   min-height: calc(100vh - 3.4rem);
   padding-block: 0 96px;
   outline: none;
-  tab-size: 4;
+  tab-size: 3em;
 }
 
 /* A section holds its margins in, as it does while skipped, and so keeps one height. */
@@ -105,9 +105,13 @@ blockquote {
   padding-inline: 20px;
 }
 
+.is-undrawn {
+  contain: size;
+}
+
 /* Skipped text is missing from the accessibility tree. */
-html:not(.is-read-aloud) .is-long > .section:not(.is-live),
-html.is-opening .section:not(.is-live) {
+html:not(.is-read-aloud) .is-long > .section:not(.is-live, .is-undrawn),
+html.is-opening .section:not(.is-live, .is-undrawn) {
   content-visibility: auto;
 }
 

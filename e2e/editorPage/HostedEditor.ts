@@ -150,11 +150,15 @@ export class HostedEditor {
 
   async expectStored(html) {
     await expect.poll(() => this.stored()).toBe(html);
-    const shown = await this.browser.evaluate(
-      () => document.querySelector('[role=textbox]').textContent,
-    );
     const text = (this.padding + html + this.padding).replace(/<[^>]+>/g, '');
-    expect(shown.replace(/[&<>]/g, '')).toBe(text.replace(/&\w+;/g, ''));
+    // A long page draws its far sections just after its first paint.
+    const readShown = () =>
+      this.browser.evaluate(() =>
+        document
+          .querySelector('[role=textbox]')
+          .textContent.replace(/[&<>]/g, ''),
+      );
+    await expect.poll(readShown).toBe(text.replace(/&\w+;/g, ''));
   }
 
   /** Checks the title both as the app would store it and as its field shows it. */

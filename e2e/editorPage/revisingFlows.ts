@@ -66,8 +66,8 @@ export const revisingFlows = {
     editor,
   ) {
     editor.title = 'Dentist';
-    await editor.load(GAP + p('on Friday'), {line: 60, offset: 0});
     await editor.tell({type: 'find', query: 'dentist friday', orWords: true});
+    await editor.load(GAP + p('on Friday'), {line: 60, offset: 0});
     for (const word of ['Friday', 'Dentist']) {
       expect(
         await editor.browser.evaluate(

@@ -11,6 +11,7 @@ import {
 } from '../../editor/__tests__/storedTags';
 import {swipe} from '../support';
 import {describeCoreFlows} from './coreFlows';
+import {FILLER} from './HostedEditor';
 import {test} from './inChromium';
 
 describeCoreFlows(test);
@@ -194,6 +195,37 @@ test('a page that is not long is laid out whole once open, and stays put', async
     'visible',
   );
   expect(await editor.isInView('h1')).toBe(true);
+});
+
+test('a long page is edited before all of it is drawn, and then stays put', async ({
+  editor,
+  page,
+}) => {
+  editor.padding = FILLER;
+  await editor.load(h1('here'));
+  const [undrawn, top] = await page.evaluate(
+    html => {
+      const place = {line: 200, offset: 0};
+      window.tell({
+        type: 'load',
+        loadId: 2,
+        pageId: 'b',
+        revision: 0,
+        html,
+        place,
+      });
+      window.tell({type: 'pasteText', text: 'w'});
+      return [
+        document.querySelectorAll('.is-undrawn').length,
+        document.querySelector('h1').getBoundingClientRect().top,
+      ];
+    },
+    FILLER + h1('here') + FILLER,
+  );
+  editor.loadId = 2;
+  expect(undrawn).toBeGreaterThan(0);
+  await editor.expectStored(h1('where'));
+  expect((await page.locator('h1').boundingBox()).y).toBeCloseTo(top, -1);
 });
 
 test('each page has its own undo history', async ({editor}) => {

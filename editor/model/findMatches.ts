@@ -15,6 +15,7 @@ type Search = (state: EditorState) => TextRange[];
 
 export interface FindState {
   query: string;
+  orWords: boolean;
   search: Search;
   matches: TextRange[];
   /** An index into `matches`. */
@@ -128,7 +129,8 @@ const goToMatch = (state: EditorState, find: FindState): Transaction => {
 
 /**
  * Goes to the first match from the caret on. An empty query ends the find. With
- * `orWords`, a page that lacks the phrase matches each of its words instead.
+ * `orWords`, a page that lacks the phrase matches each of its words instead. Asking
+ * again for the present find changes nothing.
  */
 export const findText = (
   state: EditorState,
@@ -137,6 +139,10 @@ export const findText = (
 ): Transaction => {
   if (!query) {
     return state.tr.setMeta(findPlugin, null);
+  }
+  const present = findPlugin.getState(state);
+  if (present?.query === query && present.orWords === orWords) {
+    return state.tr;
   }
   let search = searchFor([foldText(query)]);
   let matches = search(state);
@@ -148,7 +154,14 @@ export const findText = (
     state.selection.from === TextSelection.atStart(state.doc).from;
   const caret = isAtTop ? -Infinity : caretOf(state);
   const current = firstWhere(matches, match => match.to > caret);
-  return goToMatch(state, {query, search, matches, current, isAtMatch: true});
+  return goToMatch(state, {
+    query,
+    orWords,
+    search,
+    matches,
+    current,
+    isAtMatch: true,
+  });
 };
 
 /** Goes to the first match that starts at or after a position, or round to the first. */

@@ -33,6 +33,7 @@ export class PageEditor implements Surface {
   private isEditable = false;
   /** Asked for before the page had loaded. */
   private wantedFocus?: PagePart;
+  private wantedFind?: {query: string; orWords?: boolean};
   private windowSize = {width: innerWidth, height: innerHeight};
   private readonly recentStates = createRecentStates();
   private readonly report: (message: ControlToApp) => void;
@@ -53,22 +54,21 @@ export class PageEditor implements Surface {
   }
 
   open({pageId, title, html, lines, place, isReadOnly}: PageToOpen) {
-    const {wantedFocus} = this;
+    const {wantedFocus, wantedFind} = this;
     this.removePage();
     const state =
       this.recentStates.take(pageId, title, html) ??
       createPageState(lines, title);
     const caret = TextSelection.create(state.doc, positionOf(state.doc, place));
+    const placed = state.apply(findText(state, '').setSelection(caret));
+    const find = findText(placed, wantedFind?.query ?? '', wantedFind?.orWords);
     const {reportChange, reportPlace} = this.sync();
-    const page = new ShownPage(
-      state.apply(findText(state, '').setSelection(caret)),
-      {
-        isEditable: () => this.isEditable && !isReadOnly,
-        report: this.report,
-        reportChange,
-        reportPlace,
-      },
-    );
+    const page = new ShownPage(placed.apply(find), {
+      isEditable: () => this.isEditable && !isReadOnly,
+      report: this.report,
+      reportChange,
+      reportPlace,
+    });
     this.page = page;
     this.pageId = pageId;
 
@@ -106,6 +106,15 @@ export class PageEditor implements Surface {
       case 'blur':
         this.wantedFocus = undefined;
         return page?.blur();
+      case 'find':
+        this.wantedFind = page ? undefined : message;
+        return (
+          page &&
+          showMatch(
+            page,
+            findText(page.view.state, message.query, message.orWords),
+          )
+        );
       default:
         return page && this.receiveForPage(page, message);
     }
@@ -121,11 +130,6 @@ export class PageEditor implements Surface {
       case 'removeAddresses':
         page.settle();
         return view.editable && removeAddresses(view.state, view.dispatch);
-      case 'find':
-        return showMatch(
-          page,
-          findText(view.state, message.query, message.orWords),
-        );
       case 'findStep':
         return showMatch(page, stepFind(view.state, message.step));
       case 'closeFind':
@@ -149,7 +153,7 @@ export class PageEditor implements Surface {
 
   private removePage() {
     const {page, pageId} = this;
-    this.page = this.wantedFocus = undefined;
+    this.page = this.wantedFocus = this.wantedFind = undefined;
     if (page && pageId) {
       this.recentStates.keep(pageId, page.view.state);
       page.destroy();

@@ -14,19 +14,24 @@ const MARKED_MATCHES = 300;
 export const isLongPage = ({doc}: EditorState): boolean =>
   doc.content.size > LONG_PAGE_SIZE;
 
+/** The indexes of the sections at and beside the selection's ends. */
+export const sectionsAtSelection = ({doc, selection}: EditorState) =>
+  new Set(
+    [selection.from, selection.to]
+      .map(position => sectionIndexAt(doc, position))
+      .flatMap(index => [index - 1, index, index + 1]),
+  );
+
 /**
  * The browser misplaces typing and selections in skipped text, so the sections
  * at and beside the selection's ends, and at the page's ends, are always laid out.
  */
-const liveSections = ({doc, selection}: EditorState): Decoration[] => {
-  const live = new Set(
-    [selection.from, selection.to]
-      .map(position => sectionIndexAt(doc, position))
-      .flatMap(index => [index - 1, index, index + 1])
-      .concat(0, doc.childCount - 1),
-  );
+const liveSections = (state: EditorState): Decoration[] => {
+  const live = sectionsAtSelection(state)
+    .add(0)
+    .add(state.doc.childCount - 1);
   const decorations: Decoration[] = [];
-  doc.forEach(({nodeSize}, start, index) => {
+  state.doc.forEach(({nodeSize}, start, index) => {
     if (live.has(index)) {
       decorations.push(
         Decoration.node(start, start + nodeSize, {class: 'is-live'}),

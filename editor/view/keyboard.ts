@@ -129,7 +129,7 @@ const IS_ANDROID = /Android/.test(navigator.userAgent);
  * The browser announces a moved caret late, and a soft key can overtake the
  * news. ProseMirror catches up by itself only for hardware keys.
  */
-const catchUpWithCaret = () =>
+export const catchUpWithCaret = () =>
   document.dispatchEvent(new Event('selectionchange'));
 
 /**

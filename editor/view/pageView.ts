@@ -8,6 +8,7 @@ import {clipboardProps} from './clipboard';
 import {createComposedLines} from './composedLines';
 import {isLongPage, pageDecorations} from './decorations';
 import {draggingProps} from './dragging';
+import {firstPaint} from './firstPaint';
 import {keyboardProps} from './keyboard';
 import {
   CARET_MARGIN,
@@ -65,6 +66,7 @@ export const createPageView = (
       new Plugin({props: composedLines.props}),
       new Plugin({props: draggingProps}),
       addressPlugin(owner.report),
+      firstPaint(state),
       wideSelection,
       new Plugin({
         props: clipboardProps(owner.report, () => endComposition(view)),

@@ -61,6 +61,13 @@ export const revealItem = (view: EditorView, position: number) =>
     TextSelection.near(view.state.doc.resolve(position)).from,
   );
 
+/** Makes a change that may resize what is above the caret, without moving the caret. */
+export const holdingCaretStill = (view: EditorView, change: () => void) => {
+  const {top} = caretRect(view);
+  change();
+  window.scrollBy(0, caretRect(view).top - top);
+};
+
 /**
  * Shows a newly opened page at its caret. Only the text around it is laid out
  * for the first paint; the rest follows, without moving what is on screen.
@@ -74,9 +81,7 @@ export const revealOpenedPage = (view: EditorView) => {
   document.fonts.ready.then(() => centreCaret(view));
   setTimeout(() => {
     if (!view.isDestroyed) {
-      const {top} = caretRect(view);
-      classList.remove('is-opening');
-      window.scrollBy(0, caretRect(view).top - top);
+      holdingCaretStill(view, () => classList.remove('is-opening'));
     }
   }, OPENING_MS);
 };

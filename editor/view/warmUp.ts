@@ -9,11 +9,12 @@ const FONT_STYLES = ['400', '700', 'italic 400', 'italic 700'];
 
 const MARKS = '<strong>b <em>c</em></strong> <em>d</em> <u>e</u> <s>f</s>';
 const SAMPLE =
-  `<h1>A</h1><h2>A</h2><h3>A</h3><p>${MARKS} &amp;<br />g</p>` +
+  `<h1>A</h1><h2>A</h2><h3>A</h3><p>${MARKS} &amp;<br />${'word '.repeat(120)}</p>` +
   '<ol><li><p>a</p><ul><li><p>b</p></li></ul></li></ol>' +
   '<ul><li data-checked="true"><p>a</p></li></ul>' +
   '<blockquote><p>a</p></blockquote>';
-const SAMPLE_REPEATS = 10;
+/** Enough to make a long page, which takes all the paths that a short one does. */
+const SAMPLE_REPEATS = 150;
 
 const ignore = () => {};
 
