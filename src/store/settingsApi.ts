@@ -13,8 +13,6 @@ import {api} from './api';
 import {reading, writing} from './serviceCalls';
 import {themeChosen} from './themeSlice';
 import {dismissNotices, showToast} from './toastsSlice';
-import {createPace} from '../utils/pace';
-import {exportAll} from './transfer';
 
 export const settingsApi = api
   .enhanceEndpoints({addTagTypes: ['LastExport']})
@@ -54,11 +52,6 @@ export const settingsApi = api
           dispatch(showToast({message}));
         }),
       }),
-      exportAll: build.mutation<void, void>({
-        queryFn: writing(async (_context, _: void, dispatch): Promise<void> => {
-          await dispatch(exportAll(task => task(createPace())));
-        }),
-      }),
     }),
   });
 
@@ -68,5 +61,4 @@ export const {
   useChooseThemeMutation,
   useSubscribeMutation,
   useRestorePurchasesMutation,
-  useExportAllMutation,
 } = settingsApi;

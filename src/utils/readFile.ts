@@ -2,8 +2,8 @@
 import {TextDecoder, getBOMEncoding} from '@exodus/bytes/encoding-lite.js';
 import type {PickedFile} from '../types/files';
 
-/** Small enough to decode without holding up the screen. */
-const PIECE_BYTES = 256 * 1024;
+/** Small enough to decode without holding up the screen, and to be freed at once. */
+const PIECE_BYTES = 64 * 1024;
 
 /** The bytes are neither UTF-8 nor UTF-16 with a byte-order mark. */
 export class NotTextError extends Error {}

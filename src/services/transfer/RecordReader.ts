@@ -2,9 +2,8 @@
  * Reads every record of the database for an export, a few at a time. No read ever
  * rejects: a damaged block costs only the rows in it, and `losses` counts those.
  *
- * SQLite keeps a table and its indexes in different blocks. So the list of a
- * table's rows comes from whichever of them can be read, and a row that can't be
- * read is rebuilt from the indexes if other records hang on it.
+ * What it hands over can always be imported. So a lost record that others hang on
+ * gets a stand-in, with the id that an index or its children still know.
  */
 import type {SqlRow, SqlValue} from '../../database/transaction';
 import type {Pace} from '../../utils/pace';
@@ -14,24 +13,20 @@ import type {ServiceContext} from '../ServiceContext';
 import {
   BOOLEAN_FIELDS,
   CARD,
+  COLUMN,
   DEFAULT_SETTINGS,
   FILE_LISTS,
+  TAG,
   columnOf,
   fieldsOf,
   isPage,
   settingsSchema,
 } from './exportFormat';
 import type {Fields, RecordKind} from './exportFormat';
+import {listRows, tryQuery, viaIds} from './listRows';
+import type {Groups} from './listRows';
 
-const KEYS_PER_READ = 5000;
 const ROWS_PER_READ = 100;
-
-/** Makes SQLite read the index that it keeps of a table's primary key. */
-const viaIds = (table: string) =>
-  `INDEXED BY sqlite_autoindex_${table}_1 WHERE id >= ''`;
-
-/** Each parent's values, in order. Records with no parent are under null. */
-type Groups = Map<SqlValue, SqlValue[]>;
 
 const selectList = (fields: string[]) =>
   fields.map(field => `${columnOf(field)} AS ${field}`).join(', ');
@@ -53,36 +48,39 @@ export const readSettings = async ({db}: ServiceContext) => {
   return settingsSchema.parse(withBooleans(row));
 };
 
+const CARD_TAGS = {table: 'card_tags', parentField: 'cardId', order: 'rowid'};
+
 export class RecordReader {
   /** The nouns of the kinds of which some records were lost, whole or in part. */
   readonly losses = new Set<string>();
   /** How many records there are, once `listAll` has run. */
   total = 0;
   private readonly rowIds = new Map<string, Groups>();
+  /** The ids of records that only their children still know, by table. */
+  private readonly lostParents = new Map<string, SqlValue[]>();
+  private readonly seenTagIds = new Set<unknown>();
   private tagIds: Groups = new Map();
 
   constructor(private readonly context: ServiceContext) {}
 
   /** Call this first. */
   async listAll(pace: Pace, lists = FILE_LISTS) {
-    for (const kind of Object.values(lists)) {
-      if (!this.rowIds.has(kind.table)) {
-        const groups = await this.readGroups(kind, 'rowid', pace);
-        this.rowIds.set(kind.table, groups);
-        groups.forEach(({length}) => (this.total += length));
-        await this.listAll(pace, kind.children ?? {});
+    const {db} = this.context;
+    for (const kind of Object.values(lists).filter(one => !one.isDeleted)) {
+      const {groups, isWhole} = await listRows(db, kind, 'rowid', pace);
+      this.rowIds.set(kind.table, groups);
+      groups.forEach(({length}) => (this.total += length));
+      await this.listAll(pace, kind.children ?? {});
+      if (!isWhole) {
+        this.losses.add(kind.noun);
+        await this.findLostParents(kind);
       }
       if (kind === CARD) {
-        this.tagIds = await this.readGroups(
-          {
-            noun: 'tag',
-            table: 'card_tags',
-            parentField: 'cardId',
-            order: 'rowid',
-          },
-          'tag_id',
-          pace,
-        );
+        const links = await listRows(db, CARD_TAGS, 'tag_id', pace);
+        this.tagIds = links.groups;
+        if (!links.isWhole) {
+          this.losses.add(TAG.noun);
+        }
       }
     }
   }
@@ -95,72 +93,56 @@ export class RecordReader {
     });
   }
 
+  /** Call this after the tags of the card's board have been handed over. */
   tagIdsOf(cardId: SqlValue) {
-    return this.tagIds.get(cardId) ?? [];
+    return (this.tagIds.get(cardId) ?? []).filter(id =>
+      this.seenTagIds.has(id),
+    );
   }
 
   /** Hands over a parent's records of one kind, in order. */
   async forEach(
     kind: RecordKind,
     parentId: SqlValue,
-    visit: (record: Fields) => Promise<void>,
+    visit: (record: Fields, rowId: number) => Promise<void>,
   ) {
+    let position = 0;
+    const handOver = (row: SqlRow, rowId: SqlValue) => {
+      position += 1;
+      if (kind === TAG) {
+        this.seenTagIds.add(row.id);
+      }
+      return visit(this.mend(kind, withBooleans(row)), Number(rowId));
+    };
+    const standInFor = (id: SqlValue) => {
+      const known: SqlRow = {id, position, [kind.parentField ?? '']: parentId};
+      return Object.fromEntries(
+        fieldsOf(kind.schema).map(field => [field, known[field] ?? null]),
+      );
+    };
+
     const all = this.rowIds.get(kind.table)?.get(parentId) ?? [];
     for (let start = 0; start < all.length; start += ROWS_PER_READ) {
       const rowIds = all.slice(start, start + ROWS_PER_READ);
       const together = await this.readRows(kind, rowIds);
-      for (const [at, rowId] of rowIds.entries()) {
+      for (const rowId of rowIds) {
         const rows = together ?? (await this.readRows(kind, [rowId]));
-        const row = rows
-          ? rows.get(rowId)
-          : await this.readRemains(kind, rowId, parentId, start + at);
+        const lostId = rows ? undefined : await this.findLostId(kind, rowId);
+        const row = lostId ? standInFor(lostId) : rows?.get(rowId);
         if (row) {
-          await visit(this.mend(kind, withBooleans(row)));
+          await handOver(row, rowId);
         }
       }
     }
-  }
-
-  private async tryQuery(sql: string, params?: SqlValue[]) {
-    try {
-      return await this.context.db.query(sql, params);
-    } catch (error) {
-      reportError('Reading records for an export', error);
-      return null;
-    }
-  }
-
-  private async readGroups(
-    kind: Pick<RecordKind, 'noun' | 'table' | 'parentField' | 'order'>,
-    column: string,
-    pace: Pace,
-  ): Promise<Groups> {
-    const parent = kind.parentField ? columnOf(kind.parentField) : 'NULL';
-    const order = kind.parentField ? `${parent}, ${kind.order}` : kind.order;
-    // First by the index that SQLite chooses, then by the table itself.
-    for (const route of ['', 'NOT INDEXED', viaIds(kind.table)]) {
-      const groups: Groups = new Map();
-      for (let offset = 0; ; offset += KEYS_PER_READ) {
-        const rows = await this.tryQuery(
-          `SELECT ${parent} AS parent, ${column} AS value FROM ${kind.table} ${route}
-           ORDER BY ${order} LIMIT ${KEYS_PER_READ} OFFSET ${offset}`,
-        );
-        if (!rows) {
-          break;
-        }
-        for (const row of rows) {
-          const group = groups.get(row.parent) ?? [];
-          group.push(row.value);
-          groups.set(row.parent, group);
-        }
-        if (rows.length < KEYS_PER_READ) {
-          return groups;
-        }
-        await pace(0);
+    if (!kind.parentField && !kind.isDeleted) {
+      for (const id of this.lostParents.get(kind.table) ?? []) {
+        await handOver(standInFor(id), null);
       }
     }
-    this.losses.add(kind.noun);
-    return new Map();
+    // A board must have a column.
+    if (kind === COLUMN && position === 0) {
+      await handOver(standInFor(this.context.newId()), null);
+    }
   }
 
   /** The rows that are of this kind, by row id, or null if one can't be read. */
@@ -169,42 +151,46 @@ export class RecordReader {
       kind.isDeleted === undefined
         ? ''
         : `AND deleted_at IS ${kind.isDeleted ? 'NOT' : ''} NULL`;
-    const rows = await this.tryQuery(
+    const rows = await tryQuery(
+      this.context.db,
       `SELECT rowid AS rowId, ${selectList(fieldsOf(kind.schema))}
-       FROM ${kind.table} NOT INDEXED WHERE rowid IN (${rowIds.join()}) ${filter}`,
+       FROM ${kind.table} NOT INDEXED
+       WHERE rowid IN (SELECT value FROM json_each(?)) ${filter}`,
+      [JSON.stringify(rowIds)],
     );
     return rows && new Map(rows.map(({rowId, ...row}) => [rowId, row]));
   }
 
-  /** What the indexes know of a lost row. It counts as listed, since that is safer. */
-  private async readRemains(
-    kind: RecordKind,
-    rowId: SqlValue,
-    parentId: SqlValue,
-    position: number,
-  ): Promise<SqlRow | undefined> {
+  /** The id for a lost row's stand-in. It counts as listed, not as deleted. */
+  private async findLostId(kind: RecordKind, rowId: SqlValue) {
     if (kind.isDeleted) {
       return undefined;
     }
-    this.losses.add(kind.noun);
-    const [found] =
-      (kind.standIn &&
-        (await this.tryQuery(
-          `SELECT id FROM ${kind.table} ${viaIds(kind.table)} AND +rowid = ?`,
-          [rowId],
-        ))) ??
-      [];
-    const known: SqlRow = {
-      ...found,
-      position,
-      [kind.parentField ?? '']: parentId,
-    };
-    return (
-      found &&
-      Object.fromEntries(
-        fieldsOf(kind.schema).map(field => [field, known[field] ?? null]),
-      )
+    const rows =
+      kind.standIn &&
+      (await tryQuery(
+        this.context.db,
+        `SELECT id FROM ${kind.table} ${viaIds(kind.table)} AND +rowid = ?`,
+        [rowId],
+      ));
+    if (!rows?.[0]) {
+      this.losses.add(kind.noun);
+    }
+    return rows?.[0]?.id;
+  }
+
+  private async findLostParents(kind: RecordKind) {
+    const ids = new Set(
+      Object.values(kind.children ?? {}).flatMap(({table}) => [
+        ...(this.rowIds.get(table)?.keys() ?? []),
+      ]),
     );
+    const readable = await tryQuery(
+      this.context.db,
+      `SELECT id FROM ${kind.table} NOT INDEXED WHERE rowid IN (${this.rowIds.get(kind.table)?.get(null) ?? ''})`,
+    );
+    readable?.forEach(({id}) => ids.delete(id));
+    this.lostParents.set(kind.table, [...ids]);
   }
 
   /**
@@ -212,7 +198,7 @@ export class RecordReader {
    * a wrong byte. To keep an export quick, the numerous kinds are taken on trust.
    */
   private mend(kind: RecordKind, record: Fields): Fields {
-    if (!kind.standIn || (isPage(kind) && record.title !== null)) {
+    if (!kind.standIn || isPage(kind)) {
       return record;
     }
     for (const {path} of kind.schema.safeParse(record).error?.issues ?? []) {

@@ -8,8 +8,7 @@ import {exportOf, exportWithGaps, importInto} from '../../../test/transfer';
 import {connectionOver} from '../../database/Connection';
 import {describeExport} from './describeTransfer';
 
-const BLOCK = 4096;
-const PAGE_COUNT = Number(process.env.DAMAGE_PAGES ?? 30);
+const PAGE_COUNT = 20;
 
 let folder, image, whole, blocks, healthy;
 
@@ -41,19 +40,23 @@ beforeAll(async () => {
   image = healthy.sqlite.serialize();
   // Without its schema, the database does not open at all.
   blocks = healthy.sqlite
-    .prepare("SELECT pageno, name FROM dbstat WHERE name <> 'sqlite_schema'")
+    .prepare(
+      'SELECT pageno, name, tbl_name AS owner, pagetype, ncell FROM dbstat JOIN sqlite_schema USING (name)',
+    )
     .all();
 });
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 afterAll(() => rmSync(folder, {recursive: true}));
 
-const withZeroed = async ({pageno}, task) => {
+const withZeroed = async (zeroed, task) => {
   const path = join(folder, 'damaged.sqlite');
-  writeFileSync(
-    path,
-    Buffer.from(image).fill(0, (pageno - 1) * BLOCK, pageno * BLOCK),
-  );
+  const size = healthy.sqlite.pragma('page_size', {simple: true});
+  const bytes = Buffer.from(image);
+  for (const {pageno} of [zeroed].flat()) {
+    bytes.fill(0, (pageno - 1) * size, pageno * size);
+  }
+  writeFileSync(path, bytes);
   const sqlite = new Sqlite(path);
   try {
     return await task({
@@ -95,10 +98,39 @@ test('whichever block is zeroed, the export ends, owns up to its gaps and import
   expect(lossy.filter(({name}) => /_by_|autoindex/.test(name))).toEqual([]);
 });
 
+test.each([
+  'notebooks',
+  'boards',
+  'board_columns',
+  'tags',
+  'card_tags',
+  'checklists',
+])(
+  'when %s and its indexes are lost together, the rest goes out and imports',
+  async table => {
+    const lost = blocks.filter(({owner}) => owner === table);
+    const {json, gaps} = await withZeroed(lost, exportWithGaps);
+    expect(gaps.kinds).toHaveLength(1);
+    const {added} = await importInto((await openTestDatabase()).context, json);
+    expect(added).toMatchObject({board: 2, page: PAGE_COUNT + 2, item: 2});
+  },
+);
+
+test('when one block of pages and their indexes are lost, the other pages go out', async () => {
+  const ofPages = blocks.filter(({owner}) => owner === 'pages');
+  const leaf = ofPages.find(
+    ({name, pagetype}) => name === 'pages' && pagetype === 'leaf',
+  );
+  const indexes = ofPages.filter(({name}) => name !== 'pages');
+  const {json, gaps} = await withZeroed([leaf, ...indexes], exportWithGaps);
+  expect(pagesIn(json)).toHaveLength(pagesIn(whole).length - leaf.ncell);
+  expect(gaps.kinds).toEqual(['page']);
+});
+
 const findBlockOfOnePage = async () => {
   for (const block of blocks) {
     const {gaps} = await withZeroed(block, exportWithGaps);
-    if (gaps.pages.length === 1) {
+    if (gaps.pages.length === 1 && block.name === 'page_pieces') {
       return {block, gaps};
     }
   }

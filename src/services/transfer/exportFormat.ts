@@ -49,8 +49,13 @@ export interface RecordKind {
 }
 
 const id = z.string().regex(/^[\w-]{1,64}$/);
-export const timeSchema = z.iso
-  .datetime({offset: true})
+/** Other programs put a space for the T, or no colon in the offset. The result is UTC. */
+export const timeSchema = z
+  .string()
+  .overwrite(text =>
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .check(z.iso.datetime({offset: true}))
   .overwrite(text => new Date(text).toJSON() ?? text);
 const position = z.int32();
 const color = z.enum(COLOR_NAMES);

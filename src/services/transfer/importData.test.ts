@@ -52,6 +52,10 @@ test.each([
     'with tabs, CRLF and a byte-order mark',
     `\uFEFF${JSON.stringify(JSON.parse(RELEASED), null, '\t').replace(/\n/g, '\r\n')}`,
   ],
+  [
+    'with its times spelled another way',
+    RELEASED.replace(/T([\d:.]+)Z/g, ' $1+0000'),
+  ],
   ['in UTF-16', Buffer.from(`\uFEFF${RELEASED}`, 'utf16le')],
 ])("the first release's export imports whole, %s", async (_, content) => {
   await importInto(context, content);

@@ -1,4 +1,10 @@
-import {bodyOf, bodyToHtml, previewsOf} from '../../database/pages/pageBody';
+import {MAX_PAGE_LENGTH} from '../../../common/pageLines';
+import {
+  bodyOf,
+  bodyToHtml,
+  isLongerThan,
+  previewsOf,
+} from '../../database/pages/pageBody';
 import type {PageBody} from '../../database/pages/pageBody';
 import type {Statement} from '../../database/transaction';
 import {reportError} from '../../utils/reportError';
@@ -24,11 +30,14 @@ interface PageText {
   body: PageBody;
 }
 
+/** Sanitises any HTML into the stored format, and keeps its text. */
 const bodyOfHtml = (html: string) => bodyOf(readLinesOf(html));
 
-/** Any HTML in the stored format, with its text kept. */
-export const sanitisePage = (html: string) =>
-  html && bodyToHtml(bodyOfHtml(html));
+/** Whether HTML is within a page's limit once it is in the stored format. */
+export const fitsInPage = (html: string) =>
+  // Sanitising never makes a text a hundred times longer, and it is slow.
+  html.length < MAX_PAGE_LENGTH / 100 ||
+  !isLongerThan(bodyOfHtml(html), MAX_PAGE_LENGTH);
 
 export const planImportedPage = (page: FilePage): Statement[] =>
   planNewPage({
@@ -78,10 +87,13 @@ export const mergePage = async (
   if (!own) {
     return 'damaged';
   }
-  if (own.title === title && own.html === (contentHtml || '<p></p>')) {
+  if (own.title === title && own.html === contentHtml) {
     return 'same';
   }
   const inFile = {title, body: bodyOfHtml(contentHtml), updatedAt};
+  if (own.title === title && own.html === bodyToHtml(inFile.body)) {
+    return 'same';
+  }
   const isFileLater = updatedAt > own.updatedAt;
   const [earlier, later] = isFileLater ? [own, inFile] : [inFile, own];
   const versions = (await isWorthKeeping(context, id, earlier, later))

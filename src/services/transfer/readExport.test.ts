@@ -108,6 +108,7 @@ test.each([
     0,
     'Focus session 2: “plannedMinutes” is missing or not valid.',
   ],
+  ['format', '1', 'The file: “format” is missing or not valid.'],
   ['sessions', undefined, 'The file: “sessions” is missing or not valid.'],
   [
     'settings.focusMin',

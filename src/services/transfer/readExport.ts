@@ -1,7 +1,7 @@
 /**
  * Reads a file and checks all of it, before anything is written. Whatever is wrong
  * becomes a Refusal that names the cause and the record. What comes back is within
- * every limit of the app, and its pages' HTML is in the stored format.
+ * every limit of the app. Its pages' HTML is sanitised later, as it is stored.
  */
 import type {z} from 'zod';
 import {MAX_PAGE_LENGTH} from '../../../common/pageLines';
@@ -27,7 +27,7 @@ import {
 } from './exportFormat';
 import type {FileRecord, RecordKind, Settings} from './exportFormat';
 import {JsonError, JsonInPieces} from './JsonInPieces';
-import {sanitisePage} from './mergePage';
+import {fitsInPage} from './mergePage';
 
 const NOT_OURS_MESSAGE = 'This file is not an export from Kanban Task Focus.';
 const CUT_OFF_MESSAGE =
@@ -76,14 +76,13 @@ const parseFile = async (file: PickedFile, pace: Pace) => {
     if (file.size === 0) {
       throw new Refusal('This file is empty. Copy or download it again.');
     }
-    if (!isOurs || error.fault === 'notAnObject') {
-      throw new Refusal(NOT_OURS_MESSAGE);
-    }
-    throw new Refusal(
-      error.fault === 'cutOff'
-        ? CUT_OFF_MESSAGE
-        : `This file is damaged: the record that starts on line ${error.line} is not valid JSON.`,
-    );
+    const messages = {
+      notAnObject:
+        'This file is not an export as it stands: other text surrounds its JSON.',
+      cutOff: CUT_OFF_MESSAGE,
+      broken: `This file is damaged: the record that starts on line ${error.line} is not valid JSON.`,
+    };
+    throw new Refusal(isOurs ? messages[error.fault] : NOT_OURS_MESSAGE);
   }
 };
 
@@ -140,9 +139,7 @@ const findFault = (
     if (typeof record.contentHtml !== 'string') {
       return invalid('contentHtml');
     }
-    const html = sanitisePage(record.contentHtml);
-    record.contentHtml = html;
-    return html.length <= MAX_PAGE_LENGTH
+    return fitsInPage(record.contentHtml)
       ? undefined
       : 'It is past the limit of 2,000,000 characters, formatting included.';
   }
@@ -236,11 +233,11 @@ export const readExport = async (
       `This file is of a newer format (${format}). Update the app to import it.`,
     );
   }
-  if (
-    format !== EXPORT_FORMAT ||
-    !Object.keys(FILE_LISTS).some(name => name in content)
-  ) {
+  if (!['exportedAt', 'notebooks'].some(name => name in content)) {
     throw new Refusal(NOT_OURS_MESSAGE);
+  }
+  if (format !== EXPORT_FORMAT) {
+    refuse('the file', invalid('format'));
   }
   return {
     exportedAt: timeSchema.safeParse(exportedAt).data,

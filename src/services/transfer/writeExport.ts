@@ -4,13 +4,14 @@
  * so the file is consistent, but opens no transaction, so it works while saving fails.
  */
 import {runsToHtml} from '../../../common/inlineHtml';
+import {bodyToHtml} from '../../database/pages/pageBody';
+import {readPiecesAtRow} from '../../database/pages/storedPieces';
 import type {WritePiece} from '../../types/files';
 import {pageTitleSchema} from '../../types/notebooks';
 import {localTime} from '../../utils/localDays';
 import type {Pace} from '../../utils/pace';
 import {reportError} from '../../utils/reportError';
 import type {DraftStore} from '../editor/DraftStore';
-import {readPageHtml} from '../PageContentService';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {
@@ -74,16 +75,25 @@ export const writeExport = (
     let done = 0;
 
     /** Null if its text can't be read. */
-    const withText = async (page: Fields) => {
+    const withText = async (page: Fields, rowId: number) => {
       const draft = unsaved.get(String(page.id));
       if (draft) {
         // Unsaved text is later than the stored time, and an import must see that.
-        return {...page, updatedAt: exportedAt, ...fieldsOfDraft(draft)};
+        return {
+          ...page,
+          title: page.title ?? '',
+          updatedAt: exportedAt,
+          ...fieldsOfDraft(draft),
+        };
       }
-      const contentHtml = await readPageHtml(context, String(page.id)).catch(
-        error => reportError('Reading a page for an export', error),
-      );
-      return typeof contentHtml === 'string' ? {...page, contentHtml} : null;
+      try {
+        // By its row, since the index of ids may be the part that is damaged.
+        const pieces = await readPiecesAtRow(context.db, rowId);
+        return {...page, contentHtml: bodyToHtml(pieces)};
+      } catch (error) {
+        reportError('Reading a page for an export', error);
+        return null;
+      }
     };
 
     const writeObject = async (
@@ -98,33 +108,37 @@ export const writeExport = (
         let seen = 0;
         let isEmpty = true;
         pending += `,\n${indent}  "${name}": [`;
-        await reader.forEach(kind, parent?.id ?? null, async record => {
-          const id = String(record.id);
-          const index = seen++;
-          const whole = isPage(kind)
-            ? await withText(record)
-            : kind === CARD
-              ? {...record, tagIds: reader.tagIdsOf(id)}
-              : record;
-          if (whole) {
-            pending += `${isEmpty ? '' : ','}\n${inner}`;
-            isEmpty = false;
-            await writeObject(
-              whole,
-              kind.children ?? {},
-              inner,
-              kind.children && {
-                id,
-                name: nameRecord(kind, record, index),
-              },
-            );
-          } else {
-            lostPages.push(
-              `${nameRecord(kind, record, index)} in ${parent?.name}`,
-            );
-          }
-          await pace((done += 1) / reader.total);
-        });
+        await reader.forEach(
+          kind,
+          parent?.id ?? null,
+          async (record, rowId) => {
+            const id = String(record.id);
+            const index = seen++;
+            const whole = isPage(kind)
+              ? await withText(record, rowId)
+              : kind === CARD
+                ? {...record, tagIds: reader.tagIdsOf(id)}
+                : record;
+            if (whole) {
+              pending += `${isEmpty ? '' : ','}\n${inner}`;
+              isEmpty = false;
+              await writeObject(
+                whole,
+                kind.children ?? {},
+                inner,
+                kind.children && {
+                  id,
+                  name: nameRecord(kind, record, index),
+                },
+              );
+            } else {
+              lostPages.push(
+                `${nameRecord(kind, record, index)} in ${parent?.name}`,
+              );
+            }
+            await pace((done += 1) / reader.total);
+          },
+        );
         pending += isEmpty ? ']' : `\n${indent}  ]`;
       }
       pending += `\n${indent}}`;
