@@ -147,6 +147,7 @@ export const randomRun = async (seed, tally) => {
       // Another page whose write failed earlier waits for its own retry.
       const isDue = text =>
         text.view === view &&
+        !view.goneAt &&
         (text.pageId === pageId || text.typedAt >= world.isSoundSince);
       await phone.leave();
       openedSinceClose.clear();

@@ -90,6 +90,10 @@ export const createSimulatedEditor = (post, observer = {}) => {
         sync.receive(message);
       }
     },
+    kill: () => {
+      composed = '';
+      close();
+    },
     type: text => run(insertText(text)),
     compose: text => run(() => (composed = text)),
     command: name => run(COMMANDS[name].run),

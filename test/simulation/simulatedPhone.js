@@ -92,7 +92,8 @@ export const startPhone = async (pageHtmls, observer = {}) => {
   };
 
   const unmountView = () => {
-    Object.assign(phone.view, {isMounted: false, goneAt: Date.now()});
+    phone.view.isMounted = false;
+    phone.view.goneAt ??= Date.now();
     phone.view.handle.detach();
   };
 
@@ -160,7 +161,14 @@ export const startPhone = async (pageHtmls, observer = {}) => {
     /** Changes a page behind its draft's back, as an import does. */
     overwrite: (pageId, html) => writeHtml(phone.context, pageId, html),
 
-    killView: () => phone.view.handle.died(),
+    /** A dead process is silent, even if the app leaves its web view mounted. */
+    killView: () => {
+      const {view} = phone;
+      view.isMounted = false;
+      view.goneAt ??= Date.now();
+      view.editor.kill();
+      view.handle.died();
+    },
 
     setExpired: isExpired => {
       const start = isExpired ? 0 : Date.now();
