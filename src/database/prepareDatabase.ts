@@ -15,8 +15,8 @@ const SETTINGS = [
   // Left alone, the log grows to 4 MB, or to the largest write, and stays so.
   'wal_autocheckpoint = 128',
   'journal_size_limit = 300000',
-  // 16 MB, so that searching as one types finds the text in memory.
-  'cache_size = -16000',
+  // 20 MB, so that searching as one types finds the text in memory.
+  'cache_size = -20000',
 ];
 
 /** Runs all of the migrations after `format`, or none. */
