@@ -5,6 +5,8 @@ export interface Connection {
   /** One statement outside a transaction: a read or a pragma. */
   query<Row = SqlRow>(sql: string, params?: SqlValue[]): Promise<Row[]>;
   transact(statements: readonly Statement[]): Promise<void>;
+  /** Several statements at once, inside `inLongTransaction`. It stops at a failure. */
+  run(statements: readonly Statement[]): Promise<void>;
 }
 
 /** A connection whose work is done before each call returns. */
@@ -12,12 +14,14 @@ export const connectionOver = (execute: Execute): Connection => ({
   query: async <Row>(sql: string, params?: SqlValue[]) =>
     execute(sql, params).rows as Row[],
   transact: async statements => runTransaction(execute, statements),
+  run: async statements =>
+    statements.forEach(({sql, params}) => execute(sql, params)),
 });
 
 /**
  * One transaction around work that reads and writes as it goes, for a change too
  * large to plan first. Nothing else may write until it ends. The work writes
- * with `runStatements`.
+ * with `run`.
  */
 export const inLongTransaction = async (
   db: Connection,
@@ -35,14 +39,10 @@ export const inLongTransaction = async (
 };
 
 /** For the work of `inLongTransaction`. It does not check `mustChange`. */
-export const runStatements = async (
+export const runStatements = (
   db: Connection,
   statements: readonly Statement[],
-) => {
-  for (const {sql, params} of statements) {
-    await db.query(sql, params);
-  }
-};
+) => db.run(statements);
 
 export const readPragma = async (db: Connection, name: string) =>
   (await db.query<Record<string, number>>(`PRAGMA ${name}`))[0][name];

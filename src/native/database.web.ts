@@ -55,5 +55,6 @@ export const openDatabase = async (): Promise<Connection> => {
   return {
     query: (sql, params) => ask({sql, params}),
     transact: statements => ask({statements}),
+    run: statements => ask({statements, isStep: true}),
   };
 };

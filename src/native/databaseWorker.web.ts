@@ -4,7 +4,8 @@ import type {Connection} from '../database/Connection';
 import type {SqlRow, Statement} from '../database/transaction';
 import {messageOf} from '../utils/messageOf';
 
-export type SqlRequest = Statement | {statements: readonly Statement[]};
+export type SqlRequest =
+  Statement | {statements: readonly Statement[]; isStep?: boolean};
 export type SqlReply = {result: unknown} | {error: string};
 
 const POOL = 'content';
@@ -68,7 +69,7 @@ onmessage = async ({data, ports: [port]}: MessageEvent<SqlRequest>) => {
     const connection = await connecting;
     reply({
       result: await ('statements' in data
-        ? connection.transact(data.statements)
+        ? connection[data.isStep ? 'run' : 'transact'](data.statements)
         : connection.query(data.sql, data.params)),
     });
   } catch (error) {

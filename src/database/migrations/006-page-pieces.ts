@@ -11,7 +11,6 @@ import {sharedEnds} from '../../../common/sharedEnds';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import {readLinesOf} from '../../services/readLinesOf';
 import {reportError} from '../../utils/reportError';
-import {runStatements} from '../Connection';
 import type {Connection} from '../Connection';
 import {bodyOf, spliceBody} from '../pages/pageBody';
 import type {PageBody} from '../pages/pageBody';
@@ -149,7 +148,7 @@ const movePage = async (
     : await db.query<{html: string}>(selectHtml('old_page_contents'), [id]);
   const body = text?.html ? readBody(text.html) : undefined;
   const {columns, statements} = await planText(db, id, body, versions);
-  await runStatements(db, [
+  await db.run([
     updatePageRow(id, {
       ...columns,
       ...(text ? {} : {pieces: UNREADABLE}),
@@ -162,10 +161,7 @@ const movePage = async (
 export const pagePieces = async (db: Connection) => {
   const damage = await findDamage(db);
   return async () => {
-    await runStatements(
-      db,
-      SCHEMA.map(sql => ({sql})),
-    );
+    await db.run(SCHEMA.map(sql => ({sql})));
     const pages = await db.query<{id: string; title: string}>(
       'SELECT id, title FROM pages ORDER BY rowid',
     );
