@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {isDamage} from '../database/pages/storedPieces';
 import {withPickedFiles} from '../native/pickFiles';
 import {
   changesAnything,
@@ -19,6 +20,8 @@ const UNREADABLE_MESSAGE =
   "The file couldn't be read. Save it on this device, check that there is free space, and try again.";
 const IMPORT_FAILED_MESSAGE =
   "It couldn't be saved. Free some space and try again.";
+const DAMAGED_MESSAGE =
+  'The data on this device is damaged. Export it, then reinstall the app and import both files.';
 
 export interface TransferNotice {
   title: string;
@@ -62,7 +65,11 @@ export const useTransfer = () => {
 
   const showFailure = (error: unknown, storageMessage: string) => {
     if (!(error instanceof Cancelled)) {
-      const cause = explainFailure('Importing', error, storageMessage);
+      const cause = explainFailure(
+        'Importing',
+        error,
+        isDamage(error) ? DAMAGED_MESSAGE : storageMessage,
+      );
       setNotice({
         title: "Couldn't import",
         paragraphs: [cause, 'Nothing was changed.'],

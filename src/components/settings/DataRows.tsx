@@ -31,7 +31,7 @@ const DataRows = () => {
         detail={
           isReadOnly
             ? 'Off in read-only mode'
-            : 'Adds what an export holds, and removes nothing'
+            : 'Adds what an export file holds'
         }
         onPress={isReadOnly ? undefined : startImport}
       />

@@ -26,6 +26,7 @@ import {
   isPage,
 } from './exportFormat';
 import type {FileRecord, RecordKind, Settings} from './exportFormat';
+import type {WriteStep} from './longWork';
 import {placeInOrder, placeItems} from './mergeOrder';
 import type {Placed} from './mergeOrder';
 import {mergePage, planImportedPage} from './mergePage';
@@ -49,9 +50,6 @@ export interface ImportSummary {
   /** Those that the import changes. */
   settings: Partial<Settings>;
 }
-
-/** Takes the next statements of the transaction. */
-export type WriteStep = (statements: Statement[]) => Promise<void>;
 
 interface Transaction {
   write: WriteStep;

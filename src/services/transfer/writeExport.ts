@@ -22,6 +22,7 @@ import {
   nameRecord,
 } from './exportFormat';
 import type {Fields, RecordKind} from './exportFormat';
+import {withSmallCache} from './longWork';
 import {RecordReader} from './RecordReader';
 
 /** How many characters gather before they are written. */
@@ -150,10 +151,12 @@ export const writeExport = (
 
     await reader.listAll(pace);
     const settings = await reader.readSettings();
-    await writeObject(
-      {format: EXPORT_FORMAT, exportedAt, settings},
-      FILE_LISTS,
-      '',
+    await withSmallCache(context.db, () =>
+      writeObject(
+        {format: EXPORT_FORMAT, exportedAt, settings},
+        FILE_LISTS,
+        '',
+      ),
     );
     await write(`${pending}\n`);
     return {pages: lostPages, kinds: [...reader.losses]};
