@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {normaliseLines} from '../../../common/pageLines';
 import {linesToText} from '../../../common/pageText';
 import {
@@ -39,7 +39,7 @@ const EditorMenu = ({pageId, onFind, onOpenNew}: EditorMenuProps) => {
   const [wordCount, setWordCount] = useState<number>();
   const pageActions = usePageActions({
     // Its reads wait, so that the page's text comes first.
-    pageId: isReady ? pageId : null,
+    pageId: useDeferredValue(isReady) ? pageId : null,
     onOpenNew,
     onDeleted: navigation.goBack,
   });

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {TextInput} from 'react-native';
 import {useEditor, useEditorState} from '../../hooks/editor/useEditor';
@@ -25,8 +25,9 @@ const FindBar = ({request, onClose}: FindBarProps) => {
   const isReadOnly = useIsReadOnly();
   const [query, setQuery] = useState(request.query ?? editor.lastQuery);
   const [isReplacing, setIsReplacing] = useState(false);
-  const isReady = useEditorState(({phase}) => phase === 'ready');
-  const shownPageId = useEditorState(({pageId}) => pageId);
+  const hasNoFind = useEditorState(
+    state => state.phase === 'ready' && !state.found?.query,
+  );
   const report = useEditorState(state => state.found);
   const field = useRef<TextInput>(null);
   // A report with no query is from before the editor was asked.
@@ -41,11 +42,20 @@ const FindBar = ({request, onClose}: FindBarProps) => {
   }, [request]);
 
   // A find that is sent ahead of the first page is marked with its first paint.
-  // Later loads start with none, so another page or a new view is asked again.
+  const sendFind = useEffectEvent(() =>
+    editor.send({type: 'find', query, orWords}),
+  );
   useEffect(() => {
     editor.lastQuery = query;
-    editor.send({type: 'find', query, orWords});
-  }, [editor, isReady, orWords, query, shownPageId]);
+    sendFind();
+  }, [editor, orWords, query]);
+
+  // Another page, or a new web view, starts with no find and is asked again.
+  useEffect(() => {
+    if (hasNoFind) {
+      sendFind();
+    }
+  }, [hasNoFind]);
 
   const step = (direction: 1 | -1) =>
     editor.send({type: 'findStep', step: direction});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 import {useEditorState} from '../../hooks/editor/useEditor';
 import {useNeighboursQuery} from '../../store/pagesApi';
@@ -12,8 +12,8 @@ interface PageStepperProps {
 
 const PageStepper = ({pageId, onStep}: PageStepperProps) => {
   // The first read waits, so that the page's text comes first.
-  const isLoading = useEditorState(
-    ({phase}) => phase === 'idle' || phase === 'loading',
+  const isLoading = useDeferredValue(
+    useEditorState(({phase}) => phase === 'idle' || phase === 'loading'),
   );
   const [hasLoaded, setHasLoaded] = useState(false);
   if (!isLoading && !hasLoaded) {
