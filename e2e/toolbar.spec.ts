@@ -169,7 +169,10 @@ test('find steps through matches, replaces them, and remembers its query', async
   page,
 }) => {
   const editor = new Editor(app);
-  await editor.start('<p>Résumé</p><p>resume, RESUME</p>');
+  await editor.startWith([
+    {title: 'Page', html: '<p>Résumé</p><p>resume, RESUME</p>'},
+    {title: 'My resume'},
+  ]);
   await editor.chooseFromMenu('Find in page');
   await expect(page.getByRole('textbox', {name: 'Find in page'})).toBeFocused();
   await page.keyboard.type('resume');
@@ -190,6 +193,10 @@ test('find steps through matches, replaces them, and remembers its query', async
   expect(await selectedText(editor)).toBe('resume');
 
   await editor.chooseFromMenu('Find in page');
+  await expect(editor.text.locator('.match')).toHaveCount(3);
+  await app.button('Next page').tap();
+  await expect(page.getByText('1/1')).toBeVisible();
+  await app.button('Previous page').tap();
   await expect(editor.text.locator('.match')).toHaveCount(3);
   await app.button('Replace').tap();
   await page.getByRole('textbox', {name: 'Replace with'}).fill('<b>');
