@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {dismissKeyboard} from '../native/keyboard';
-import {hasFailed} from '../utils/hasFailed';
+import type {Outcome} from '../store/api';
 import DialogFrame from './DialogFrame';
 import Overlay from './Overlay';
 import Typography from './Typography';
@@ -10,7 +10,7 @@ interface ConfirmModalProps {
   message: string;
   actionLabel: string;
   /** Return the mutation's promise: the dialog stays if it fails. */
-  onConfirm(): unknown;
+  onConfirm(): Promise<Outcome> | void;
   onClose(): void;
 }
 
@@ -18,7 +18,7 @@ const ConfirmModal = ({message, onConfirm, ...frame}: ConfirmModalProps) => {
   useEffect(dismissKeyboard, []);
 
   const handleAction = async () => {
-    if (!hasFailed(await onConfirm())) {
+    if (!(await onConfirm())?.error) {
       frame.onClose();
     }
   };

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import type {ZodType} from 'zod';
 import {useSingleFlight} from '../hooks/useSingleFlight';
 import {announce} from '../native/announce';
+import type {Outcome} from '../store/api';
 import {COLOR_NAMES} from '../types/colors';
 import type {ColorName} from '../types/colors';
-import {hasFailed} from '../utils/hasFailed';
 import ColorPicker from './ColorPicker';
 import DialogFrame from './DialogFrame';
 import Overlay from './Overlay';
@@ -22,7 +22,7 @@ interface NameModalProps {
   /** Shows the colour picker. */
   initialColor?: ColorName;
   /** Return the mutation's promise: the dialog and its text stay if it fails. */
-  onSubmit(name: string, color: ColorName): unknown;
+  onSubmit(name: string, color: ColorName): Promise<Outcome>;
   onClose(): void;
 }
 
@@ -44,7 +44,7 @@ const NameForm = ({
     if (!checked.success) {
       setIsTried(true);
       announce(problem ?? '');
-    } else if (!hasFailed(await onSubmit(checked.data, color))) {
+    } else if (!(await onSubmit(checked.data, color)).error) {
       frame.onClose();
     }
   });

@@ -1,6 +1,6 @@
 import type {ZodType} from 'zod';
 import {useIsReadOnly} from '../hooks/useIsReadOnly';
-import {hasFailed} from '../utils/hasFailed';
+import type {Outcome} from '../store/api';
 import ConfirmModal from './ConfirmModal';
 import MenuModal from './MenuModal';
 import type {MenuAction} from './MenuModal';
@@ -24,8 +24,8 @@ interface RecordMenuProps extends MenuSteps {
   actions?: readonly (MenuAction | false)[];
   /** What deleting will do. Without it, Delete asks nothing. */
   warning?: string;
-  onRename(name: string): unknown;
-  onDelete(): unknown;
+  onRename(name: string): Promise<Outcome>;
+  onDelete(): Promise<Outcome>;
   onDeleted?(): void;
 }
 
@@ -46,7 +46,7 @@ const RecordMenu = ({
   const handleClose = () => onStep(undefined);
   const handleDelete = async () => {
     const outcome = await onDelete();
-    if (!hasFailed(outcome)) {
+    if (!outcome.error) {
       onDeleted?.();
     }
     return outcome;

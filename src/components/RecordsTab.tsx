@@ -8,6 +8,7 @@ import type {
 import {FlatList, View} from 'react-native';
 import type {ZodType} from 'zod';
 import {useIsReadOnly} from '../hooks/useIsReadOnly';
+import type {Outcome} from '../store/api';
 import type {ColorName} from '../types/colors';
 import EmptyState from './EmptyState';
 import type {IconName} from './Icon';
@@ -38,7 +39,7 @@ interface RecordsTabProps<Item extends NamedRecord> {
   Row: ComponentType<RowProps<Item>>;
   renderMenu(item: Item, steps: MenuSteps): ReactNode;
   /** Resolves with the new record's id, unless it fails. */
-  onCreate(name: string, color: ColorName): Promise<{data?: string}>;
+  onCreate(name: string, color: ColorName): Promise<Outcome<string>>;
   /** Keep it stable, or each change draws every row again. */
   onOpen(id: string): void;
 }

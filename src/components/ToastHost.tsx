@@ -10,7 +10,6 @@ import {KeyboardAvoidingView} from '../native/keyboard';
 import {dismissToast, showToast} from '../store/toastsSlice';
 import type {Toast} from '../store/toastsSlice';
 import {SHADOWS} from '../theme/shadows';
-import {hasFailed} from '../utils/hasFailed';
 import IconButton from './IconButton';
 import Tappable from './Tappable';
 import Typography from './Typography';
@@ -28,7 +27,7 @@ const ToastBar = ({toast: {id, message, action, isKept}}: ToastProps) => {
 
   const handleAction = async () => {
     dispatch(dismissToast(id));
-    if (hasFailed(await action?.onPress())) {
+    if ((await action?.onPress())?.error) {
       dispatch(showToast({message, action, isKept: true}));
     }
   };

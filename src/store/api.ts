@@ -5,6 +5,12 @@ export interface Failure {
   message: string;
 }
 
+/** How a change ended. If it failed, a toast has already said why. */
+export interface Outcome<Result = unknown> {
+  data?: Result;
+  error?: Partial<Failure>;
+}
+
 /** Each area adds its tags and endpoints in a file of its own. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),

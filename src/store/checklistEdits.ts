@@ -1,4 +1,5 @@
 import {original} from '@reduxjs/toolkit';
+import type {Outcome} from './api';
 import type {ChecklistItem} from '../types/checklists';
 import {countOf} from '../utils/countOf';
 import {checklistsApi} from './checklistsApi';
@@ -13,7 +14,7 @@ const {endpoints, util} = checklistsApi;
 const UNTRACKED = {track: false};
 
 /** Resolves with the items that it changed, or with an error. */
-type Edit = Thunk<Promise<{data?: ChecklistItem[]; error?: unknown}>>;
+type Edit = Thunk<Promise<Outcome<ChecklistItem[]>>>;
 
 /** Swaps items in the cached list. The rest keep their identity, and so their rows. */
 const swap =

@@ -1,4 +1,5 @@
 import {dropPageIfBlank as dropQuickPage} from '../services/notebooks/QuickPageService';
+import type {Outcome} from './api';
 import type {Notebook} from '../types/notebooks';
 import {reportError} from '../utils/reportError';
 import type {Thunk} from './createStore';
@@ -9,23 +10,21 @@ import {showToast} from './toastsSlice';
 // thunks rather than hooks, as a toast's Undo outlives the screen that made it.
 const {endpoints} = pagesApi;
 
-type Change<Result> = Thunk<PromiseLike<{data: Result} | {error: unknown}>>;
+type Change<Result = unknown> = Thunk<Promise<Outcome<Result>>>;
 
-/** Resolves to whether the change was made. A failure has its own toast. */
 const announced =
   <Result>(
     change: Change<Result>,
     describe: (result: Result) => string,
-    undo?: Change<unknown>,
-  ): Thunk<Promise<boolean>> =>
+    undo?: Change,
+  ): Change<Result> =>
   async dispatch => {
     const outcome = await dispatch(change);
-    if ('error' in outcome) {
-      return false;
+    if (outcome.data !== undefined) {
+      const action = undo && {label: 'Undo', onPress: () => dispatch(undo)};
+      dispatch(showToast({message: describe(outcome.data), action}));
     }
-    const action = undo && {label: 'Undo', onPress: () => dispatch(undo)};
-    dispatch(showToast({message: describe(outcome.data), action}));
-    return true;
+    return outcome;
   };
 
 export const deletePageWithUndo = (pageId: string) =>

@@ -1,11 +1,12 @@
 import {createSlice, nanoid} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
+import type {Outcome} from './api';
 
 export interface Toast {
   id: string;
   message: string;
   /** Return the mutation's outcome from `onPress`: the toast stays if it failed. */
-  action?: {label: string; onPress(): unknown};
+  action?: {label: string; onPress(): Promise<Outcome> | void};
   /** Its action has failed, so it waits for another try or to be closed. */
   isKept?: boolean;
 }

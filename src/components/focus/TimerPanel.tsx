@@ -6,7 +6,6 @@ import {useCommandTimerMutation} from '../../store/focusApi';
 import {SHADOWS} from '../../theme/shadows';
 import {PHASE_LABELS} from '../../types/focus';
 import type {Timer, TimerSettings} from '../../types/focus';
-import {hasFailed} from '../../utils/hasFailed';
 import Button from '../Button';
 import Typography from '../Typography';
 import Countdown from './Countdown';
@@ -32,7 +31,7 @@ const TimerPanel = ({timer, settings, onStarted}: TimerPanelProps) => {
   const handleToggle = useSingleFlight(async () => {
     if (isRunning) {
       await command('pause');
-    } else if (!hasFailed(await command('start'))) {
+    } else if (!(await command('start')).error) {
       onStarted();
     }
   });

@@ -9,7 +9,6 @@ import {
 } from '../../store/focusApi';
 import {timerSettingsSchema} from '../../types/focus';
 import type {TimerSettings} from '../../types/focus';
-import {hasFailed} from '../../utils/hasFailed';
 import Button from '../Button';
 import {DiscardModal} from '../LeaveGuard';
 import Overlay from '../Overlay';
@@ -54,7 +53,7 @@ const TimerSettingsForm = ({settings, onClose}: TimerSettingsFormProps) => {
     if (!checked.success) {
       setIsTried(true);
       announce(checked.error.issues[0].message);
-    } else if (!hasFailed(await save(checked.data))) {
+    } else if (!(await save(checked.data)).error) {
       onClose();
     }
   });

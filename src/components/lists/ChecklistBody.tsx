@@ -9,7 +9,6 @@ import {dismissKeyboard} from '../../native/keyboard';
 import {addChecklistItems, editItem} from '../../store/checklistEdits';
 import {itemTextSchema} from '../../types/checklists';
 import type {ChecklistItem} from '../../types/checklists';
-import {hasFailed} from '../../utils/hasFailed';
 import {percentOf, progressOf} from '../../utils/progress';
 import EmptyState from '../EmptyState';
 import {LIST_WINDOW} from '../listWindow';
@@ -38,7 +37,7 @@ const ChecklistBody = ({checklistId, items}: ChecklistBodyProps) => {
 
   const handleAdd = async (texts: string[]) => {
     list.current?.scrollToOffset({offset: 0, animated: false});
-    return !hasFailed(await dispatch(addChecklistItems(checklistId, texts)));
+    return !(await dispatch(addChecklistItems(checklistId, texts))).error;
   };
 
   const renderRow = useCallback(

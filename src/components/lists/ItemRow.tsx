@@ -6,7 +6,6 @@ import {tapLightly} from '../../native/haptics';
 import {rowActions} from '../../native/rowActions';
 import {deleteItemWithUndo, toggleItem} from '../../store/checklistEdits';
 import type {ChecklistItem} from '../../types/checklists';
-import {hasFailed} from '../../utils/hasFailed';
 import Icon from '../Icon';
 import {useAdmitTap} from '../TapShield';
 import Typography from '../Typography';
@@ -28,7 +27,7 @@ const ItemRow = ({item, isReadOnly, onToggle, onEdit}: ItemRowProps) => {
   const isSwiped = useRef(false);
 
   const handleDelete = async () =>
-    !hasFailed(await dispatch(deleteItemWithUndo(item)));
+    !(await dispatch(deleteItemWithUndo(item))).error;
   const handleEdit = () => onEdit(item);
   const handlePress = (event: GestureResponderEvent) => {
     if (!isSwiped.current && admitTap(event)) {

@@ -80,9 +80,7 @@ const NotebookMenu = ({
       step={step}
       onStep={onStep}
       onRename={name => rename({id, name})}
-      onDelete={async () => ({
-        error: !(await dispatch(deleteNotebookWithUndo(notebook))),
-      })}
+      onDelete={() => dispatch(deleteNotebookWithUndo(notebook))}
       onDeleted={onDeleted}
     />
   );

@@ -56,7 +56,7 @@ export const useMoveAndDelete = (
       icon: 'trash-can-outline',
       isDestructive: true,
       onPress: async () => {
-        if (page && (await dispatch(deletePageWithUndo(page.id)))) {
+        if (page && !(await dispatch(deletePageWithUndo(page.id))).error) {
           onDeleted?.();
         }
       },

@@ -1,14 +1,14 @@
 import {useCallback, useEffect, useRef} from 'react';
 import {announce} from '../../native/announce';
+import type {Outcome} from '../../store/api';
 import type {CardPlace, Column} from '../../types/boards';
 import {stepCard} from '../../utils/cardSteps';
 import type {CardStep} from '../../utils/cardSteps';
-import {hasFailed} from '../../utils/hasFailed';
 
 /** Moves a card by one step for a screen reader, and says where it went. */
 export const useCardSteps = (
   columns: Column[],
-  onMove: (cardId: string, place: CardPlace) => Promise<unknown>,
+  onMove: (cardId: string, place: CardPlace) => Promise<Outcome>,
 ) => {
   // Read through a ref, so that a move gives no tile a new handler.
   const latest = useRef(columns);
@@ -24,7 +24,7 @@ export const useCardSteps = (
         return;
       }
       const {column, index} = to;
-      if (!hasFailed(await onMove(cardId, {columnId: column.id, index}))) {
+      if (!(await onMove(cardId, {columnId: column.id, index})).error) {
         announce(`Moved to ${column.name}, position ${index + 1}`);
       }
     },

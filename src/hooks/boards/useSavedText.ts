@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import type {ZodType} from 'zod';
 import {watchAppActivity} from '../../native/appActivity';
 import {createSaveTimer} from '../../services/editor/saveTimer';
-import {hasFailed} from '../../utils/hasFailed';
+import type {Outcome} from '../../store/api';
 
 /**
  * A field that saves as often as a page does, on going to the background and on
@@ -11,7 +11,7 @@ import {hasFailed} from '../../utils/hasFailed';
 export const useSavedText = (
   initial: string,
   schema: ZodType<string>,
-  save: (text: string) => Promise<unknown>,
+  save: (text: string) => Promise<Outcome>,
 ) => {
   const [text, setText] = useState(initial);
   const [savedText, setSavedText] = useState(initial);
@@ -35,7 +35,7 @@ export const useSavedText = (
       if (
         sent !== saved &&
         isValid(sent) &&
-        !hasFailed(await latestSave.current(sent))
+        !(await latestSave.current(sent)).error
       ) {
         saved = sent;
         setSavedText(sent);
