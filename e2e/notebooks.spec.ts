@@ -46,7 +46,10 @@ test('2,000 words in all eleven formats reopen identically', async ({
   // The editor draws a page in sections, which are no part of it.
   const shownHtml = () =>
     editor.text.evaluate(text =>
-      Array.from(text.children, section => section.innerHTML).join(''),
+      Array.from(
+        text.querySelectorAll('.section > div'),
+        part => part.innerHTML,
+      ).join(''),
     );
   await editor.start();
   await editor.focusEnd();

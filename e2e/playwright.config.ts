@@ -11,11 +11,15 @@ const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
   testDir: '.',
-  testIgnore: 'webkit/**',
   outputDir: `${folder}/results`,
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: 4,
+  projects: [
+    // Gestures need steady frames, so few of the app's tests run at once.
+    {name: 'app', testIgnore: ['webkit/**', 'editorPage/**'], workers: 2},
+    {name: 'editor', testMatch: 'editorPage/*.spec.ts'},
+  ],
   timeout: 60_000,
   expect: {timeout: 10_000},
   reporter: 'list',

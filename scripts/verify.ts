@@ -1,5 +1,6 @@
 import {spawn} from 'node:child_process';
 import {availableParallelism} from 'node:os';
+import {resolve} from 'node:path';
 import {findOrInstallChromium} from './chromium';
 import {aptInstall, findOnPath} from './programs';
 
@@ -7,6 +8,10 @@ interface Step {
   name: string;
   command: string;
 }
+
+const WEB_BUILD = `npx vite build --config web/vite.config.mts --outDir "${resolve(process.env.E2E_DIR ?? 'dist/e2e', 'web')}" --logLevel error`;
+const WEBKIT_TESTS =
+  'xvfb-run -a npx playwright test --config e2e/webkit/playwright.config.ts';
 
 const outcomes: boolean[] = [];
 
@@ -25,7 +30,7 @@ const run = async ({name, command}: Step) => {
   });
   child.stdout.on('data', chunk => output.push(chunk));
   child.stderr.on('data', chunk => output.push(chunk));
-  const status = await new Promise(resolve => child.on('close', resolve));
+  const status = await new Promise(done => child.on('close', done));
   console.log(`\n== ${name}: ${command}\n${Buffer.concat(output)}`.trimEnd());
   report(name, status === 0, `${Math.round((Date.now() - started) / 1000)} s`);
 };
@@ -47,28 +52,33 @@ const hasWebKit = () =>
 
 const verify = async () => {
   await run({name: 'Editor page', command: 'npm run -s build:editor'});
-  console.log('\nRunning the bundles, Jest, tsc, ESLint and Prettier…');
+  const chromium = findOrInstallChromium();
+  const isWebKitRun = hasWebKit() || !!process.env.CI;
+  if (!isWebKitRun) {
+    console.log('\nWebKit tests not run: they need WebKitGTK, on Linux.');
+  }
+
+  // The longest steps come first, so that the lanes end together. None of them
+  // builds the editor page again, as the others are reading it.
+  console.log('\nRunning the bundles, Jest, WebKit, tsc, ESLint and Prettier…');
   await runTogether([
     {name: 'Phone bundles', command: 'npx tsx scripts/bundlePhones.ts'},
     {name: 'Jest', command: 'npx jest --maxWorkers 2'},
+    {name: 'Web build', command: WEB_BUILD},
+    ...(isWebKitRun ? [{name: 'WebKit', command: WEBKIT_TESTS}] : []),
     {name: 'Phone projects', command: 'npx tsx scripts/checkPhoneProjects.ts'},
     {name: 'Types', command: 'npm run -s typecheck'},
     {name: 'ESLint', command: 'npm run -s lint'},
     {name: 'Prettier', command: 'npx prettier --check .'},
   ]);
 
-  // The browsers get the machine to themselves: gestures need steady frames.
-  const chromium = findOrInstallChromium();
+  // Chromium gets the machine to itself: gestures need steady frames.
   if (chromium) {
     console.log(`\nRunning the browser tests in ${chromium}…`);
+    process.env.E2E_NO_BUILD = '1';
     await run({name: 'Chromium', command: 'npm run -s test:e2e'});
   } else {
     report('Chromium', false, 'not found; install it or set CHROMIUM_PATH');
-  }
-  if (hasWebKit() || process.env.CI) {
-    await run({name: 'WebKit', command: 'npm run -s test:webkit'});
-  } else {
-    console.log('\nWebKit tests not run: they need WebKitGTK, on Linux.');
   }
 
   const failed = outcomes.filter(isPassed => !isPassed).length;
