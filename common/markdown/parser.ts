@@ -94,6 +94,11 @@ const keepExtraCells = ({tokens, src}: StateCore) => {
   });
 };
 
+const endTagsIn = (html: string) =>
+  (html.toLowerCase().match(/<\/[\w-]+/g) ?? []).map(end =>
+    end.slice('</'.length),
+  );
+
 /** In "List<String>" or "the <title> tag", a tag that never ends is a word. */
 const keepLoneTags = (tokens: Token[]) => {
   let ended: Set<string> | undefined;
@@ -102,8 +107,7 @@ const keepLoneTags = (tokens: Token[]) => {
       tokens
         .flatMap(token => token.children ?? token)
         .filter(({type}) => type.startsWith('html_'))
-        .flatMap(({content}) => content.toLowerCase().match(/<\/[\w-]+/g) ?? [])
-        .map(end => end.slice('</'.length)),
+        .flatMap(({content}) => endTagsIn(content)),
     );
   for (const {children} of tokens) {
     const isAmongText = children?.some(({type}) => type === 'text');
@@ -115,13 +119,60 @@ const keepLoneTags = (tokens: Token[]) => {
       if (
         tag &&
         (SWALLOWS_TEXT.has(name) || !/[=/\n]/.test(tag[2])) &&
-        !NEEDS_NO_END.has(name) &&
+        (!NEEDS_NO_END.has(name) || /\w/.test(tag[2])) &&
         !(ended ??= findEnded()).has(name)
       ) {
         token.type = 'text';
       }
     }
   }
+};
+
+// Each starts with the character before the signs.
+const LITERAL_SIGNS = new RegExp(
+  [
+    // Stars that multiply.
+    /[\da-z)]\*\*?(?=\d)|[\d)]\*\*?(?=[a-z(])|[a-z]\*(?=[a-z])/,
+    // Names such as __init__.py.
+    /[^]__\w+__(?=\.\w|\()/,
+    // TeX's brackets, and the backslashes of a Windows path.
+    /[^]\\[()]|[\w:]\\(?=\*\.|\.[a-z])/,
+  ]
+    .map(({source}) => source)
+    .join('|'),
+  'iy',
+);
+const LONGEST_LITERAL = 80;
+
+/** In pasted text, signs that are part of what it says are not read as Markdown. */
+const keepLiteralSigns = (state: StateInline, isSkipping: boolean) => {
+  LITERAL_SIGNS.lastIndex = 0;
+  const around =
+    (state.src[state.pos - 1] ?? ' ') +
+    state.src.slice(state.pos, state.pos + LONGEST_LITERAL);
+  const signs =
+    state.env.isPasted === true && LITERAL_SIGNS.exec(around)?.[0].slice(1);
+  if (signs) {
+    state.pending += isSkipping ? '' : signs;
+    state.pos += signs.length;
+  }
+  return !!signs;
+};
+
+const endTagsOf = new WeakMap<StateBlock, Set<string>>();
+
+/** CommonMark takes "<script> tags are risky" for HTML, and all that follows it too. */
+const opensWithLoneTag = (state: StateBlock, row: number) => {
+  const isTag = state.src[state.bMarks[row] + state.tShift[row]] === '<';
+  const name =
+    isTag &&
+    /^<([\w-]+)>[ ,.:]+\p{L}/u.exec(rowAt(state, row))?.[1].toLowerCase();
+  if (!name || NEEDS_NO_END.has(name)) {
+    return false;
+  }
+  const ended = endTagsOf.get(state) ?? new Set(endTagsIn(state.src));
+  endTagsOf.set(state, ended);
+  return !ended.has(name);
 };
 
 const isPicture = ({type, content}: Token) =>
@@ -183,12 +234,13 @@ const createParser = () => {
 
   const {block, inline, core, renderer} = made;
   const [paragraph] = block.ruler.getRules('').slice(-1);
-  // markdown-it drops what nests too deep, and a one-word footnote.
+  // markdown-it drops what nests too deep, a lone tag and a one-word footnote.
   block.ruler.before(
     'table',
     'keep_as_text',
     (state, row, end) =>
       (state.level >= MAX_NESTING - 2 ||
+        opensWithLoneTag(state, row) ||
         state.src.startsWith('[^', state.bMarks[row] + state.tShift[row])) &&
       paragraph(state, row, end, false),
   );
@@ -196,6 +248,7 @@ const createParser = () => {
     alt: ['paragraph', 'blockquote'],
   });
   inline.ruler.at('text', readPlainText);
+  inline.ruler.before('escape', 'literal_signs', keepLiteralSigns);
   core.ruler.after('block', 'task_boxes', readTaskBoxes);
   core.ruler.after('block', 'extra_cells', keepExtraCells);
   core.ruler.push('tidy_inlines', tidyInlines);

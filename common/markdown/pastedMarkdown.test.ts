@@ -36,6 +36,8 @@ test.each([
 test.each([
   'Dear Sam,\n\nSee you at 5 - or 6.\n\n- Alex',
   '1986. A year to remember.',
+  'Dates:\n24. December dinner\n31. December party\n1. January rest',
+  'Results\n3. Anna\n7. Bob\n12. Carl',
   '# of guests: 12',
   '#1 fan\n#blessed',
   'I *really* mean it.',
@@ -84,4 +86,17 @@ test('an item that its writer wrapped stays one item', () => {
   expect(convert(`- a\n- ${start}\nend`)).toBe(
     `<ul><li><p>a</p></li><li><p>${start}<br />end</p></li></ul>`,
   );
+});
+
+test.each([
+  'Cost is $5*3 = 15 and 2*3*4',
+  'So x**2 + y**2 is it',
+  'Open __init__.py first',
+  'Look in C:\\Users\\me\\*.txt',
+  'If a<b and c>d',
+])('%j is kept as typed in a text that converts', row => {
+  const html = convert(
+    `# Plan\n\nHere it is.\n\n- [ ] one\n- [ ] two\n\n${row}`,
+  );
+  expect(linesToText(htmlToLines(html).slice(-1))).toBe(row);
 });

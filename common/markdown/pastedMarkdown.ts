@@ -125,6 +125,20 @@ const score = (tokens: Token[], rows: string[]) => {
   return total + SIGN * (headingSigns + Number(hints.size > 1));
 };
 
+/** Dates, places and scores open rows too, and a list would give them other numbers. */
+const skipsNumbers = (tokens: Token[]) => {
+  const last: number[] = [];
+  return tokens.some(({type, info, level}, at) => {
+    if (type !== 'list_item_open' || !info) {
+      return false;
+    }
+    const [before, number] = [last[level], Number(info)];
+    last[level] = number;
+    const isFirst = tokens[at - 1].type !== 'list_item_close';
+    return !isFirst && number !== before + 1 && !(number === 1 && before === 1);
+  });
+};
+
 /** The HTML of a pasted text, if it is clearly Markdown. */
 export const htmlOfPastedMarkdown = (text: string): string | undefined => {
   if (!ANY_SIGN.test(text) || OPENS_A_PROGRAM.test(text)) {
@@ -137,7 +151,11 @@ export const htmlOfPastedMarkdown = (text: string): string | undefined => {
   const opensWithCode =
     tokens[0]?.type === 'paragraph_open' &&
     isCodeRow(tokens[1].content.split('\n', 1)[0]);
-  if (opensWithCode || score(tokens, body.split('\n')) <= 0) {
+  if (
+    opensWithCode ||
+    skipsNumbers(tokens) ||
+    score(tokens, body.split('\n')) <= 0
+  ) {
     return undefined;
   }
   const front =

@@ -28,6 +28,11 @@ const read = (text, path = 'Name.md') => {
 
 describe('Markdown in', () => {
   test.each([
+    [
+      'a tag that opens a row and never ends',
+      '<script> tags are risky\n\n**Really**',
+      p('&lt;script&gt; tags are risky') + p('<strong>Really</strong>'),
+    ],
     ['a line end', 'a\nb<br>\nc', p('a<br />b<br />c')],
     [
       'marks',
