@@ -41,3 +41,17 @@ test('a screen that fails says so, and unsaved text is exported and saved', asyn
   await app.button('Try again').tap();
   await expect(editor.row('Notes')).toBeVisible();
 });
+
+test('a page whose end was zeroed on disk is not shown as if it were whole', async ({
+  app,
+  page,
+}) => {
+  const editor = new Editor(app);
+  await editor.seed([{title: 'Page', html: '<p>One</p><p>Two</p>'}]);
+  await app.sql(
+    "UPDATE page_pieces SET html = CAST(substr(html, 1, 10) || x'0000' AS TEXT)",
+  );
+  await editor.openNotebook();
+  await editor.row('Page').tap();
+  await expect(page.getByText("Couldn't open this page")).toBeVisible();
+});

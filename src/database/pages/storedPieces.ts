@@ -39,16 +39,18 @@ export const selectPieces = async (
   source: string,
   params: SqlValue[],
 ): Promise<Piece[]> => {
+  // SQLite does not notice a block of zeros at the end of a long value. They are
+  // looked for in SQL, as the browser's engine ends a string at the first of them.
   const rows = await db.query<PieceRow | {html: null}>(
-    `SELECT piece.id, line_count AS lineCount, words, characters, html
+    `SELECT piece.id, line_count AS lineCount, words, characters,
+       iif(instr(CAST(html AS BLOB), x'00'), NULL, html) AS html
      FROM (${source}) CROSS JOIN json_each(pieces) AS number
        LEFT JOIN page_pieces AS piece ON piece.id = first_id + number.value
      ORDER BY number.key`,
     params,
   );
   return rows.map(row => {
-    // SQLite does not notice a block of zeros at the end of a long value.
-    if (row.html === null || row.html.includes('\0')) {
+    if (row.html === null) {
       throw new Error(PAGE_DAMAGED_MESSAGE);
     }
     return new Piece(row);
