@@ -33,7 +33,8 @@ const formatterFor = (timeZone?: string): Intl.DateTimeFormat => {
 };
 
 let clock: LocalClock = {is24Hour: false};
-let formatter = formatterFor();
+// Making one is slow, so a launch that shows no time makes none.
+let formatter: Intl.DateTimeFormat | undefined;
 const offsets = new Map<number, number>();
 const listeners = new Set<() => void>();
 
@@ -45,7 +46,7 @@ export const setLocalClock = (next: LocalClock) => {
     return false;
   }
   clock = next;
-  formatter = formatterFor(next.timeZone);
+  formatter = undefined;
   offsets.clear();
   listeners.forEach(listener => listener());
   return true;
@@ -59,6 +60,7 @@ export const watchLocalClock = (onChange: () => void) => {
 /** How many milliseconds the local clock is ahead of UTC at a time. */
 const offsetAt = (time: number) => {
   const quarter = Math.floor(time / QUARTER_MS) * QUARTER_MS;
+  formatter ??= formatterFor(clock.timeZone);
   const offset =
     offsets.get(quarter) ??
     moment.utc(formatter.format(quarter), 'M/D/YYYY h:mm A').valueOf() -
