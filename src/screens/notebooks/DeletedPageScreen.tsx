@@ -24,9 +24,9 @@ const DeletedPageScreen = ({navigation, route}: ScreenProps<'DeletedPage'>) => {
   );
 
   const handleRestore = async () => {
-    const isRestored = await dispatch(restoreDeletedPage(pageId));
+    const {error} = await dispatch(restoreDeletedPage(pageId));
     // Back may have been tapped meanwhile, and must not happen twice.
-    if (isRestored && navigation.isFocused()) {
+    if (!error && navigation.isFocused()) {
       navigation.goBack();
     }
   };
