@@ -224,7 +224,7 @@ test('versions that wait for the disk are bounded, and the longest stays', async
   expect(versions).toContain(`<p>${'\u0415'.repeat(900)}</p>`);
 });
 
-test('on a full disk, replaced text is held, said to be unsaved, and kept once there is room', async () => {
+test('on a full disk, replaced text stays stored, and becomes a version once there is room', async () => {
   const numbered = (word, length) =>
     Array.from({length}, (_, at) => word + at)
       .join(' ')
@@ -241,6 +241,7 @@ test('on a full disk, replaced text is held, said to be unsaved, and kept once t
   await phone.leave();
   await wait(60_000);
   expect(phone.drafts.getSnapshot().unsavedPageIds).toEqual([page]);
+  expect(phone.stored(page).html).toBe(old);
   phone.freeDisk();
   await wait(8000);
   expect(phone.stored(page).html).toBe(`<p>${numbered('new', 28_000)}</p>`);

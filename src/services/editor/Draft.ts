@@ -184,7 +184,7 @@ export class Draft {
     this.isWritingText = hasChanges;
     try {
       if (hasChanges || place !== stored.place) {
-        await this.writeWhatFits(text, place);
+        await this.writeWithVersions(text, place);
       }
       this.clearFailure();
     } catch (error) {
@@ -201,19 +201,17 @@ export class Draft {
     }
   }
 
-  /** Versions that don't fit, or a title past its limit, hold up nothing else. */
-  private async writeWhatFits(text: PageText, place: Place) {
-    const {stored, versions} = this;
-    const isTitleValid = pageTitleSchema.safeParse(text.title).success;
-    try {
-      await this.write(text, place, versions.held);
-    } catch (error) {
-      const rest = isTitleValid ? text : {...text, title: stored.title};
-      const isLess = versions.held.length > 0 || !isTitleValid;
-      if (isLess && !isSameText(rest, stored)) {
-        await this.write(rest, place, []);
-      }
-      throw error;
+  /**
+   * A page is never written without its held versions, since that would erase
+   * the only stored copy of what was removed. A title past its limit is refused,
+   * but only after the text has been saved under the title that it had.
+   */
+  private async writeWithVersions(text: PageText, place: Place) {
+    const {error} = pageTitleSchema.safeParse(text.title);
+    const title = error ? this.stored.title : text.title;
+    await this.write({...text, title}, place, this.versions.held);
+    if (error) {
+      throw new Refusal(error.issues[0].message);
     }
   }
 
