@@ -35,7 +35,7 @@ const phone = (platform, testMatch) => ({
   testMatch,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    '<rootDir>/test/withoutNodeExtras.js',
+    '<rootDir>/test/setup.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.js'],
   moduleNameMapper: {
@@ -57,7 +57,7 @@ module.exports = {
       ...plainTypeScript,
       displayName: 'rules',
       testMatch: ['<rootDir>/(common|src|test)/**/*.test.ts'],
-      setupFiles: ['<rootDir>/test/withoutNodeExtras.js'],
+      setupFiles: ['<rootDir>/test/setup.js'],
     },
     {
       ...plainTypeScript,

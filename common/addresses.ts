@@ -53,6 +53,7 @@ const percentEncode = (character: string) =>
 export const addressOfLink = (href: string): string | undefined => {
   const address = href
     .trim()
+    .replace(/^www\./i, 'https://$&')
     .replace(/[\t\n\r]/g, '')
     .replace(
       /[\s<>"“”«»\u3001-\u3003\u3008-\u3011\uff01-\uff0f]/g,

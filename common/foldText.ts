@@ -63,9 +63,18 @@ export const foldText = (text: string): string =>
 export const foldForSearch = (text: string): string =>
   foldText(text).replace(/ {2,}/g, ' ');
 
-/** The folded words of a query, in order. */
+/** A query as one folded phrase, without the quotation marks that people put round one. */
+export const foldPhrase = (query: string): string =>
+  foldForSearch(query)
+    .trim()
+    .replace(/^"(\S.*\S)"$/, '$1');
+
+/** The folded words of a query, in order. A comma after one only parts it from the next. */
 export const foldWords = (query: string): string[] =>
-  foldText(query).split(' ').filter(Boolean);
+  foldPhrase(query)
+    .replace(/([^ ]), /g, '$1 ')
+    .split(' ')
+    .filter(Boolean);
 
 export interface TextRange {
   from: number;

@@ -15,7 +15,7 @@ const MAX_NESTING = 100;
 const TASK_BOX = /^\[([ xX])\]([ \t]+|$)/;
 const BREAK_TAG = /^<br\s*\/?>\s*$/i;
 const EMPTY_PARAGRAPH = `<p ${FROM_MARKDOWN}><br></p>`;
-const NEEDS_NO_END = namesIn('a b br dd dt hr i img li p s td th tr u wbr');
+const NEEDS_NO_END = namesIn('br dd dt hr img li p td th tr wbr');
 const SWALLOWS_TEXT = namesIn('iframe script style template textarea title');
 /** A row at least this long may have been wrapped by its writer. */
 const WRAPPED_ROW_LENGTH = 60;
@@ -58,6 +58,19 @@ const readPlainText = (state: StateInline, isSkipping: boolean) => {
   state.pos = Math.min(PLAIN_TEXT.lastIndex, posMax);
   state.pending += isSkipping ? '' : src.slice(pos, state.pos);
   return true;
+};
+
+/** A pasted row such as "[Ann]: hello" defines a link only if some text uses its label. */
+const isUnusedLabel = (state: StateBlock, row: number) => {
+  const label =
+    state.env.isPasted === true && /^(\[[^\]]+\]):/.exec(rowAt(state, row));
+  if (!label) {
+    return false;
+  }
+  const used = (state.env.usedLabels ??= new Set(
+    state.src.toLowerCase().match(/\[[^[\]]+\](?!:)/g),
+  )) as Set<string>;
+  return !used.has(label[1].toLowerCase());
 };
 
 const readTaskBoxes = ({tokens}: StateCore) =>
@@ -240,6 +253,7 @@ const createParser = () => {
     'keep_as_text',
     (state, row, end) =>
       (state.level >= MAX_NESTING - 2 ||
+        isUnusedLabel(state, row) ||
         opensWithLoneTag(state, row) ||
         state.src.startsWith('[^', state.bMarks[row] + state.tShift[row])) &&
       paragraph(state, row, end, false),

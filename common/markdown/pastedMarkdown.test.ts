@@ -94,6 +94,8 @@ test.each([
   'Open __init__.py first',
   'Look in C:\\Users\\me\\*.txt',
   'If a<b and c>d',
+  'Use <s> to start',
+  '[Ann]: 0123456',
 ])('%j is kept as typed in a text that converts', row => {
   const html = convert(
     `# Plan\n\nHere it is.\n\n- [ ] one\n- [ ] two\n\n${row}`,

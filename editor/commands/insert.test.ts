@@ -29,6 +29,7 @@ test.each([
   [h1('|a'), p('x') + p('y'), p('x') + h1('y|a')],
   [h1('|a'), h1('x') + p('y'), h1('x') + p('y|') + h1('a')],
   [ul(done('a|')), p('x') + p('y'), ul(done('ax'), open('y|'))],
+  [ul(open('a|')), h1('x') + p('y'), ul(open('a')) + h1('x') + p('y|')],
   [ul(li('a', ul(li('|')))), ol(li('x', ol(li('y')))), ul(li('a', ol(li('x', ol(li('y|'))))))],
   [quote(p('|')), quote(p('x')) + h1('y'), quote(p('x'), h1('y|'))],
   [h1('|a') + ul(li('b|')), p('x'), p('x|')],

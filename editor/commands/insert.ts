@@ -58,7 +58,12 @@ export const replaceSelected = (
 ): LineEdit => {
   const cut = cutSelection(span);
   const {before, line, head, tail, after} = cut;
-  const middle = toDocLines(incoming, line).map(each => settleInto(line, each));
+  // A heading ends a list, so the text under it is not made into items.
+  const heading = incoming.findIndex(({kind}) => kind !== 'p');
+  const outsideList = {...line, item: undefined};
+  const middle = toDocLines(incoming, line).map((each, index) =>
+    settleInto(heading >= 0 && index > heading ? outsideList : line, each),
+  );
   const last = middle.length - 1;
   const {content} = middle[last].node;
 

@@ -25,6 +25,8 @@ type Entries = readonly (MenuAction | false)[];
 
 interface MenuModalProps {
   title: string;
+  /** Shown above the rows. */
+  note?: string;
   /** The rows, or groups of them with a line between. */
   actions: Entries | readonly Entries[];
   /** Called just before the chosen action. */
@@ -35,7 +37,7 @@ const isGrouped = (
   actions: MenuModalProps['actions'],
 ): actions is readonly Entries[] => actions.some(Array.isArray);
 
-const MenuModal = ({title, actions, onClose}: MenuModalProps) => {
+const MenuModal = ({title, note, actions, onClose}: MenuModalProps) => {
   const {swatches} = usePalette().palette;
   const groups = (isGrouped(actions) ? actions : [actions])
     .map(group => group.filter(action => action !== false))
@@ -72,6 +74,11 @@ const MenuModal = ({title, actions, onClose}: MenuModalProps) => {
 
   return (
     <SheetModal title={title} onClose={onClose}>
+      {!!note && (
+        <Typography tone="softInk" className="px-5 py-4">
+          {note}
+        </Typography>
+      )}
       {groups.map((group, index) => (
         <View key={index}>
           {index > 0 && <View className="my-1 h-px bg-line" />}

@@ -121,6 +121,14 @@ test.each([
   expect((await search('dentist friday')).map(shown)).toEqual([expected]);
 });
 
+test.each(['dentist, friday', '"dentist on friday"'])(
+  'the punctuation in %j is not looked for',
+  async query => {
+    const {search} = await openLibrary('<p>Dentist on Friday</p>');
+    expect(await search(query)).toHaveLength(1);
+  },
+);
+
 test('a page opens at the phrase, though its words come sooner', async () => {
   const {search} = await openLibrary([
     'Wines',

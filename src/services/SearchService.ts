@@ -3,15 +3,15 @@
  * must be found inside others, as in Chinese. It scans the folded text instead,
  * some pages at a time, so that taps and keys get their turn in between.
  */
-import {foldWords} from '../../common/foldText';
+import {foldPhrase, foldWords} from '../../common/foldText';
 import {
   inPageRange,
   isDamage,
   readFoldedLines,
   readPagePieces,
 } from '../database/pages/storedPieces';
+import {searchSchema} from '../types/notebooks';
 import type {FoundPage, FoundPages, PageSearch} from '../types/notebooks';
-import {boundedText} from '../types/text';
 import {reportError} from '../utils/reportError';
 import type {ServiceContext} from './ServiceContext';
 import {describeMatch} from './snippet';
@@ -21,8 +21,6 @@ import {checkChange} from './write';
 export const RESULTS_AT_ONCE = 20;
 const PAGES_AT_ONCE = 250;
 const LONGEST_HOLD_MS = 12;
-
-const querySchema = boundedText('The search', 500);
 
 /** A page's rowid, its rank from 0 for the best, and when it was updated. */
 type Hit = [rowid: number, rank: number, updatedAt: string];
@@ -212,19 +210,15 @@ export const findPages = async (
   {query, notebookId, offset = 0}: PageSearch,
 ): Promise<FoundPages> => {
   const typed = await checkChange(context, {
-    schema: querySchema,
+    schema: searchSchema,
     input: query.trim(),
     isAllowedReadOnly: true,
   });
-  const inOrder = foldWords(typed);
-  if (inOrder.length === 0) {
+  const words = [...new Set(foldWords(typed))];
+  if (words.length === 0) {
     return {results: [], nextOffset: null};
   }
-  const terms = {
-    typed,
-    phrase: inOrder.join(' '),
-    words: [...new Set(inOrder)],
-  };
+  const terms = {typed, phrase: foldPhrase(typed), words};
   const breathe = createBreather();
   const end = offset + RESULTS_AT_ONCE;
   const hits = await rankPages(

@@ -1,5 +1,6 @@
 import type {ZodType} from 'zod';
 import {PAGE_DAMAGED_MESSAGE} from '../database/pages/Piece';
+import {isDamage} from '../database/pages/storedPieces';
 import type {Statement} from '../database/transaction';
 import {messageOf} from '../utils/messageOf';
 import {reportError} from '../utils/reportError';
@@ -15,6 +16,9 @@ export class Refusal extends Error {}
 
 export const APP_FAULT_MESSAGE =
   'That failed because of a fault in the app, not in your phone.';
+
+export const DATA_DAMAGED_MESSAGE =
+  'Part of your data is damaged on this device. Export all data to keep the rest.';
 
 /** The engine throws these for a mistake in code. Storage never does. */
 const CODE_FAULTS = [TypeError, RangeError, ReferenceError, SyntaxError];
@@ -34,6 +38,9 @@ export const explainFailure = (
   reportError(where, error);
   if (messageOf(error) === PAGE_DAMAGED_MESSAGE) {
     return PAGE_DAMAGED_MESSAGE;
+  }
+  if (isDamage(error)) {
+    return DATA_DAMAGED_MESSAGE;
   }
   return CODE_FAULTS.some(kind => error instanceof kind)
     ? APP_FAULT_MESSAGE

@@ -22,7 +22,7 @@ const TAGS = ['Checklists'] as const;
 
 /** Items are read once and then patched: change them through checklistEdits. */
 export const checklistsApi = api
-  .enhanceEndpoints({addTagTypes: TAGS})
+  .enhanceEndpoints({addTagTypes: [...TAGS, 'Items']})
   .injectEndpoints({
     endpoints: build => ({
       checklists: build.query<Checklist[], void>({
@@ -31,6 +31,8 @@ export const checklistsApi = api
       }),
       checklistItems: build.query<ChecklistItem[], string>({
         queryFn: reading(listItems),
+        // No edit invalidates this. It is for reading everything again, as after an import.
+        providesTags: ['Items'],
       }),
       createChecklist: build.mutation<string, string>({
         queryFn: writing(createChecklist),

@@ -4,6 +4,7 @@ import {renderWithStore} from '../../test/renderWithStore';
 import ReadState from '../components/ReadState';
 import {
   APP_FAULT_MESSAGE,
+  DATA_DAMAGED_MESSAGE,
   Refusal,
   SAVE_FAILED_MESSAGE,
 } from '../services/write';
@@ -30,6 +31,7 @@ test.each([
   [new Refusal('Too many columns.'), 'Too many columns.'],
   [new Error('database or disk is full'), SAVE_FAILED_MESSAGE],
   [new TypeError('x is not a function'), APP_FAULT_MESSAGE],
+  [new Error('database disk image is malformed'), DATA_DAMAGED_MESSAGE],
 ])('a write that fails with "%s" shows one toast', async (error, message) => {
   const {store, context} = await renderWithStore(null);
   service.mockRejectedValue(error);

@@ -4,9 +4,10 @@ import {MAX_TITLE_LENGTH} from '../../common/pageLines';
 import type {Place} from '../../common/syncMessages';
 import {colorSchema} from './colors';
 import type {ColorName} from './colors';
-import {optionalLine, requiredLine} from './text';
+import {boundedText, optionalLine, requiredLine} from './text';
 
 export const notebookNameSchema = requiredLine('Name', 60);
+export const searchSchema = boundedText('The search', 500);
 export const notebookSchema = z.object({
   name: notebookNameSchema,
   color: colorSchema,

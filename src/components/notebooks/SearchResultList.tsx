@@ -2,6 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {memo, useEffect, useState} from 'react';
 import {FlatList} from 'react-native';
 import {useSearchPagesInfiniteQuery} from '../../store/pagesApi';
+import {searchSchema} from '../../types/notebooks';
 import type {PageSearch} from '../../types/notebooks';
 import EmptyState from '../EmptyState';
 import {LIST_WINDOW} from '../listWindow';
@@ -12,8 +13,9 @@ import SearchResultRow from './SearchResultRow';
 const TYPING_GAP_MS = 120;
 
 const Results = memo(({query, notebookId}: PageSearch) => {
+  const problem = searchSchema.safeParse(query).error?.issues[0].message;
   const search = useSearchPagesInfiniteQuery(
-    query ? {query, notebookId} : skipToken,
+    query && !problem ? {query, notebookId} : skipToken,
   );
   // The last query's results stay in sight until those of the new one are ready.
   const [shownQuery, setShownQuery] = useState(query);
@@ -21,6 +23,15 @@ const Results = memo(({query, notebookId}: PageSearch) => {
     setShownQuery(query);
   }
 
+  if (problem) {
+    return (
+      <EmptyState
+        icon="text-search"
+        title="Too long to search for"
+        message={problem}
+      />
+    );
+  }
   return (
     <ReadState query={search}>
       {({pages}) =>

@@ -49,7 +49,8 @@ const SearchResultRow = ({result}: SearchResultRowProps) => {
         </Typography>
         <Typography
           variant="caption"
-          tone="softInk">{`· ${formatWhen(result.updatedAt)}`}</Typography>
+          tone="softInk"
+          className="shrink-0">{`· ${formatWhen(result.updatedAt)}`}</Typography>
       </View>
     </ListRow>
   );

@@ -28,9 +28,10 @@ export const useSavedText = (
 
     const isValid = (value: string) => schema.safeParse(value).success;
     const saveTyped = async () => {
-      // Parts of a text may be saved while it is being erased. If it can't be
-      // blank, the whole of it is put back.
-      const isErased = typed.trim() === '' && !isValid(typed);
+      // Parts of a text may be saved while it is being erased. If what takes
+      // its place can't be stored, the whole of it is put back.
+      const isErased =
+        !isValid(typed) && (typed.trim() === '' || beforeEdit.includes(saved));
       const sent = isErased ? beforeEdit : typed;
       if (
         sent !== saved &&

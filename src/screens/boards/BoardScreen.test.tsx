@@ -172,20 +172,26 @@ test('deleting a column says where its cards go', async () => {
   expect(titles()).toEqual(['Sand', 'Paint']);
 });
 
-test('a title that is erased with a pause, then discarded, is stored whole', async () => {
-  const {context, cardId} = await openBoard();
-  await press('Paint');
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Buy paint');
-  fireEvent(screen.getByLabelText('Title'), 'blur');
-  for (const text of ['Buy', '']) {
-    fireEvent.changeText(screen.getByLabelText('Title'), text);
-    await settle(1500);
-  }
-  expect((await readCard(context, cardId)).title).toBe('Buy paint');
-  await press('Back');
-  await press('Discard');
-  expect(screen.getByLabelText('Buy paint')).toBeOnTheScreen();
-});
+test.each([
+  ['erased', ''],
+  ['overfilled', 'Buy' + 'x'.repeat(900)],
+])(
+  'a title that is %s after a pause, then discarded, is stored whole',
+  async (_, last) => {
+    const {context, cardId} = await openBoard();
+    await press('Paint');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Buy paint');
+    fireEvent(screen.getByLabelText('Title'), 'blur');
+    for (const text of ['Buy', last]) {
+      fireEvent.changeText(screen.getByLabelText('Title'), text);
+      await settle(1500);
+    }
+    expect((await readCard(context, cardId)).title).toBe('Buy paint');
+    await press('Back');
+    await press('Discard');
+    expect(screen.getByLabelText('Buy paint')).toBeOnTheScreen();
+  },
+);
 
 test('a description typed without a pause is never more than 3 seconds ahead of what is stored', async () => {
   const {context, cardId} = await openBoard();

@@ -9,6 +9,7 @@ import {renderWithStore} from '../../../test/renderWithStore';
 import {openTestDatabase} from '../../../test/testDatabase';
 import SwipeToDelete from '../../components/lists/SwipeToDelete';
 import {createChecklist} from '../../services/ChecklistService';
+import {readAllAgain} from '../../store/api';
 import ChecklistScreen from './ChecklistScreen';
 import ListsScreen from './ListsScreen';
 
@@ -61,7 +62,7 @@ const show = async count => {
   for (let at = 0; at < count; at += 1) {
     insert.run(`id-${at}`, checklistId, `Item ${at}`, at);
   }
-  await renderWithStore(
+  const {store} = await renderWithStore(
     <NavigationContainer>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Home" component={ListsScreen} />
@@ -72,7 +73,7 @@ const show = async count => {
   );
   await settle();
   await press(/^Shopping/);
-  return database;
+  return {...database, store};
 };
 
 beforeEach(() => trigger.mockClear());
@@ -314,4 +315,14 @@ test('scrolling the items puts the keyboard away', async () => {
   KeyboardController.dismiss.mockClear();
   fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1), 'scrollBeginDrag');
   expect(KeyboardController.dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('items that an import has added show once everything is read again', async () => {
+  const {sqlite, store} = await show(1);
+  sqlite.exec(
+    "INSERT INTO checklist_items (id, checklist_id, text, position) SELECT 'new', id, 'Imported', 1 FROM checklists",
+  );
+  await act(async () => store.dispatch(readAllAgain()));
+  await settle();
+  expect(shown()).toEqual(['Item 0', 'Imported']);
 });

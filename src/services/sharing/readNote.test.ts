@@ -33,6 +33,7 @@ describe('Markdown in', () => {
       '<script> tags are risky\n\n**Really**',
       p('&lt;script&gt; tags are risky') + p('<strong>Really</strong>'),
     ],
+    ['a link with no scheme', '[a](www.a.org/b)', p('a (https://www.a.org/b)')],
     ['a line end', 'a\nb<br>\nc', p('a<br />b<br />c')],
     [
       'marks',
