@@ -12,7 +12,6 @@ import {MAX_COLUMNS} from '../../types/boards';
 import type {Pace} from '../../utils/pace';
 import {planPageChange} from '../PageContentService';
 import type {ServiceContext} from '../ServiceContext';
-import {comparable} from '../TagService';
 import {Refusal} from '../write';
 import {
   CARD,
@@ -20,6 +19,7 @@ import {
   DEFAULT_SETTINGS,
   FILE_LISTS,
   ITEM,
+  PAGE,
   TAG,
   columnOf,
   fieldsOf,
@@ -29,8 +29,9 @@ import type {FileRecord, RecordKind, Settings} from './exportFormat';
 import type {WriteStep} from './longWork';
 import {placeInOrder, placeItems} from './mergeOrder';
 import type {Placed} from './mergeOrder';
-import {mergePage, planImportedPage} from './mergePage';
+import {copyOf, mergePage, planImportedPage, readDeletedIds} from './mergePage';
 import type {FilePage} from './mergePage';
+import {TagMerge} from './TagMerge';
 import type {CheckedExport} from './readExport';
 import {readSettings} from './RecordReader';
 
@@ -45,8 +46,10 @@ export interface ImportSummary {
   added: Counts;
   /** How many pages get another text, or another earlier version. */
   differingPages: number;
-  /** The device's pages that can't be read, and so can't be compared. */
+  /** The device's pages that can't be read. The file's copy goes beside each. */
   damagedPageIds: string[];
+  /** How many pages are listed in the file, but will be among the deleted here. */
+  hiddenPages: number;
   /** Those that the import changes. */
   settings: Partial<Settings>;
 }
@@ -79,8 +82,11 @@ const inserterOf = ({table, schema, isDeleted}: RecordKind) => {
 
 export class Merge {
   private readonly summary: ImportSummary;
-  /** The device's tag that stands for one of the file's, as it has the same name. */
-  private readonly reusedTagIds = new Map<string, string>();
+  private readonly tags: TagMerge;
+  private deletedHere = {
+    notebookIds: new Set<string>(),
+    pageIds: new Set<string>(),
+  };
   private done = 0;
 
   constructor(
@@ -89,17 +95,20 @@ export class Merge {
     private readonly pace: Pace,
     private readonly transaction?: Transaction,
   ) {
+    this.tags = new TagMerge(context.db);
     this.summary = {
       exportedAt: file.exportedAt,
       inFile: {},
       added: {},
       differingPages: 0,
       damagedPageIds: [],
+      hiddenPages: 0,
       settings: {},
     };
   }
 
   async run(): Promise<ImportSummary> {
+    this.deletedHere = await readDeletedIds(this.context);
     await this.mergeSettings();
     await this.mergeLists(this.file.lists as FileRecord, FILE_LISTS, false);
     return this.summary;
@@ -142,47 +151,93 @@ export class Merge {
 
   private async mergeRecords(
     kind: RecordKind,
-    records: FileRecord[],
+    inFile: FileRecord[],
     parent: FileRecord,
     isParentKnown: boolean,
   ) {
-    const known = await this.readKnownIds(kind, records);
+    const known = await this.readKnownIds(kind, inFile);
     if (kind === TAG && isParentKnown) {
-      await this.reuseTags(records, parent.id, known);
+      await this.tags.reuse(inFile, parent.id, known);
     }
+    const copies = isPage(kind)
+      ? await this.mergeKnownPages(inFile as FilePage[], parent, known)
+      : [];
+    // A copy has its page's position, and so is placed just before it.
+    const records = [...copies, ...inFile];
     const positions =
       'position' in kind.schema.shape &&
       (known.size < records.length || !isParentKnown)
         ? await this.makeRoom(kind, records, parent, isParentKnown, known)
         : undefined;
     const planInsert = isPage(kind)
-      ? (record: FileRecord) =>
-          planImportedPage(record as FileRecord & FilePage)
+      ? (record: FileRecord) => planImportedPage(record as FilePage)
       : inserterOf(kind);
+    const add = (record: FileRecord, noun: string) => {
+      countIn(this.summary.added, noun);
+      return this.transaction?.write(
+        planInsert({...record, position: positions?.get(record.id)}),
+      );
+    };
 
-    for (const record of records) {
+    for (const copy of copies) {
+      await add(copy, 'recovered page');
+    }
+    for (const record of inFile) {
       const noun = record.deletedAt ? `deleted ${kind.noun}` : kind.noun;
       const isKnown = known.has(record.id);
       countIn(this.summary.inFile, noun);
       if (!isKnown) {
-        countIn(this.summary.added, noun);
-        await this.transaction?.write(
-          planInsert({...record, position: positions?.get(record.id)}),
-        );
-      } else if (isPage(kind)) {
-        await this.mergeKnownPage(record as FileRecord & FilePage);
+        await add(record, noun);
       }
       if (kind === CARD) {
-        await this.tagCard(record, isKnown);
+        const links = await this.tags.planLinks(record, isKnown);
+        if (isKnown) {
+          links.forEach(() => countIn(this.summary.added, 'card tag'));
+        }
+        await this.transaction?.write(links);
       }
       if (kind.children) {
         await this.mergeLists(record, kind.children, isKnown);
       }
-      await this.pace((this.done += 1) / this.file.recordCount);
+      await this.advance(isKnown && isPage(kind) ? 0 : 1);
     }
   }
 
-  private async mergeKnownPage(page: FilePage) {
+  private advance(records: number) {
+    return this.pace((this.done += records) / this.file.recordCount);
+  }
+
+  /** Merges the pages that both sides have, and gives the copies to add for damaged ones. */
+  private async mergeKnownPages(
+    pages: FilePage[],
+    notebook: FileRecord,
+    known: Set<string>,
+  ) {
+    const {notebookIds, pageIds} = this.deletedHere;
+    const copies: FilePage[] = [];
+    for (const page of pages) {
+      const isKnown = known.has(page.id);
+      const isHidden = isKnown
+        ? pageIds.has(page.id)
+        : notebookIds.has(notebook.id);
+      if (isHidden && !page.deletedAt && !notebook.deletedAt) {
+        this.summary.hiddenPages += 1;
+      }
+      if (isKnown && !(await this.mergeText(page))) {
+        const copy = copyOf(page);
+        // A file that holds the copy too has it merged or added in its own turn.
+        if (!this.file.pageIds.has(copy.id)) {
+          const isThere = (await this.readKnownIds(PAGE, [copy])).size > 0;
+          await (isThere ? this.mergeText(copy) : copies.push(copy));
+        }
+      }
+      await this.advance(isKnown ? 1 : 0);
+    }
+    return copies;
+  }
+
+  /** False if the device's page can't be read. */
+  private async mergeText(page: FilePage) {
     const merge = this.transaction?.damagedPageIds.includes(page.id)
       ? 'damaged'
       : await mergePage(this.context, page);
@@ -194,6 +249,7 @@ export class Merge {
         await planPageChange(this.context, page.id, merge),
       );
     }
+    return merge !== 'damaged';
   }
 
   private async readKnownIds({table}: RecordKind, records: FileRecord[]) {
@@ -205,7 +261,7 @@ export class Merge {
         ids,
       );
       rows.forEach(({id}) => known.add(id));
-      await this.pace(this.done / this.file.recordCount);
+      await this.advance(0);
     }
     return known;
   }
@@ -260,46 +316,5 @@ export class Merge {
       ]);
     }
     return positions;
-  }
-
-  private async reuseTags(
-    tags: FileRecord[],
-    boardId: string,
-    known: Set<string>,
-  ) {
-    const own = await this.context.db.query<{id: string; name: string}>(
-      'SELECT id, name FROM tags WHERE board_id = ?',
-      [boardId],
-    );
-    const idsByName = new Map(own.map(({id, name}) => [comparable(name), id]));
-    for (const {id, name} of tags) {
-      const ownId = idsByName.get(comparable(String(name)));
-      if (ownId && !known.has(id)) {
-        this.reusedTagIds.set(id, ownId);
-        known.add(id);
-      }
-    }
-  }
-
-  private async tagCard(card: FileRecord, isKnown: boolean) {
-    const tagIds = new Set(
-      (card.tagIds as string[]).map(id => this.reusedTagIds.get(id) ?? id),
-    );
-    if (isKnown && tagIds.size > 0) {
-      const own = await this.context.db.query<{id: string}>(
-        'SELECT tag_id AS id FROM card_tags WHERE card_id = ?',
-        [card.id],
-      );
-      own.forEach(({id}) => tagIds.delete(id));
-      tagIds.forEach(() => countIn(this.summary.added, 'card tag'));
-    }
-    for (const tagId of tagIds) {
-      await this.transaction?.write([
-        {
-          sql: 'INSERT INTO card_tags (card_id, tag_id) VALUES (?, ?)',
-          params: [card.id, tagId],
-        },
-      ]);
-    }
   }
 }

@@ -153,12 +153,17 @@ export class RecordReader {
         : `AND deleted_at IS ${kind.isDeleted ? 'NOT' : ''} NULL`;
     const rows = await tryQuery(
       this.context.db,
-      `SELECT rowid AS rowId, ${selectList(fieldsOf(kind.schema))}
+      `SELECT ${selectList(fieldsOf(kind.schema))}, rowid AS rowId
        FROM ${kind.table} NOT INDEXED
        WHERE rowid IN (SELECT value FROM json_each(?)) ${filter}`,
       [JSON.stringify(rowIds)],
     );
-    return rows && new Map(rows.map(({rowId, ...row}) => [rowId, row]));
+    const byRowId = new Map<SqlValue, SqlRow>();
+    for (const row of rows ?? []) {
+      byRowId.set(row.rowId, row);
+      delete row.rowId;
+    }
+    return rows && byRowId;
   }
 
   /** The id for a lost row's stand-in. It counts as listed, not as deleted. */

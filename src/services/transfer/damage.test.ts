@@ -6,7 +6,11 @@ import {addEveryRecord} from '../../../test/everyRecord';
 import {executeOn, openTestDatabase} from '../../../test/testDatabase';
 import {exportOf, exportWithGaps, importInto} from '../../../test/transfer';
 import {connectionOver} from '../../database/Connection';
-import {describeExport} from './describeTransfer';
+import {
+  changesAnything,
+  describeExport,
+  describeImport,
+} from './describeTransfer';
 
 const PAGE_COUNT = 20;
 
@@ -143,17 +147,18 @@ test('a page that cannot be read is named', async () => {
   );
 });
 
-test('an import passes over a page that cannot be read, and brings in the rest', async () => {
+test("an import puts the file's copy beside a page that cannot be read, once", async () => {
   const {block} = await findBlockOfOnePage();
-  const file = JSON.parse(whole);
-  file.sessions[0].id = 'another';
-  expect(
-    await withZeroed(block, context =>
-      importInto(context, JSON.stringify(file)),
-    ),
-  ).toMatchObject({
-    added: {'focus session': 1},
-    damagedPageIds: [expect.stringMatching('page-')],
+  await withZeroed(block, async context => {
+    const summary = await importInto(context, whole);
+    expect(summary.added).toEqual({'recovered page': 1});
+    expect(describeImport(summary)).toContain(
+      "1 page on this device can't be read. The file's text will be added as a copy.",
+    );
+    const textsIn = json =>
+      pagesIn(json).map(page => [page.title, page.contentHtml]);
+    expect(textsIn(await exportOf(context))).toEqual(textsIn(whole));
+    expect(changesAnything(await importInto(context, whole))).toBe(false);
   });
 });
 

@@ -55,9 +55,13 @@ export const describeImport = (summary: ImportSummary): string[] => {
     differing > 0 &&
       `${countOf(differing, 'page')} ${differing === 1 ? 'differs' : 'differ'}. The later text will be the page, and the other an earlier version.`,
     damagedPageIds.length > 0 &&
-      `${countOf(damagedPageIds.length, 'page')} on this device can't be read, and will be passed over.`,
+      `${countOf(damagedPageIds.length, 'page')} on this device can't be read. The file's text ${'recovered page' in summary.added ? 'will be added' : 'is already there'} as a copy.`,
+    summary.hiddenPages > 0 &&
+      `On this device, ${countOf(summary.hiddenPages, 'page')} of the file will stay under Deleted pages or Deleted notebooks until restored.`,
     Object.keys(settings).length > 0 &&
       "Settings that you haven't changed will follow the file.",
+    listCounts(summary.added) !== listCounts(inFile) &&
+      'Cards, items and names that this device already has stay as they are here, even if the file has them changed.',
     changesAnything(summary) && 'Nothing here will be removed.',
   ].filter((paragraph): paragraph is string => !!paragraph);
 };

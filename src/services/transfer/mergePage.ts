@@ -13,10 +13,10 @@ import type {PageChange} from '../PageContentService';
 import {readHasVersion} from '../PageVersionService';
 import {readLinesOf} from '../readLinesOf';
 import type {ServiceContext} from '../ServiceContext';
+import type {FileRecord} from './exportFormat';
 
 /** A checked page of a file. */
-export interface FilePage {
-  id: string;
+export interface FilePage extends FileRecord {
   notebookId: string;
   title: string;
   contentHtml: string;
@@ -49,6 +49,25 @@ export const planImportedPage = (page: FilePage): Statement[] =>
     updatedAt: page.updatedAt,
     deletedAt: page.deletedAt,
   });
+
+/** What goes beside a damaged page. Its id is always the same, so it is added once. */
+export const copyOf = (page: FilePage): FilePage => ({
+  ...page,
+  id: `${page.id.slice(0, 54)}-recovered`,
+});
+
+/** The device's deleted notebooks, and the pages that are deleted or in one of those. */
+export const readDeletedIds = async ({db}: ServiceContext) => {
+  const readIds = async (sql: string) =>
+    new Set((await db.query<{id: string}>(sql)).map(({id}) => id));
+  const notebooks = 'SELECT id FROM notebooks WHERE deleted_at IS NOT NULL';
+  return {
+    notebookIds: await readIds(notebooks),
+    pageIds: await readIds(
+      `SELECT id FROM pages WHERE deleted_at IS NOT NULL OR notebook_id IN (${notebooks})`,
+    ),
+  };
+};
 
 const readOwnPage = async (context: ServiceContext, id: string) => {
   try {
@@ -97,7 +116,7 @@ export const mergePage = async (
   const isFileLater = updatedAt > own.updatedAt;
   const [earlier, later] = isFileLater ? [own, inFile] : [inFile, own];
   const versions = (await isWorthKeeping(context, id, earlier, later))
-    ? [{title: earlier.title, body: earlier.body}]
+    ? [{title: earlier.title, body: earlier.body, createdAt: earlier.updatedAt}]
     : [];
   if (isFileLater) {
     return {...inFile, versions};

@@ -19,6 +19,7 @@ import {
   FILE_LISTS,
   MAX_IMPORT_BYTES,
   MAX_IMPORT_MB,
+  PAGE,
   TAG,
   isPage,
   nameRecord,
@@ -44,6 +45,7 @@ export interface CheckedExport {
   /** Holds the file's lists, as a record holds its children. */
   lists: Unchecked;
   recordCount: number;
+  pageIds: ReadonlySet<string>;
 }
 
 const isObject = (value: unknown): value is Unchecked =>
@@ -214,7 +216,10 @@ const checkRecords = async (content: Unchecked, pace: Pace) => {
   };
 
   await checkLists(content, FILE_LISTS);
-  return total;
+  return {
+    recordCount: total,
+    pageIds: seenIds.get(PAGE.table) ?? new Set<string>(),
+  };
 };
 
 export const readExport = async (
@@ -245,6 +250,6 @@ export const readExport = async (
       ? checkFields(settingsSchema, settings, () => 'the settings')
       : refuse('the file', invalid('settings')),
     lists: content,
-    recordCount: await checkRecords(content, stageOf(pace, 0.4, 1)),
+    ...(await checkRecords(content, stageOf(pace, 0.4, 1))),
   };
 };

@@ -6,9 +6,12 @@ import {
 } from '../../../test/everyRecord';
 import {openTestDatabase} from '../../../test/testDatabase';
 import {exportOf, importInto} from '../../../test/transfer';
+import {bodyOf} from '../../database/pages/pageBody';
 import {deleteBoard} from '../BoardService';
 import {createDraftStore} from '../editor/DraftStore';
 import {deleteNotebook, setAddsAtTop} from '../NotebookService';
+import {savePage} from '../PageContentService';
+import {readLinesOf} from '../readLinesOf';
 import {describeExport} from './describeTransfer';
 
 let context, clock, sqlite, ids, drafts;
@@ -104,6 +107,17 @@ test('each field of an export is the stored one, also when expired', async () =>
     })),
   });
   expect(dumpTables(sqlite)).toEqual(db);
+});
+
+test.each([
+  ['every format', EVERY_FORMAT.repeat(300)],
+  [
+    'one quoted list',
+    `<blockquote><ol start="7">${'<li><p>"🌱" \\</p></li>'.repeat(5000)}</ol></blockquote>`,
+  ],
+])('a long page of %s is written as it is stored', async (_, html) => {
+  await savePage(context, ids.page, {body: bodyOf(readLinesOf(html))});
+  expect((await exported()).notebooks[0].pages[0].contentHtml).toBe(html);
 });
 
 test('an export holds a draft that cannot be saved', async () => {

@@ -4,7 +4,7 @@
  * so the file is consistent, but opens no transaction, so it works while saving fails.
  */
 import {runsToHtml} from '../../../common/inlineHtml';
-import {bodyToHtml} from '../../database/pages/pageBody';
+import {joinPieces} from '../../database/pages/pageBody';
 import {readPiecesAtRow} from '../../database/pages/storedPieces';
 import type {WritePiece} from '../../types/files';
 import {pageTitleSchema} from '../../types/notebooks';
@@ -28,6 +28,12 @@ import {RecordReader} from './RecordReader';
 /** How many characters gather before they are written. */
 const PIECE_LENGTH = 64 * 1024;
 
+/** A long page is written this many of its stored pieces at a time. */
+const PIECES_PER_STEP = 12;
+
+/** More than the end tags that joining two pieces can remove. */
+const SEAM_LENGTH = 40;
+
 /** What could not be read. Both lists are empty unless the database is damaged. */
 export interface ExportGaps {
   /** Each page that was left out, such as `page “Spring” in notebook “Garden”`. */
@@ -35,6 +41,8 @@ export interface ExportGaps {
   /** The nouns of the kinds that lost some records, or some of their fields. */
   kinds: string[];
 }
+
+type Draft = ReturnType<DraftStore['readUnsaved']>[number];
 
 export const nameExport = (context: ServiceContext) =>
   `kanban-task-focus-${localTime(context.now()).format('YYYY-MM-DD-HHmmss')}.json`;
@@ -51,13 +59,135 @@ const openObject = (fields: object, indent: string) => {
   return `{${members.join()}`;
 };
 
-/** A title that is over its limit becomes the first line, so that the file imports. */
-const fieldsOfDraft = ({title, html}: {title: string; html: string}) => {
-  const checked = pageTitleSchema.safeParse(title);
-  return checked.success
-    ? {title: checked.data, contentHtml: html}
-    : {contentHtml: `<p>${runsToHtml([{text: title, marks: []}])}</p>${html}`};
-};
+class ExportWriter {
+  private readonly reader: RecordReader;
+  private readonly exportedAt: string;
+  private readonly lostPages: string[] = [];
+  private pending = '';
+  private done = 0;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly drafts: Draft[],
+    private readonly write: WritePiece,
+    private readonly pace: Pace,
+  ) {
+    this.reader = new RecordReader(context);
+    this.exportedAt = timestamp(context);
+  }
+
+  async run(): Promise<ExportGaps> {
+    const {reader, exportedAt} = this;
+    await reader.listAll(this.pace);
+    const settings = await reader.readSettings();
+    this.pending = openObject(
+      {format: EXPORT_FORMAT, exportedAt, settings},
+      '',
+    );
+    await this.writeLists(FILE_LISTS, '');
+    await this.write(`${this.pending}\n}\n`);
+    return {pages: this.lostPages, kinds: [...reader.losses]};
+  }
+
+  /** Writes out what has gathered, once that is worth a call. */
+  private async add(text: string) {
+    this.pending += text;
+    if (this.pending.length >= PIECE_LENGTH) {
+      const piece = this.pending;
+      this.pending = '';
+      await this.write(piece);
+    }
+  }
+
+  private async writeLists(
+    lists: Record<string, RecordKind>,
+    indent: string,
+    parent?: {id: string; name: string},
+  ) {
+    const inner = `${indent}    `;
+    for (const [name, kind] of Object.entries(lists)) {
+      let seen = 0;
+      let isEmpty = true;
+      this.pending += `,\n${indent}  "${name}": [`;
+      await this.reader.forEach(
+        kind,
+        parent?.id ?? null,
+        async (record, rowId) => {
+          const id = String(record.id);
+          const index = seen++;
+          const text = isPage(kind)
+            ? await this.readText(record, rowId)
+            : undefined;
+          if (text === null) {
+            this.lostPages.push(
+              `${nameRecord(kind, record, index)} in ${parent?.name}`,
+            );
+            return;
+          }
+          if (kind === CARD) {
+            Object.assign(record, {tagIds: this.reader.tagIdsOf(id)});
+          }
+          this.pending += `${isEmpty ? '' : ','}\n${inner}${openObject(record, inner)}`;
+          isEmpty = false;
+          if (text) {
+            await this.writeText(text, inner);
+          }
+          if (kind.children) {
+            await this.writeLists(kind.children, inner, {
+              id,
+              name: nameRecord(kind, record, index),
+            });
+          }
+          await this.add(`\n${inner}}`);
+          await this.pace(Math.min(1, (this.done += 1) / this.reader.total));
+        },
+      );
+      this.pending += isEmpty ? ']' : `\n${indent}  ]`;
+    }
+  }
+
+  /** The HTML of a page's pieces, or null if it can't be read. A draft also updates `page`. */
+  private async readText(page: Fields, rowId: number) {
+    const draft = this.drafts.find(({pageId}) => pageId === page.id);
+    if (draft) {
+      const {data: title} = pageTitleSchema.safeParse(draft.title);
+      page.title = title ?? page.title ?? '';
+      // Unsaved text is later than the stored time, and an import must see that.
+      page.updatedAt = this.exportedAt;
+      // A title that is over its limit becomes the first line, so that the file imports.
+      return title === undefined
+        ? [`<p>${runsToHtml([{text: draft.title, marks: []}])}</p>`, draft.html]
+        : [draft.html];
+    }
+    try {
+      // By its row, since the index of ids may be the part that is damaged.
+      return (await readPiecesAtRow(this.context.db, rowId)).map(
+        ({html}) => html,
+      );
+    } catch (error) {
+      reportError('Reading a page for an export', error);
+      return null;
+    }
+  }
+
+  /** Never makes one string of a long page, since each copy would stay in memory a while. */
+  private async writeText(pieces: string[], indent: string) {
+    const escape = (html: string) => JSON.stringify(html).slice(1, -1);
+    let tail = '';
+    this.pending += `,\n${indent}  "contentHtml": "`;
+    for (let at = 0; at < pieces.length; at += PIECES_PER_STEP) {
+      const html = joinPieces([
+        tail,
+        ...pieces.slice(at, at + PIECES_PER_STEP),
+      ]);
+      // The end waits for the next step, and is cut at a tag so that no character is split.
+      const cut = html.lastIndexOf('<', html.length - SEAM_LENGTH);
+      tail = html.slice(cut);
+      await this.add(escape(html.slice(0, cut)));
+    }
+    this.pending += `${escape(tail)}"`;
+  }
+}
 
 export const writeExport = (
   context: ServiceContext,
@@ -65,99 +195,8 @@ export const writeExport = (
   write: WritePiece,
   pace: Pace,
 ): Promise<ExportGaps> =>
-  context.inTurn(async () => {
-    const exportedAt = timestamp(context);
-    const unsaved = new Map(
-      drafts.readUnsaved().map(draft => [draft.pageId, draft]),
-    );
-    const reader = new RecordReader(context);
-    const lostPages: string[] = [];
-    let pending = '';
-    let done = 0;
-
-    /** Null if its text can't be read. */
-    const withText = async (page: Fields, rowId: number) => {
-      const draft = unsaved.get(String(page.id));
-      if (draft) {
-        // Unsaved text is later than the stored time, and an import must see that.
-        return {
-          ...page,
-          title: page.title ?? '',
-          updatedAt: exportedAt,
-          ...fieldsOfDraft(draft),
-        };
-      }
-      try {
-        // By its row, since the index of ids may be the part that is damaged.
-        const pieces = await readPiecesAtRow(context.db, rowId);
-        return {...page, contentHtml: bodyToHtml(pieces)};
-      } catch (error) {
-        reportError('Reading a page for an export', error);
-        return null;
-      }
-    };
-
-    const writeObject = async (
-      fields: object,
-      lists: Record<string, RecordKind>,
-      indent: string,
-      parent?: {id: string; name: string},
-    ) => {
-      pending += openObject(fields, indent);
-      for (const [name, kind] of Object.entries(lists)) {
-        const inner = `${indent}    `;
-        let seen = 0;
-        let isEmpty = true;
-        pending += `,\n${indent}  "${name}": [`;
-        await reader.forEach(
-          kind,
-          parent?.id ?? null,
-          async (record, rowId) => {
-            const id = String(record.id);
-            const index = seen++;
-            const whole = isPage(kind)
-              ? await withText(record, rowId)
-              : kind === CARD
-                ? {...record, tagIds: reader.tagIdsOf(id)}
-                : record;
-            if (whole) {
-              pending += `${isEmpty ? '' : ','}\n${inner}`;
-              isEmpty = false;
-              await writeObject(
-                whole,
-                kind.children ?? {},
-                inner,
-                kind.children && {
-                  id,
-                  name: nameRecord(kind, record, index),
-                },
-              );
-            } else {
-              lostPages.push(
-                `${nameRecord(kind, record, index)} in ${parent?.name}`,
-              );
-            }
-            await pace((done += 1) / reader.total);
-          },
-        );
-        pending += isEmpty ? ']' : `\n${indent}  ]`;
-      }
-      pending += `\n${indent}}`;
-      if (pending.length >= PIECE_LENGTH) {
-        await write(pending);
-        pending = '';
-      }
-    };
-
-    await reader.listAll(pace);
-    const settings = await reader.readSettings();
-    await withSmallCache(context.db, () =>
-      writeObject(
-        {format: EXPORT_FORMAT, exportedAt, settings},
-        FILE_LISTS,
-        '',
-      ),
-    );
-    await write(`${pending}\n`);
-    return {pages: lostPages, kinds: [...reader.losses]};
-  });
+  context.inTurn(() =>
+    withSmallCache(context.db, () =>
+      new ExportWriter(context, drafts.readUnsaved(), write, pace).run(),
+    ),
+  );
