@@ -178,3 +178,23 @@ test('one web view waits for every page, blank, and is replaced unseen', async (
   await editor.openPage('One');
   await expect(editor.text).toHaveText('first');
 });
+
+test('on a full disk, Earlier versions says that one is waiting, and then lists it', async ({
+  app,
+  page,
+}) => {
+  const editor = new Editor(app);
+  await editor.start('<p>old words</p>');
+  await editor.focusEnd();
+  await app.fillDisk();
+  await page.keyboard.press('Control+a');
+  await page.keyboard.insertText('new '.repeat(9000));
+  await editor.chooseFromMenu('Earlier versions');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText('once there is room to save them');
+  await app.freeDisk();
+  await expect(sheet).toContainText('2 words · 8,998 fewer than now', {
+    timeout: 20_000,
+  });
+  await expect(sheet).not.toContainText('once there is room');
+});

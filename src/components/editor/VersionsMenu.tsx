@@ -1,12 +1,13 @@
-import {useEditor} from '../../hooks/editor/useEditor';
+import {useEffect, useRef} from 'react';
+import {useEditor, useEditorState} from '../../hooks/editor/useEditor';
 import {useFormatWhen} from '../../hooks/useFormatWhen';
 import {useVersionsQuery} from '../../store/pagesApi';
 import {countOf} from '../../utils/countOf';
 import MenuModal from '../MenuModal';
-import SheetModal from '../SheetModal';
-import Typography from '../Typography';
 
-const TITLE = 'Earlier versions';
+const NONE_YET =
+  'None yet. A version is kept each time you come back to change this page, and before much of it is removed.';
+const SOME_HELD = 'Newer versions are listed once there is room to save them.';
 
 /** "120 words · 35 more than now". */
 const describeLength = (words: number, wordsNow: number) => {
@@ -27,24 +28,26 @@ interface VersionsMenuProps {
 const VersionsMenu = ({pageId, onChoose, onClose}: VersionsMenuProps) => {
   const formatWhen = useFormatWhen();
   const wordsNow = useEditor().countWords();
-  const {data: versions, error} = useVersionsQuery(pageId);
+  const isUnsaved = useEditorState(({status}) => status === 'unsaved');
+  const {data: versions, error, refetch} = useVersionsQuery(pageId);
 
-  if (error || versions?.length === 0) {
-    return (
-      <SheetModal title={TITLE} onClose={onClose}>
-        <Typography tone="softInk" className="px-5 py-4">
-          {error?.message ??
-            'None yet. A version is kept each time you come back to change this page, and before much of it is removed.'}
-        </Typography>
-      </SheetModal>
-    );
-  }
+  // Versions that were held in memory are listed as soon as they are written.
+  const wasUnsaved = useRef(isUnsaved);
+  useEffect(() => {
+    if (wasUnsaved.current && !isUnsaved) {
+      refetch();
+    }
+    wasUnsaved.current = isUnsaved;
+  }, [isUnsaved, refetch]);
+
+  const emptyNote = versions?.length === 0 ? NONE_YET : undefined;
   return (
-    versions && (
+    (versions || error) && (
       <MenuModal
-        title={TITLE}
+        title="Earlier versions"
+        note={error?.message ?? (isUnsaved ? SOME_HELD : emptyNote)}
         onClose={onClose}
-        actions={versions.map(({id, createdAt, wordCount}) => ({
+        actions={(versions ?? []).map(({id, createdAt, wordCount}) => ({
           label: formatWhen(createdAt),
           detail: describeLength(wordCount, wordsNow),
           icon: 'history',
