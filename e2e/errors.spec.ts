@@ -28,6 +28,10 @@ test('a screen that fails says so, and unsaved text is exported and saved', asyn
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'Private words',
   );
+  await expect(page.getByRole('dialog')).toContainText(
+    'Part of your data is damaged',
+  );
+  await app.button('OK').tap();
   await hinderWrites(page, {});
   await editor.expectStored('<p>Private words</p>');
   expect(log.join('\n')).toContain('Showing a screen failed. TypeError');

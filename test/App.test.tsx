@@ -10,7 +10,7 @@ import {
   configureReanimatedLogger,
 } from 'react-native-reanimated';
 import App from '../App';
-import {readPageHtml} from '../src/services/PageContentService';
+import {readPageHtml} from '../src/services/notebooks/PageContentService';
 import {openDatabase} from '../src/native/database';
 import {shareSheet} from './fakes/share';
 import {pass, startPage} from './playEditorPage';

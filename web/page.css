@@ -5,12 +5,6 @@
 }
 
 @font-face {
-  font-family: SourceSans3-Italic;
-  src: url('../assets/fonts/SourceSans3-Italic.ttf');
-  font-display: block;
-}
-
-@font-face {
   font-family: SourceSans3-SemiBold;
   src: url('../assets/fonts/SourceSans3-SemiBold.ttf');
   font-display: block;

@@ -1,7 +1,10 @@
 import {expect} from '@playwright/test';
 import {bodyOf} from '../../src/database/pages/pageBody';
-import {planNewPage, readPageHtml} from '../../src/services/PageContentService';
-import {readLinesOf} from '../../src/services/readLinesOf';
+import {
+  planNewPage,
+  readPageHtml,
+} from '../../src/services/notebooks/PageContentService';
+import {readLinesOf} from '../../common/html/readLinesOf';
 import type {App} from './App';
 
 export interface SeedPage {

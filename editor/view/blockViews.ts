@@ -1,6 +1,6 @@
 import type {Node} from 'prosemirror-model';
 import type {EditorView, NodeView, NodeViewConstructor} from 'prosemirror-view';
-import {isRightToLeft} from '../../common/textDirection';
+import {isRightToLeft} from './textDirection';
 import {asOwnUndoStep} from '../commands/lineCommand';
 
 const firstLineText = (node: Node): string =>

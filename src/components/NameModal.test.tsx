@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, Text} from 'react-native';
 import {renderWithStore} from '../../test/renderWithStore';
-import {requiredText} from '../types/text';
+import {requiredText} from '../utils/textRules';
 import NameModal from './NameModal';
 
 const show = async onSubmit => {

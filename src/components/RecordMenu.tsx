@@ -1,5 +1,5 @@
 import type {ZodType} from 'zod';
-import {useIsReadOnly} from '../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../hooks/useStore';
 import type {Outcome} from '../store/api';
 import ConfirmModal from './ConfirmModal';
 import MenuModal from './MenuModal';

@@ -7,7 +7,7 @@ import type {
 } from 'react';
 import {FlatList, View} from 'react-native';
 import type {ZodType} from 'zod';
-import {useIsReadOnly} from '../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../hooks/useStore';
 import type {Outcome} from '../store/api';
 import type {ColorName} from '../types/colors';
 import EmptyState from './EmptyState';

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {useIsReadOnly} from '../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../hooks/useStore';
 import HeaderBar from './HeaderBar';
 import IconButton from './IconButton';
 import ReadOnlyBanner from './ReadOnlyBanner';

@@ -38,11 +38,5 @@ export const inLongTransaction = async (
   }
 };
 
-/** For the work of `inLongTransaction`. It does not check `mustChange`. */
-export const runStatements = (
-  db: Connection,
-  statements: readonly Statement[],
-) => db.run(statements);
-
 export const readPragma = async (db: Connection, name: string) =>
   (await db.query<Record<string, number>>(`PRAGMA ${name}`))[0][name];

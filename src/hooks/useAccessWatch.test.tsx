@@ -4,7 +4,7 @@ import {changeAppState} from '../../test/fakes/appState';
 import {renderWithStore} from '../../test/renderWithStore';
 import {openTestDatabase} from '../../test/testDatabase';
 import TabHeader from '../components/TabHeader';
-import {subscribe} from '../services/SubscriptionService';
+import {subscribe} from '../services/settings/SubscriptionService';
 
 const TRIAL_MS = 168 * 3_600_000;
 const MONTH_END = Date.parse('2027-04-01T09:00:00Z');

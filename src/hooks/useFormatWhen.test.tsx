@@ -1,5 +1,5 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {useFormatWhen} from './useFormatWhen';
+import {useFormatWhen} from './useToday';
 
 jest.useFakeTimers();
 

@@ -1,5 +1,6 @@
 import {useSyncExternalStore} from 'react';
 import {watchAppActivity} from '../native/appActivity';
+import {formatWhen} from '../utils/formatWhen';
 import {dayOf, getLocalClock, watchLocalClock} from '../utils/localDays';
 
 const MINUTE_MS = 60_000;
@@ -28,4 +29,10 @@ export const useLocalClock = () =>
 export const useToday = () => {
   useLocalClock();
   return useSyncExternalStore(watchMinutes, () => dayOf(Date.now()));
+};
+
+/** `formatWhen`, for a caller that is redrawn when its "Today" becomes yesterday. */
+export const useFormatWhen = () => {
+  useToday();
+  return formatWhen;
 };

@@ -1,5 +1,5 @@
 import type {Connection} from '../database/Connection';
-import type {BillingService} from './BillingService';
+import type {BillingService} from './settings/BillingService';
 
 /** All that a service may use, so that tests can supply their own. */
 export interface ServiceContext {

@@ -1,5 +1,5 @@
 import {openTestDatabase} from '../../test/testDatabase';
-import {requiredText} from '../types/text';
+import {requiredText} from '../utils/textRules';
 import {READ_ONLY_MESSAGE, Refusal, write} from './write';
 
 let context, clock;

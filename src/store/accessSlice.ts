@@ -1,8 +1,8 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import {readAccess} from '../services/AccessService';
-import type {Access} from '../services/AccessService';
-import {verifySubscription} from '../services/SubscriptionService';
+import {readAccess} from '../services/settings/AccessService';
+import type {Access} from '../services/settings/AccessService';
+import {verifySubscription} from '../services/settings/SubscriptionService';
 import {reportError} from '../utils/reportError';
 import type {Thunk} from './createStore';
 

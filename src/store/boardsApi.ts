@@ -1,8 +1,8 @@
-import * as boards from '../services/BoardService';
-import * as cards from '../services/CardService';
-import * as columns from '../services/ColumnService';
-import {addComment, deleteComment} from '../services/CommentService';
-import * as tags from '../services/TagService';
+import * as boards from '../services/boards/BoardService';
+import * as cards from '../services/boards/CardService';
+import * as columns from '../services/boards/ColumnService';
+import {addComment, deleteComment} from '../services/boards/CommentService';
+import * as tags from '../services/boards/TagService';
 import type {Board, BoardSummary, Card, CardPlace, Tag} from '../types/boards';
 import {api} from './api';
 import {reading, writing} from './serviceCalls';

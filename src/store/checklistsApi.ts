@@ -7,13 +7,13 @@ import {
   setItemDone,
   setItemText,
   uncheckAll,
-} from '../services/ChecklistItemService';
+} from '../services/lists/ChecklistItemService';
 import {
   createChecklist,
   deleteChecklist,
   listChecklists,
   renameChecklist,
-} from '../services/ChecklistService';
+} from '../services/lists/ChecklistService';
 import type {Checklist, ChecklistItem} from '../types/checklists';
 import {api} from './api';
 import {reading, writing} from './serviceCalls';

@@ -5,7 +5,7 @@ import type {ServiceContext} from '../services/ServiceContext';
 import {accessSlice} from './accessSlice';
 import {api} from './api';
 import {createEditing} from './editorDrafts';
-import type {StoreContext as EditingContext} from './editorDrafts';
+import type {Editing} from './editorDrafts';
 import {themeSlice} from './themeSlice';
 import {showToast, toastsSlice} from './toastsSlice';
 
@@ -14,7 +14,7 @@ const reducer = combineSlices(api, accessSlice, themeSlice, toastsSlice);
 export type StoreState = ReturnType<typeof reducer>;
 
 /** What thunks and endpoints are given: the services' context, and what outlives every screen. */
-export type StoreContext = EditingContext & {timerWatch: TimerWatch};
+export type StoreContext = ServiceContext & Editing & {timerWatch: TimerWatch};
 
 export const createStore = (
   context: ServiceContext,

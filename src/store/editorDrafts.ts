@@ -8,13 +8,10 @@ import type {Thunk} from './createStore';
 import {notebooksApi} from './notebooksApi';
 import {showToast} from './toastsSlice';
 
-interface Editing {
+export interface Editing {
   drafts: DraftStore;
   session: EditorSession;
 }
-
-/** What thunks and endpoints are given. */
-export type StoreContext = ServiceContext & Editing;
 
 /** Makes the app's drafts and its editor session, which outlive every screen. */
 export const createEditing = (

@@ -5,12 +5,12 @@ import {
   readDay,
   readHistoryPage,
   readWeek,
-} from '../services/SessionService';
-import {commandTimer, readTimer} from '../services/TimerService';
+} from '../services/focus/SessionService';
+import {commandTimer, readTimer} from '../services/focus/TimerService';
 import {
   readTimerSettings,
   saveTimerSettings,
-} from '../services/TimerSettingsService';
+} from '../services/focus/TimerSettingsService';
 import type {
   AlertAccess,
   FocusDay,

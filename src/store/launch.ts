@@ -10,14 +10,13 @@ import {
 import {newId} from '../native/ids';
 import {removePickedFiles} from '../native/pickFiles';
 import {removeSharedFiles} from '../native/share';
-import {beginTrial, readAccess} from '../services/AccessService';
-import {createLocalBilling} from '../services/localBilling';
+import {beginTrial, readAccess} from '../services/settings/AccessService';
+import {createLocalBilling} from '../services/settings/localBilling';
 import {dropBlankQuickPages} from '../services/notebooks/QuickPageService';
 import {createServiceContext} from '../services/ServiceContext';
-import {readTheme} from '../services/ThemeService';
+import {readTheme} from '../services/settings/ThemeService';
 import type {ThemePreference} from '../types/theme';
-import {messageOf} from '../utils/messageOf';
-import {reportError} from '../utils/reportError';
+import {messageOf, reportError} from '../utils/reportError';
 import {createStore} from './createStore';
 import type {Store} from './createStore';
 

@@ -10,7 +10,7 @@ import {
   renameNotebook,
   restoreNotebook,
   setAddsAtTop,
-} from '../services/NotebookService';
+} from '../services/notebooks/NotebookService';
 import type {ColorName} from '../types/colors';
 import type {Notebook, NotebookContents} from '../types/notebooks';
 import {api} from './api';

@@ -1,5 +1,8 @@
 import {addQuickPage} from '../services/notebooks/QuickPageService';
-import {readNotebook, restoreNotebook} from '../services/NotebookService';
+import {
+  readNotebook,
+  restoreNotebook,
+} from '../services/notebooks/NotebookService';
 import {
   addPage,
   deletePage,
@@ -12,9 +15,9 @@ import {
   reorderPage,
   requirePageSummary,
   restorePage,
-} from '../services/PageService';
-import {listVersions} from '../services/PageVersionService';
-import {findPages} from '../services/SearchService';
+} from '../services/notebooks/PageService';
+import {listVersions} from '../services/notebooks/PageVersionService';
+import {findPages} from '../services/notebooks/SearchService';
 import type {
   FoundPages,
   PageNeighbours,

@@ -1,12 +1,12 @@
 import {writeThemeFlag} from '../native/flags';
-import type {Plan} from '../services/BillingService';
+import type {Plan} from '../services/settings/BillingService';
 import {readLastExportTime} from '../services/settings/AppStateService';
 import {
   listPlans,
   restorePurchases,
   subscribe,
-} from '../services/SubscriptionService';
-import {saveTheme} from '../services/ThemeService';
+} from '../services/settings/SubscriptionService';
+import {saveTheme} from '../services/settings/ThemeService';
 import type {ThemePreference} from '../types/theme';
 import {refreshAccess} from './accessSlice';
 import {api} from './api';

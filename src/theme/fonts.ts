@@ -4,7 +4,6 @@
  */
 export const FONTS = {
   regular: 'SourceSans3-Regular',
-  italic: 'SourceSans3-Italic',
   semibold: 'SourceSans3-SemiBold',
   bold: 'SourceSans3-Bold',
 };

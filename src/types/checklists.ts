@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {requiredLine} from './text';
+import {requiredLine} from '../utils/textRules';
 
 export const checklistNameSchema = requiredLine('Name', 60);
 export const itemTextSchema = requiredLine('Item', 200);

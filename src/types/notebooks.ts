@@ -4,7 +4,7 @@ import {MAX_TITLE_LENGTH} from '../../common/pageLines';
 import type {Place} from '../../common/syncMessages';
 import {colorSchema} from './colors';
 import type {ColorName} from './colors';
-import {boundedText, optionalLine, requiredLine} from './text';
+import {boundedText, optionalLine, requiredLine} from '../utils/textRules';
 
 export const notebookNameSchema = requiredLine('Name', 60);
 export const searchSchema = boundedText('The search', 500);

@@ -4,3 +4,9 @@ export const countOf = (count: number, noun: string) => {
   const number = count < 1000 ? count : count.toLocaleString('en-US');
   return `${number} ${noun}${count === 1 ? '' : 's'}`;
 };
+
+/** What goes with a board or list that is about to be deleted. */
+export const describeHolding = (count: number, noun: string) =>
+  count === 0
+    ? `It has no ${noun}s.`
+    : `It holds ${countOf(count, noun)}. This can't be undone.`;

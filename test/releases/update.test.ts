@@ -24,9 +24,9 @@ import {
   deleteNotebook,
   deleteNotebookForGood,
   listNotebooks,
-} from '../../src/services/NotebookService';
-import {readPageHtml} from '../../src/services/PageContentService';
-import {findPages} from '../../src/services/SearchService';
+} from '../../src/services/notebooks/NotebookService';
+import {readPageHtml} from '../../src/services/notebooks/PageContentService';
+import {findPages} from '../../src/services/notebooks/SearchService';
 import {dumpTables} from '../everyRecord';
 import {storedPage, storedVersions} from '../storedPages';
 import {executeOn, openTestDatabase} from '../testDatabase';

@@ -2,8 +2,14 @@
 import {existsSync, writeFileSync} from 'node:fs';
 import {format, resolveConfig} from 'prettier';
 import {version} from '../../package.json';
-import {subscribe} from '../../src/services/SubscriptionService';
-import {saveTheme} from '../../src/services/ThemeService';
+import {
+  createNotebook,
+  deleteNotebook,
+  setAddsAtTop,
+} from '../../src/services/notebooks/NotebookService';
+import {addPage} from '../../src/services/notebooks/PageService';
+import {subscribe} from '../../src/services/settings/SubscriptionService';
+import {saveTheme} from '../../src/services/settings/ThemeService';
 import {addEveryRecord} from '../everyRecord';
 import {openTestDatabase} from '../testDatabase';
 import {exportOf} from '../transfer';
@@ -14,6 +20,13 @@ const writeRelease = async stem => {
   }
   const {context, clock, sqlite} = await openTestDatabase(`${stem}.sqlite`);
   await addEveryRecord({context, clock});
+  const journal = await createNotebook(context, {
+    name: 'Journal',
+    color: 'plum',
+  });
+  await setAddsAtTop(context, journal, true);
+  await addPage(context, journal);
+  await deleteNotebook(context, journal);
   await saveTheme(context, 'dark');
   await subscribe(context, 'yearly');
   const json = await exportOf(context);

@@ -1,13 +1,13 @@
 import {MAX_PAGE_LENGTH} from '../../common/pageLines';
 import {UNSAVED_PAGES_MESSAGE} from '../../src/services/editor/DraftStore';
-import {createNotebook} from '../../src/services/NotebookService';
-import {PAGE_OVER_LIMIT_MESSAGE} from '../../src/services/PageContentService';
+import {createNotebook} from '../../src/services/notebooks/NotebookService';
+import {PAGE_OVER_LIMIT_MESSAGE} from '../../src/services/notebooks/PageContentService';
 import {
   deletePage,
   deletePageForGood,
   movePageToNotebook,
   restorePage,
-} from '../../src/services/PageService';
+} from '../../src/services/notebooks/PageService';
 import {READ_ONLY_MESSAGE} from '../../src/services/write';
 import {delaying} from './routes';
 import {startEditing, startPhone, wait} from './simulatedPhone';

@@ -1,5 +1,5 @@
-import {deletePage} from '../../src/services/PageService';
-import {listVersions} from '../../src/services/PageVersionService';
+import {deletePage} from '../../src/services/notebooks/PageService';
+import {listVersions} from '../../src/services/notebooks/PageVersionService';
 import {delaying} from './routes';
 import {startEditing, startPhone, wait} from './simulatedPhone';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {COMMAND_NAMES} from '../../common/controlMessages';
-import {listVersions} from '../../src/services/PageVersionService';
+import {listVersions} from '../../src/services/notebooks/PageVersionService';
 import {startPhone, wait} from './simulatedPhone';
 import {createWitness} from './witness';
 

@@ -1,6 +1,9 @@
 import {bodyToHtml} from '../../src/database/pages/pageBody';
-import {readPage} from '../../src/services/PageContentService';
-import {listVersions, readVersion} from '../../src/services/PageVersionService';
+import {readPage} from '../../src/services/notebooks/PageContentService';
+import {
+  listVersions,
+  readVersion,
+} from '../../src/services/notebooks/PageVersionService';
 
 /**
  * What the database holds, read through the services after each commit, so that

@@ -1,7 +1,7 @@
 import {
   MAX_VERSIONS,
   listVersions,
-} from '../../src/services/PageVersionService';
+} from '../../src/services/notebooks/PageVersionService';
 import {READ_ONLY_MESSAGE, SAVE_FAILED_MESSAGE} from '../../src/services/write';
 import {startEditing, wait} from './simulatedPhone';
 

@@ -4,7 +4,7 @@ import {
 } from '../../store/boardsApi';
 import {boardNameSchema} from '../../types/boards';
 import type {BoardSummary} from '../../types/boards';
-import {describeHolding} from '../../utils/describeHolding';
+import {describeHolding} from '../../utils/countOf';
 import RecordMenu from '../RecordMenu';
 import type {MenuSteps} from '../RecordMenu';
 

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {useFormatWhen} from '../../hooks/useFormatWhen';
+import {useFormatWhen} from '../../hooks/useToday';
 import type {BoardSummary} from '../../types/boards';
 import {countOf} from '../../utils/countOf';
 import RecordRow from '../RecordRow';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSavedText} from '../../hooks/boards/useSavedText';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {submitsOnReturn} from '../../native/browserProps';
 import FormScrollView from '../../native/FormScrollView';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../../store/boardsApi';
 import {cardTitleSchema, descriptionSchema} from '../../types/boards';
 import type {Card} from '../../types/boards';
-import {onOneLine} from '../../types/text';
+import {onOneLine} from '../../utils/textRules';
 import ConfirmModal from '../ConfirmModal';
 import LeaveGuard from '../LeaveGuard';
 import Tappable from '../Tappable';

@@ -1,5 +1,5 @@
 import type {TextInputProps} from 'react-native';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import TextField from '../TextField';
 import Typography from '../Typography';
 

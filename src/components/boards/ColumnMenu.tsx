@@ -1,4 +1,4 @@
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {
   useDeleteColumnMutation,
   useRenameColumnMutation,

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import type {Dispatch, SetStateAction} from 'react';
 import {View} from 'react-native';
-import {useFormatWhen} from '../../hooks/useFormatWhen';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useFormatWhen} from '../../hooks/useToday';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {rowActions} from '../../native/rowActions';
 import {

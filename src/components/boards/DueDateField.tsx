@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useToday} from '../../hooks/useToday';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {usePalette} from '../../hooks/usePalette';
 import DatePicker, {IS_DATE_DIALOG} from '../../native/DatePicker';
 import {dismissKeyboard} from '../../native/keyboard';

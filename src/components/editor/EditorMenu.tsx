@@ -7,8 +7,7 @@ import {
   useEditorMessage,
   useEditorState,
 } from '../../hooks/editor/useEditor';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useStoreDispatch} from '../../hooks/useStore';
+import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import {readClipboardText, writeClipboardText} from '../../native/clipboard';
 import {showToast} from '../../store/toastsSlice';
 import {countOf} from '../../utils/countOf';

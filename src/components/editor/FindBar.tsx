@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {TextInput} from 'react-native';
 import {useEditor, useEditorState} from '../../hooks/editor/useEditor';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {KEEPS_FOCUS} from '../../native/browserProps';
 import IconButton from '../IconButton';
 import TextField from '../TextField';

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {useEditorState} from '../../hooks/editor/useEditor';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import Button from '../Button';
 import Typography from '../Typography';

@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {useEditor, useEditorState} from '../../hooks/editor/useEditor';
-import {useFormatWhen} from '../../hooks/useFormatWhen';
+import {useFormatWhen} from '../../hooks/useToday';
 import {useVersionsQuery} from '../../store/pagesApi';
 import {countOf} from '../../utils/countOf';
 import MenuModal from '../MenuModal';

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {placeInCycle} from '../../services/focus/timerRules';
 import {useCommandTimerMutation} from '../../store/focusApi';

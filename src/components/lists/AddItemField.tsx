@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {announce} from '../../native/announce';
 import {KEEPS_FOCUS, submitsOnReturn} from '../../native/browserProps';
 import {itemTextsSchema} from '../../types/checklists';

@@ -4,7 +4,7 @@ import {
 } from '../../store/checklistsApi';
 import {checklistNameSchema} from '../../types/checklists';
 import type {Checklist} from '../../types/checklists';
-import {describeHolding} from '../../utils/describeHolding';
+import {describeHolding} from '../../utils/countOf';
 import type {MenuAction} from '../MenuModal';
 import RecordMenu from '../RecordMenu';
 import type {MenuSteps} from '../RecordMenu';

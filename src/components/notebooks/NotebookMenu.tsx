@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useStoreDispatch} from '../../hooks/useStore';
+import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import {
   useRecolorNotebookMutation,
   useRenameNotebookMutation,
   useSetAddsAtTopMutation,
 } from '../../store/notebooksApi';
-import {deleteNotebookWithUndo} from '../../store/pageMoves';
+import {deleteNotebookWithUndo} from '../../store/notebookEdits';
 import {notebookNameSchema} from '../../types/notebooks';
 import type {Notebook} from '../../types/notebooks';
 import ColorPicker from '../ColorPicker';

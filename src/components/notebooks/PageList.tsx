@@ -5,7 +5,7 @@ import type {RenderItemParams} from 'react-native-draggable-flatlist';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOpenPage} from '../../hooks/editor/useOpenPage';
 import {useReturnToRow} from '../../hooks/notebooks/useReturnToRow';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {MEASURES_FROM_CONTENT} from '../../native/browserProps';
 import {useReorderPageMutation} from '../../store/pagesApi';
 import type {PageSummary} from '../../types/notebooks';

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useIsPageUnsaved} from '../../hooks/editor/useDrafts';
-import {useFormatWhen} from '../../hooks/useFormatWhen';
+import {useFormatWhen} from '../../hooks/useToday';
 import type {PageSummary} from '../../types/notebooks';
 import ListRow from '../ListRow';
 import Typography from '../Typography';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {useOpenPage} from '../../hooks/editor/useOpenPage';
-import {useFormatWhen} from '../../hooks/useFormatWhen';
+import {useFormatWhen} from '../../hooks/useToday';
 import {usePalette} from '../../hooks/usePalette';
 import {dismissKeyboard} from '../../native/keyboard';
 import type {FoundPage} from '../../types/notebooks';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useStoreSelector} from '../../hooks/useStore';
-import type {Plan} from '../../services/BillingService';
+import type {Plan} from '../../services/settings/BillingService';
 import {useSubscribeMutation} from '../../store/settingsApi';
 import Button from '../Button';
 import Icon from '../Icon';

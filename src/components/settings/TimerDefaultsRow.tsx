@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {useTimerSettingsQuery} from '../../store/focusApi';
 import TimerSettingsModal from '../focus/TimerSettingsModal';
 import GroupedRow from './GroupedRow';

@@ -1,4 +1,4 @@
-import type {Access} from '../../services/AccessService';
+import type {Access} from '../../services/settings/AccessService';
 import {countOf} from '../../utils/countOf';
 import {localTime, timeFormat} from '../../utils/localDays';
 import type {IconName} from '../Icon';

@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
 import {useLongTask} from '../../hooks/useLongTask';
-import {useStoreDispatch} from '../../hooks/useStore';
+import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import {withPickedFiles} from '../../native/pickFiles';
 import type {ImportReport} from '../../services/sharing/importFiles';
 import {NOTE_EXTENSIONS} from '../../services/sharing/noteFiles';

@@ -8,8 +8,7 @@
 import {foldForSearch} from '../../../common/foldText';
 import type {Line} from '../../../common/pageLines';
 import {sharedEnds} from '../../../common/sharedEnds';
-// eslint-disable-next-line @typescript-eslint/no-restricted-imports
-import {readLinesOf} from '../../services/readLinesOf';
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import {reportError} from '../../utils/reportError';
 import type {Connection} from '../Connection';
 import {bodyOf, spliceBody} from '../pages/pageBody';

@@ -3,10 +3,13 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {seededLines, seededRandom} from '../../../bench/seededPages';
 import {openTestDatabase} from '../../../test/testDatabase';
-import {createNotebook} from '../../services/NotebookService';
-import {readPageHtml, savePage} from '../../services/PageContentService';
-import {addPage} from '../../services/PageService';
-import {findPages} from '../../services/SearchService';
+import {createNotebook} from '../../services/notebooks/NotebookService';
+import {
+  readPageHtml,
+  savePage,
+} from '../../services/notebooks/PageContentService';
+import {addPage} from '../../services/notebooks/PageService';
+import {findPages} from '../../services/notebooks/SearchService';
 import {bodyOf, bodyToHtml} from './pageBody';
 import {isDamage} from './storedPieces';
 

@@ -1,8 +1,7 @@
 import {useEffect, useSyncExternalStore} from 'react';
 import {watchAppActivity} from '../../native/appActivity';
 import {getDrafts, getSession} from '../../store/editorDrafts';
-import {useIsReadOnly} from '../useIsReadOnly';
-import {useStoreDispatch} from '../useStore';
+import {useIsReadOnly, useStoreDispatch} from '../useStore';
 
 export const useDrafts = () => useStoreDispatch()(getDrafts());
 

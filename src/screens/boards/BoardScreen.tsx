@@ -4,7 +4,7 @@ import BackHeader from '../../components/BackHeader';
 import BoardColumns from '../../components/boards/BoardColumns';
 import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ReadState from '../../components/ReadState';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {useBoardQuery} from '../../store/boardsApi';
 

@@ -5,7 +5,7 @@ import CardForm from '../../components/boards/CardForm';
 import ColumnPicker from '../../components/boards/ColumnPicker';
 import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ReadState from '../../components/ReadState';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {useCardQuery} from '../../store/boardsApi';
 

@@ -10,8 +10,7 @@ import TodaySessions from '../../components/focus/TodaySessions';
 import IconButton from '../../components/IconButton';
 import ReadState from '../../components/ReadState';
 import TabHeader from '../../components/TabHeader';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useStoreDispatch} from '../../hooks/useStore';
+import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import {useTimerSettingsQuery, useTimerQuery} from '../../store/focusApi';
 import {prepareAlerts} from '../../store/watchTimer';
 

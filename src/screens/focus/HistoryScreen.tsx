@@ -9,7 +9,7 @@ import SessionRow from '../../components/focus/SessionRow';
 import WeekBars from '../../components/focus/WeekBars';
 import ReadState from '../../components/ReadState';
 import {useToday} from '../../hooks/useToday';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {
   useDeleteSessionMutation,
   useFocusHistoryInfiniteQuery,

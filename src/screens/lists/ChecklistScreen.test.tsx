@@ -8,7 +8,7 @@ import {changeAppState} from '../../../test/fakes/appState';
 import {renderWithStore} from '../../../test/renderWithStore';
 import {openTestDatabase} from '../../../test/testDatabase';
 import SwipeToDelete from '../../components/lists/SwipeToDelete';
-import {createChecklist} from '../../services/ChecklistService';
+import {createChecklist} from '../../services/lists/ChecklistService';
 import {readAllAgain} from '../../store/api';
 import ChecklistScreen from './ChecklistScreen';
 import ListsScreen from './ListsScreen';

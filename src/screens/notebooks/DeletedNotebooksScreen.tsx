@@ -9,16 +9,15 @@ import ListRow from '../../components/ListRow';
 import {LIST_WINDOW} from '../../components/listWindow';
 import ReadState from '../../components/ReadState';
 import {useUnsavedPageIds} from '../../hooks/editor/useDrafts';
-import {useFormatWhen} from '../../hooks/useFormatWhen';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useStoreDispatch} from '../../hooks/useStore';
+import {useFormatWhen} from '../../hooks/useToday';
+import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {
   useDeleteNotebookForGoodMutation,
   useDeletedNotebooksQuery,
   useNotebookContentsQuery,
 } from '../../store/notebooksApi';
-import {restoreDeletedNotebook} from '../../store/pageMoves';
+import {restoreDeletedNotebook} from '../../store/notebookEdits';
 import type {Notebook, NotebookContents} from '../../types/notebooks';
 import {countOf} from '../../utils/countOf';
 

@@ -5,7 +5,7 @@ import RestoreBar from '../../components/editor/RestoreBar';
 import {useEditor} from '../../hooks/editor/useEditor';
 import {useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {restoreDeletedPage} from '../../store/pageMoves';
+import {restoreDeletedPage} from '../../store/notebookEdits';
 
 const MISSING = {
   icon: 'file-question-outline',

@@ -8,11 +8,10 @@ import {LIST_WINDOW} from '../../components/listWindow';
 import MenuModal from '../../components/MenuModal';
 import PageRow from '../../components/notebooks/PageRow';
 import ReadState from '../../components/ReadState';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useStoreDispatch} from '../../hooks/useStore';
+import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNotebookQuery} from '../../store/notebooksApi';
-import {restoreDeletedPage} from '../../store/pageMoves';
+import {restoreDeletedPage} from '../../store/notebookEdits';
 import {
   useDeletePageForGoodMutation,
   useDeletedPagesQuery,

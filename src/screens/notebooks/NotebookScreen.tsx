@@ -8,7 +8,7 @@ import PageList from '../../components/notebooks/PageList';
 import ReadState from '../../components/ReadState';
 import type {MenuStep} from '../../components/RecordMenu';
 import {useNotebookFiles} from '../../components/sharing/useNotebookFiles';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNotebookQuery} from '../../store/notebooksApi';

@@ -18,11 +18,11 @@ import {storedPage} from '../../../test/storedPages';
 import {openTestDatabase} from '../../../test/testDatabase';
 import {bodyOf} from '../../database/pages/pageBody';
 import ScreenStack from '../../navigation/ScreenStack';
-import {createNotebook} from '../../services/NotebookService';
-import {savePage} from '../../services/PageContentService';
-import {readLinesOf} from '../../services/readLinesOf';
+import {createNotebook} from '../../services/notebooks/NotebookService';
+import {savePage} from '../../services/notebooks/PageContentService';
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import * as counting from '../../utils/countOf';
-import {addPage} from '../../services/PageService';
+import {addPage} from '../../services/notebooks/PageService';
 
 jest.mock('react-native-webview', () => require('../../../test/fakes/webView'));
 jest.useFakeTimers();

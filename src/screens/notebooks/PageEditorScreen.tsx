@@ -10,10 +10,9 @@ import Toolbar from '../../components/editor/Toolbar';
 import Typography from '../../components/Typography';
 import {useEditor} from '../../hooks/editor/useEditor';
 import {useEditorNotices} from '../../hooks/editor/useEditorNotices';
-import {useIsReadOnly} from '../../hooks/useIsReadOnly';
-import {useStoreDispatch} from '../../hooks/useStore';
+import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {dropPageIfBlank} from '../../store/pageMoves';
+import {dropPageIfBlank} from '../../store/notebookEdits';
 
 const MISSING = {
   icon: 'file-question-outline',

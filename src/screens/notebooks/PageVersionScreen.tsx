@@ -3,7 +3,7 @@ import BackHeader from '../../components/BackHeader';
 import EditorFrame from '../../components/editor/EditorFrame';
 import RestoreBar from '../../components/editor/RestoreBar';
 import {useEditor} from '../../hooks/editor/useEditor';
-import {useFormatWhen} from '../../hooks/useFormatWhen';
+import {useFormatWhen} from '../../hooks/useToday';
 import {useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {

@@ -7,7 +7,7 @@ import {shareSheet} from '../../../test/fakes/share';
 import released from '../../../test/releases/1.0.0.json';
 import {renderWithStore} from '../../../test/renderWithStore';
 import {openTestDatabase} from '../../../test/testDatabase';
-import {readTheme} from '../../services/ThemeService';
+import {readTheme} from '../../services/settings/ThemeService';
 import {SAVE_FAILED_MESSAGE} from '../../services/write';
 import SettingsScreen from './SettingsScreen';
 import SubscriptionScreen from './SubscriptionScreen';

@@ -6,9 +6,9 @@
  */
 import {bodyToHtml} from '../../database/pages/pageBody';
 import {pageTitleSchema} from '../../types/notebooks';
-import {readPage} from '../PageContentService';
-import {PAGE_MISSING_MESSAGE} from '../PageService';
-import {listVersions, readVersion} from '../PageVersionService';
+import {readPage} from '../notebooks/PageContentService';
+import {PAGE_MISSING_MESSAGE} from '../notebooks/PageService';
+import {listVersions, readVersion} from '../notebooks/PageVersionService';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal, checkChange} from '../write';
 import {Draft} from './Draft';

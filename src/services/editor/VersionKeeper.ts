@@ -11,8 +11,8 @@ import {htmlToText} from '../../../common/inlineHtml';
 import type {Line, Splice} from '../../../common/pageLines';
 import {sharedEnds} from '../../../common/sharedEnds';
 import {countText, lineCount, sliceLines} from '../../database/pages/pageBody';
-import {MAX_VERSIONS} from '../PageVersionService';
-import type {NewVersion} from '../PageVersionService';
+import {MAX_VERSIONS} from '../notebooks/PageVersionService';
+import type {NewVersion} from '../notebooks/PageVersionService';
 import {hasWords, isSameText} from './pageText';
 import type {PageText} from './pageText';
 

@@ -6,7 +6,7 @@ import {
   spliceBody,
 } from '../../database/pages/pageBody';
 import type {PageBody} from '../../database/pages/pageBody';
-import {readLinesOf} from '../readLinesOf';
+import {readLinesOf} from '../../../common/html/readLinesOf';
 
 /** A page's title and text at one moment. It is replaced, and never changed. */
 export interface PageText {

@@ -5,8 +5,8 @@ import {PHASE_LABELS} from '../../types/focus';
 import type {PhaseAlert, Timer, TimerSettings} from '../../types/focus';
 import {reportError} from '../../utils/reportError';
 import type {ServiceContext} from '../ServiceContext';
-import {completeDuePhase, readTimer} from '../TimerService';
-import {readTimerSettings} from '../TimerSettingsService';
+import {completeDuePhase, readTimer} from './TimerService';
+import {readTimerSettings} from './TimerSettingsService';
 import {explainFailure} from '../write';
 import {afterCompleting, remainingMs} from './timerRules';
 

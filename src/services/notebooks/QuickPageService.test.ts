@@ -5,9 +5,9 @@ import {
   deleteNotebook,
   listNotebooks,
   setAddsAtTop,
-} from '../NotebookService';
-import {savePage} from '../PageContentService';
-import {addPage, deletePage, listPages, readPageSummary} from '../PageService';
+} from './NotebookService';
+import {savePage} from './PageContentService';
+import {addPage, deletePage, listPages, readPageSummary} from './PageService';
 import {
   addQuickPage,
   dropBlankQuickPages,

@@ -8,8 +8,8 @@ import {linesToText} from '../../../common/pageText';
 import {shareFile} from '../../native/share';
 import type {Pace} from '../../utils/pace';
 import {reportError} from '../../utils/reportError';
-import {requireNotebook} from '../NotebookService';
-import {listPages} from '../PageService';
+import {requireNotebook} from '../notebooks/NotebookService';
+import {listPages} from '../notebooks/PageService';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal} from '../write';
 

@@ -10,7 +10,7 @@
 import type {SqlValue, Statement} from '../../database/transaction';
 import {MAX_COLUMNS} from '../../types/boards';
 import type {Pace} from '../../utils/pace';
-import {planPageChange} from '../PageContentService';
+import {planPageChange} from '../notebooks/PageContentService';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal} from '../write';
 import {

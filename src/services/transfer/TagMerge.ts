@@ -1,6 +1,6 @@
 import type {Connection} from '../../database/Connection';
 import type {Statement} from '../../database/transaction';
-import {comparable} from '../TagService';
+import {comparable} from '../boards/TagService';
 import type {FileRecord} from './exportFormat';
 
 /** A board never has two tags of one name, so an import reuses the device's tag. */

@@ -8,10 +8,10 @@ import {
 import type {PageBody} from '../../database/pages/pageBody';
 import type {Statement} from '../../database/transaction';
 import {reportError} from '../../utils/reportError';
-import {planNewPage, readPage} from '../PageContentService';
-import type {PageChange} from '../PageContentService';
-import {readHasVersion} from '../PageVersionService';
-import {readLinesOf} from '../readLinesOf';
+import {planNewPage, readPage} from '../notebooks/PageContentService';
+import type {PageChange} from '../notebooks/PageContentService';
+import {readHasVersion} from '../notebooks/PageVersionService';
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import type {ServiceContext} from '../ServiceContext';
 import type {FileRecord} from './exportFormat';
 

@@ -7,11 +7,11 @@ import {
 import {openTestDatabase} from '../../../test/testDatabase';
 import {exportOf, importInto} from '../../../test/transfer';
 import {bodyOf} from '../../database/pages/pageBody';
-import {deleteBoard} from '../BoardService';
+import {deleteBoard} from '../boards/BoardService';
 import {createDraftStore} from '../editor/DraftStore';
-import {deleteNotebook, setAddsAtTop} from '../NotebookService';
-import {savePage} from '../PageContentService';
-import {readLinesOf} from '../readLinesOf';
+import {deleteNotebook, setAddsAtTop} from '../notebooks/NotebookService';
+import {savePage} from '../notebooks/PageContentService';
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import {describeExport} from './describeTransfer';
 
 let context, clock, sqlite, ids, drafts;
