@@ -1,4 +1,4 @@
-import {messageOf} from '../utils/reportError';
+import {messageOf} from '../utils/messageOf';
 import {inLongTransaction, readPragma} from './Connection';
 import type {Connection} from './Connection';
 import {chooseLayout, giveSpaceBack, rebuildIfOld} from './giveSpaceBack';

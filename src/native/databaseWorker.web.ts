@@ -2,7 +2,7 @@ import loadSqlite from '@sqlite.org/sqlite-wasm';
 import {connectionOver} from '../database/Connection';
 import type {Connection} from '../database/Connection';
 import type {SqlRow, Statement} from '../database/transaction';
-import {messageOf} from '../utils/reportError';
+import {messageOf} from '../utils/messageOf';
 
 export type SqlRequest =
   Statement | {statements: readonly Statement[]; isStep?: boolean};

@@ -2,7 +2,8 @@ import type {ZodType} from 'zod';
 import {PAGE_DAMAGED_MESSAGE} from '../database/pages/Piece';
 import {isDamage} from '../database/pages/storedPieces';
 import type {Statement} from '../database/transaction';
-import {messageOf, reportError} from '../utils/reportError';
+import {messageOf} from '../utils/messageOf';
+import {reportError} from '../utils/reportError';
 import {readAccess} from './settings/AccessService';
 import type {ServiceContext} from './ServiceContext';
 

@@ -16,7 +16,8 @@ import {dropBlankQuickPages} from '../services/notebooks/QuickPageService';
 import {createServiceContext} from '../services/ServiceContext';
 import {readTheme} from '../services/settings/ThemeService';
 import type {ThemePreference} from '../types/theme';
-import {messageOf, reportError} from '../utils/reportError';
+import {messageOf} from '../utils/messageOf';
+import {reportError} from '../utils/reportError';
 import {createStore} from './createStore';
 import type {Store} from './createStore';
 

@@ -30,6 +30,3 @@ const describe = (error: unknown, depth = 0): string => {
 export const reportError = (where: string, error: unknown) =>
   // eslint-disable-next-line no-console
   console.warn(`${where} failed. ${describe(error)}`);
-
-export const messageOf = (error: unknown) =>
-  error instanceof Error ? error.message : String(error);

@@ -12,7 +12,7 @@
  * Search reads the page's folded text, which has a line for each of the page's.
  * It is one row for a short page, and else a row with the id of each piece.
  */
-import {messageOf} from '../../utils/reportError';
+import {messageOf} from '../../utils/messageOf';
 import type {Connection} from '../Connection';
 import type {SqlValue} from '../transaction';
 import {PAGE_DAMAGED_MESSAGE, Piece} from './Piece';
