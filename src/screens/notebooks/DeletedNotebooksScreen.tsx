@@ -1,13 +1,10 @@
 import {useState} from 'react';
-import {FlatList, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
 import BackHeader from '../../components/BackHeader';
 import ConfirmModal from '../../components/ConfirmModal';
-import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
-import {LIST_WINDOW} from '../../components/listWindow';
-import ReadState from '../../components/ReadState';
+import DeletedList from '../../components/notebooks/DeletedList';
 import {useUnsavedPageIds} from '../../hooks/editor/useDrafts';
 import {useFormatWhen} from '../../hooks/useToday';
 import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
@@ -62,7 +59,6 @@ const DeletedNotebooksScreen = ({
   navigation,
 }: ScreenProps<'DeletedNotebooks'>) => {
   const dispatch = useStoreDispatch();
-  const {bottom} = useSafeAreaInsets();
   const formatWhen = useFormatWhen();
   const isReadOnly = useIsReadOnly();
   const query = useDeletedNotebooksQuery();
@@ -101,25 +97,7 @@ const DeletedNotebooksScreen = ({
   return (
     <View className="flex-1">
       <BackHeader title="Deleted notebooks" />
-      <ReadState query={query}>
-        {notebooks =>
-          notebooks.length > 0 ? (
-            <FlatList
-              windowSize={LIST_WINDOW}
-              data={notebooks}
-              renderItem={renderRow}
-              contentContainerClassName="p-4"
-              ListFooterComponent={<View style={{height: bottom}} />}
-            />
-          ) : (
-            <EmptyState
-              icon="delete-restore"
-              title="No deleted notebooks"
-              message="A notebook that you delete stays here until you restore it or delete it for good."
-            />
-          )
-        }
-      </ReadState>
+      <DeletedList noun="notebook" query={query} renderRow={renderRow} />
       {toDelete && (
         <DeleteForGood
           notebook={toDelete}

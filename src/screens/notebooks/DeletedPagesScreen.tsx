@@ -1,13 +1,10 @@
 import {useCallback, useState} from 'react';
-import {FlatList, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
 import BackHeader from '../../components/BackHeader';
 import ConfirmModal from '../../components/ConfirmModal';
-import EmptyState from '../../components/EmptyState';
-import {LIST_WINDOW} from '../../components/listWindow';
 import MenuModal from '../../components/MenuModal';
 import PageRow from '../../components/notebooks/PageRow';
-import ReadState from '../../components/ReadState';
+import DeletedList from '../../components/notebooks/DeletedList';
 import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNotebookQuery} from '../../store/notebooksApi';
@@ -24,7 +21,6 @@ const DeletedPagesScreen = ({
 }: ScreenProps<'DeletedPages'>) => {
   const {notebookId} = route.params;
   const dispatch = useStoreDispatch();
-  const {bottom} = useSafeAreaInsets();
   const isReadOnly = useIsReadOnly();
   const query = useDeletedPagesQuery(notebookId);
   const {data: notebook} = useNotebookQuery(notebookId);
@@ -50,25 +46,7 @@ const DeletedPagesScreen = ({
       <BackHeader
         title={notebook?.deletedAt ? notebook.name : 'Deleted pages'}
       />
-      <ReadState query={query}>
-        {pages =>
-          pages.length > 0 ? (
-            <FlatList
-              windowSize={LIST_WINDOW}
-              data={pages}
-              renderItem={renderRow}
-              contentContainerClassName="p-4"
-              ListFooterComponent={<View style={{height: bottom}} />}
-            />
-          ) : (
-            <EmptyState
-              icon="delete-restore"
-              title="No deleted pages"
-              message="A page that you delete stays here until you restore it or delete it for good."
-            />
-          )
-        }
-      </ReadState>
+      <DeletedList noun="page" query={query} renderRow={renderRow} />
       {chosen && (
         <MenuModal
           title={chosen.label}
