@@ -132,7 +132,7 @@ const findNewStarts = (
       ({index, item}) =>
         !edited[index].hasMoved && edited[index].item?.depth === item.depth,
     );
-    // Items that have moved in bring their count only to a list of their own.
+    // Items that have moved in set the numbers only if no item stayed.
     const counts = (stayed.length > 0 ? stayed : old).flatMap(
       ({index}) => knownAt(index)?.count ?? [],
     );
@@ -170,7 +170,7 @@ const findNewStarts = (
 
 const summaries = new WeakMap<Node, CountedLine[]>();
 
-/** A section as a count sees it: a line for each outermost numbered list, and one for each gap. */
+/** Shortens a section to one line for each outermost numbered list, and one for each gap between them. */
 const summarise = (section: Node): CountedLine[] => {
   let summary = summaries.get(section);
   if (!summary) {

@@ -4,12 +4,12 @@ import {linesToHtml} from '../../common/pageHtml';
 import {MAX_PAGE_LENGTH} from '../../common/pageLines';
 import {docToLines, sectionLines, toLine} from './docLines';
 
-/** No position costs more HTML than a break inside all four marks: 50. */
+/** One position gives at most 50 characters of HTML, so a document this small always fits. */
 const ALWAYS_FITS = MAX_PAGE_LENGTH / 50;
 
 const lengthOfSection = new WeakMap<Node, number>();
 
-/** A little over where sections cut a list or quote, whose tags then count twice. */
+/** An upper bound on the HTML's length. A list or quote that sections cut counts its tags twice. */
 const mostLength = (doc: Node) =>
   doc.children.reduce((total, section) => {
     const length =

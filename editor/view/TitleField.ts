@@ -279,8 +279,8 @@ export class TitleField {
     }
   }
 
-  // The history groups typing by its positions, and the title has none. It also
-  // keeps the changes of one composition together, so a run of keys poses as one.
+  // The history groups typing by position, and the title has no positions. So a run
+  // of keys shares one composition id, which also makes it one undo step.
   private dispatchTyping(tr: Transaction, isSameWord = false) {
     if (tr.time - this.typedAt > UNDO_PAUSE_MS && !isSameWord) {
       this.undoGroup = `title ${tr.time}`;

@@ -32,7 +32,7 @@ export const endComposition = (view: EditorView) => {
   }
 };
 
-/** A section's two tokens and a paragraph's two. */
+/** A blank page has size 4: a section and a paragraph, each opened and closed. */
 const isBlank = ({doc}: EditorState) => doc.content.size === 4;
 
 export const createPageView = (

@@ -8,7 +8,7 @@ import {api} from './api';
 import {reading, writing} from './serviceCalls';
 
 const TAGS = ['Boards'] as const;
-// A card's fields lock with access, so whatever they hold was typed before it lapsed.
+// A card's text is saved even in read-only mode, since it was typed before its fields locked.
 const ALREADY_TYPED = {isAllowedReadOnly: true};
 
 const boardsApi = api.enhanceEndpoints({addTagTypes: TAGS}).injectEndpoints({

@@ -10,7 +10,11 @@ import {
 import {newId} from '../native/ids';
 import {removePickedFiles} from '../native/pickFiles';
 import {removeSharedFiles} from '../native/share';
-import {beginTrial, readAccess} from '../services/settings/AccessService';
+import {
+  beginTrial,
+  hasTrialBegun,
+  readAccess,
+} from '../services/settings/AccessService';
 import {createLocalBilling} from '../services/settings/localBilling';
 import {dropBlankQuickPages} from '../services/notebooks/QuickPageService';
 import {createServiceContext} from '../services/ServiceContext';
@@ -41,7 +45,7 @@ export const launch = async (): Promise<LaunchOutcome> => {
     const billing = createLocalBilling({db, now});
     const context = createServiceContext({db, billing, now, newId});
     // The first launch to finish with a database is the one that starts its trial.
-    const isNew = (await db.query('SELECT 1 FROM entitlement')).length === 0;
+    const isNew = !(await hasTrialBegun(context));
     const isDataMissing = isNew && (await readHasLaunched());
     if (isNew) {
       await beginTrial(context);

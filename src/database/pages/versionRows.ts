@@ -48,14 +48,14 @@ const toRow = (numbers: PieceNumbers, version: DatedVersion): NewRow => {
   };
 };
 
-/** The same text cut in another place starts alike, up to the shorter one's end tags. */
+/** Whether the shorter piece, without its end tags, is the start of the other. */
 const startAlike = (one: string, other: string) => {
   const shorter = one.length < other.length ? one : other;
   const length = shorter.replace(/(<\/\w+>)+$/, '').length;
   return one.slice(0, length) === other.slice(0, length);
 };
 
-/** Reads a stored version whole only if its first piece of its own can't tell them apart. */
+/** Compares the first piece that the two don't share, and reads the rest only if that matches. */
 const hasSameText = async (
   db: Connection,
   {firstId}: PieceNumbers,

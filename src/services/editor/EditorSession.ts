@@ -120,7 +120,7 @@ export const createEditorSession = (drafts: DraftStore, onRest = () => {}) => {
   };
 
   const update = () => {
-    // One message can free many patches, which should cost one load at most.
+    // Waits until all queued patches are applied, so that the page loads again once at most.
     if (isReceiving) {
       return;
     }

@@ -27,7 +27,7 @@ const SMALLEST_KEPT_REMOVAL = 10;
 const textsOf = (lines: readonly Line[]) =>
   lines.map(line => `${htmlToText(line.html)}\n`);
 
-/** The texts that are left once each of `others` has taken away its match. */
+/** Removes one occurrence from `texts` for each of `others`. */
 const withoutMatches = (texts: string[], others: string[]) => {
   const counts = new Map<string, number>();
   others.forEach(text => counts.set(text, (counts.get(text) ?? 0) + 1));

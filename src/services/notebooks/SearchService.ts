@@ -18,8 +18,8 @@ import {describeMatch} from './snippet';
 import type {Terms} from './snippet';
 import {checkChange} from '../write';
 
-export const RESULTS_AT_ONCE = 20;
-const PAGES_AT_ONCE = 250;
+export const RESULTS_AT_ONCE = 15;
+const PAGES_AT_ONCE = 500;
 const LONGEST_HOLD_MS = 12;
 
 /** A page's rowid, its rank from 0 for the best, and when it was updated. */
@@ -38,10 +38,31 @@ const inTitle = (term: string): Condition => ({
   params: [toGlob(term)],
 });
 
-const inText = (term: string): Condition => ({
-  sql: `(SELECT 1 FROM page_search WHERE ${inPageRange('page_search.id')} AND folded GLOB ?)`,
-  params: [toGlob(term)],
+/** Holds when one row of the page's text has all of the terms. They are tried in order. */
+const inText = (...terms: string[]): Condition => ({
+  sql: `(SELECT 1 FROM page_search WHERE ${inPageRange('page_search.id')}
+    ${' AND folded GLOB ?'.repeat(terms.length)})`,
+  params: terms.map(toGlob),
 });
+
+/** English letters from the commonest to the rarest. */
+const BY_FREQUENCY = 'etaoinsrhldcumfpgwybvkxjqz';
+const SHORTEST_TAIL = 6;
+
+/**
+ * A phrase is looked for in every page, and GLOB stops at each occurrence of its
+ * first character. So its end, from its rarest letter on, rules most pages out first.
+ */
+const phraseInText = (phrase: string) => {
+  const characters = Array.from(phrase);
+  const rarities = characters
+    .slice(0, 1 - SHORTEST_TAIL)
+    .map(character => BY_FREQUENCY.indexOf(character));
+  const start = rarities.indexOf(Math.max(...rarities));
+  return start > 0
+    ? inText(characters.slice(start).join(''), phrase)
+    : inText(phrase);
+};
 
 const joined = (operator: 'AND' | 'OR', parts: Condition[]): Condition => ({
   sql: `(${parts.map(part => part.sql).join(` ${operator} `)})`,
@@ -63,7 +84,7 @@ const selectHits = (
     ? [
         inTitle(phrase),
         joined('AND', words.map(inTitle)),
-        inText(phrase),
+        phraseInText(phrase),
         anyInTitle,
       ]
     : [inTitle(phrase)];
@@ -73,7 +94,7 @@ const selectHits = (
     joined(
       'OR',
       phrase.includes(' ')
-        ? [isRecent, anyInTitle, inText(phrase)]
+        ? [isRecent, anyInTitle, phraseInText(phrase)]
         : [isRecent, anyInTitle],
     ),
     // The longest word is likely the rarest, and rules a page out soonest.

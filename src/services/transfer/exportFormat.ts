@@ -12,6 +12,7 @@ import {
   columnNameSchema,
   commentSchema,
   descriptionSchema,
+  dueDateSchema,
   tagNameSchema,
 } from '../../types/boards';
 import {checklistNameSchema, itemTextSchema} from '../../types/checklists';
@@ -108,7 +109,7 @@ export const CARD: RecordKind = {
     columnId: id,
     title: cardTitleSchema,
     description: descriptionSchema,
-    dueDate: z.iso.date().nullable(),
+    dueDate: dueDateSchema,
     position,
     createdAt: timeSchema,
     updatedAt: timeSchema,
