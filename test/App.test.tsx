@@ -10,8 +10,8 @@ import {
   configureReanimatedLogger,
 } from 'react-native-reanimated';
 import App from '../App';
-import {readPageHtml} from '../src/services/notebooks/PageContentService';
 import {openDatabase} from '../src/native/database';
+import {readPageHtml} from '../src/services/notebooks/PageContentService';
 import {shareSheet} from './fakes/share';
 import {pass, startPage} from './playEditorPage';
 

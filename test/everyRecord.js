@@ -1,23 +1,23 @@
+import {readLinesOf} from '../common/html/readLinesOf';
 import {bodyOf} from '../src/database/pages/pageBody';
 import {createBoard, readBoard} from '../src/services/boards/BoardService';
 import * as cards from '../src/services/boards/CardService';
-import {
-  addItems,
-  setItemDone,
-} from '../src/services/lists/ChecklistItemService';
-import {createChecklist} from '../src/services/lists/ChecklistService';
 import {addColumn, moveColumn} from '../src/services/boards/ColumnService';
 import {addComment} from '../src/services/boards/CommentService';
-import {createNotebook} from '../src/services/notebooks/NotebookService';
-import {savePage} from '../src/services/notebooks/PageContentService';
-import * as pages from '../src/services/notebooks/PageService';
-import {readLinesOf} from '../common/html/readLinesOf';
 import {addTag} from '../src/services/boards/TagService';
 import {
   commandTimer,
   completeDuePhase,
 } from '../src/services/focus/TimerService';
 import {saveTimerSettings} from '../src/services/focus/TimerSettingsService';
+import {
+  addItems,
+  setItemDone,
+} from '../src/services/lists/ChecklistItemService';
+import {createChecklist} from '../src/services/lists/ChecklistService';
+import {createNotebook} from '../src/services/notebooks/NotebookService';
+import {savePage} from '../src/services/notebooks/PageContentService';
+import * as pages from '../src/services/notebooks/PageService';
 
 export const EVERY_FORMAT =
   '<h1>Café 🌱</h1><h2>日本</h2><h3>"Beds" &amp; &lt;paths&gt;</h3>' +

@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 import Sqlite from 'better-sqlite3';
 import {connectionOver} from '../src/database/Connection';
 import {prepareDatabase} from '../src/database/prepareDatabase';
+import {createServiceContext} from '../src/services/ServiceContext';
 import {beginTrial} from '../src/services/settings/AccessService';
 import {createLocalBilling} from '../src/services/settings/localBilling';
-import {createServiceContext} from '../src/services/ServiceContext';
 
 export const executeOn =
   sqlite =>

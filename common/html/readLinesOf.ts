@@ -1,9 +1,9 @@
-import {parseHtml} from './parseHtml';
-import {readStoredHtml} from './readHtml';
 import {htmlToLines} from '../pageHtml';
 import {EMPTY_LINE} from '../pageLines';
 import type {Line} from '../pageLines';
 import {storable} from '../storable';
+import {parseHtml} from './parseHtml';
+import {readStoredHtml} from './readHtml';
 
 /**
  * Any HTML as storable lines, never none. Our own format is read exactly, and

@@ -1,9 +1,9 @@
 import type {MarkTag} from '../inlineHtml';
 import type {ItemKind, LineKind} from '../pageLines';
+import type {Style, DocumentStyles} from './DocumentStyles';
 import type {HtmlElement} from './htmlTree';
 import type {LineWriter, Position, SourceRun} from './LineWriter';
 import type {Shift} from './raisedText';
-import type {Style, DocumentStyles} from './DocumentStyles';
 
 export type Simplified = 'links' | 'images' | 'tables';
 

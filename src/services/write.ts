@@ -4,8 +4,8 @@ import {isDamage} from '../database/pages/storedPieces';
 import type {Statement} from '../database/transaction';
 import {messageOf} from '../utils/messageOf';
 import {reportError} from '../utils/reportError';
-import {readAccess} from './settings/AccessService';
 import type {ServiceContext} from './ServiceContext';
+import {readAccess} from './settings/AccessService';
 
 export const SAVE_FAILED_MESSAGE =
   "Couldn't save. Free some space and try again.";

@@ -1,7 +1,7 @@
 import {original} from '@reduxjs/toolkit';
-import type {Outcome} from './api';
 import type {ChecklistItem} from '../types/checklists';
 import {countOf} from '../utils/countOf';
+import type {Outcome} from './api';
 import {checklistsApi} from './checklistsApi';
 import type {Thunk} from './createStore';
 import {showToast} from './toastsSlice';

@@ -10,14 +10,14 @@ import {
 import {newId} from '../native/ids';
 import {removePickedFiles} from '../native/pickFiles';
 import {removeSharedFiles} from '../native/share';
+import {dropBlankQuickPages} from '../services/notebooks/QuickPageService';
+import {createServiceContext} from '../services/ServiceContext';
 import {
   beginTrial,
   hasTrialBegun,
   readAccess,
 } from '../services/settings/AccessService';
 import {createLocalBilling} from '../services/settings/localBilling';
-import {dropBlankQuickPages} from '../services/notebooks/QuickPageService';
-import {createServiceContext} from '../services/ServiceContext';
 import {readTheme} from '../services/settings/ThemeService';
 import type {ThemePreference} from '../types/theme';
 import {messageOf} from '../utils/messageOf';

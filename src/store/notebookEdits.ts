@@ -1,7 +1,7 @@
 import {dropPageIfBlank as dropQuickPage} from '../services/notebooks/QuickPageService';
-import type {Outcome} from './api';
 import type {Notebook} from '../types/notebooks';
 import {reportError} from '../utils/reportError';
+import type {Outcome} from './api';
 import type {Thunk} from './createStore';
 import {pagesApi} from './pagesApi';
 import {showToast} from './toastsSlice';

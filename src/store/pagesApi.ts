@@ -1,4 +1,3 @@
-import {addQuickPage} from '../services/notebooks/QuickPageService';
 import {
   readNotebook,
   restoreNotebook,
@@ -17,6 +16,7 @@ import {
   restorePage,
 } from '../services/notebooks/PageService';
 import {listVersions} from '../services/notebooks/PageVersionService';
+import {addQuickPage} from '../services/notebooks/QuickPageService';
 import {findPages} from '../services/notebooks/SearchService';
 import type {
   FoundPages,

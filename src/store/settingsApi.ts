@@ -1,6 +1,6 @@
 import {writeThemeFlag} from '../native/flags';
-import type {Plan} from '../services/settings/BillingService';
 import {readLastExportTime} from '../services/settings/AppStateService';
+import type {Plan} from '../services/settings/BillingService';
 import {
   listPlans,
   restorePurchases,

@@ -1,8 +1,8 @@
 // These are thunks, not endpoints, as their arguments hold files and callbacks,
 // which the store's actions can't.
+import {readLinesOf} from '../../common/html/readLinesOf';
 import {linesOf} from '../database/pages/pageBody';
 import {readPage} from '../services/notebooks/PageContentService';
-import {readLinesOf} from '../../common/html/readLinesOf';
 import {importFiles} from '../services/sharing/importFiles';
 import type {FilesToImport} from '../services/sharing/importFiles';
 import {shareNotebook} from '../services/sharing/shareFiles';

@@ -1,7 +1,7 @@
 import {z} from 'zod';
+import {boundedText, requiredLine, requiredText} from '../utils/textRules';
 import {colorSchema} from './colors';
 import type {ColorName} from './colors';
-import {boundedText, requiredLine, requiredText} from '../utils/textRules';
 
 export const MAX_COLUMNS = 20;
 

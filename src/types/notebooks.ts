@@ -2,9 +2,9 @@ import {z} from 'zod';
 import type {TextRange} from '../../common/foldText';
 import {MAX_TITLE_LENGTH} from '../../common/pageLines';
 import type {Place} from '../../common/syncMessages';
+import {boundedText, optionalLine, requiredLine} from '../utils/textRules';
 import {colorSchema} from './colors';
 import type {ColorName} from './colors';
-import {boundedText, optionalLine, requiredLine} from '../utils/textRules';
 
 export const notebookNameSchema = requiredLine('Name', 60);
 export const searchSchema = boundedText('The search', 500);

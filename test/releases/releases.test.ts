@@ -3,14 +3,14 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {version} from '../../package.json';
 import {bodyToHtml} from '../../src/database/pages/pageBody';
-import {readAccess} from '../../src/services/settings/AccessService';
+import {readTimer} from '../../src/services/focus/TimerService';
 import {listDeletedPages} from '../../src/services/notebooks/PageService';
 import {
   listVersions,
   readVersion,
 } from '../../src/services/notebooks/PageVersionService';
 import {findPages} from '../../src/services/notebooks/SearchService';
-import {readTimer} from '../../src/services/focus/TimerService';
+import {readAccess} from '../../src/services/settings/AccessService';
 import {addEveryRecord} from '../everyRecord';
 import {openTestDatabase} from '../testDatabase';
 import {exportOf} from '../transfer';

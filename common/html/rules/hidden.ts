@@ -1,6 +1,6 @@
+import type {Style} from '../DocumentStyles';
 import {namesIn} from '../scope';
 import type {Rule} from '../scope';
-import type {Style} from '../DocumentStyles';
 
 const NOT_TEXT = namesIn(
   'script style title template noscript noframes noembed iframe xml datalist ' +

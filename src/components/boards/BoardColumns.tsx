@@ -7,8 +7,8 @@ import {useCardDrag} from '../../hooks/boards/useCardDrag';
 import {useCardSteps} from '../../hooks/boards/useCardSteps';
 import {useKeepInView} from '../../hooks/boards/useKeepInView';
 import {useScroller} from '../../hooks/boards/useScroller';
-import {useToday} from '../../hooks/useToday';
 import {useIsReadOnly} from '../../hooks/useStore';
+import {useToday} from '../../hooks/useToday';
 import {
   useAddColumnMutation,
   useMoveColumnMutation,

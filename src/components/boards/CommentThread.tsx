@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import type {Dispatch, SetStateAction} from 'react';
 import {View} from 'react-native';
-import {useFormatWhen} from '../../hooks/useToday';
-import {useIsReadOnly} from '../../hooks/useStore';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {useIsReadOnly} from '../../hooks/useStore';
+import {useFormatWhen} from '../../hooks/useToday';
 import {rowActions} from '../../native/rowActions';
 import {
   useAddCommentMutation,

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useToday} from '../../hooks/useToday';
-import {useIsReadOnly} from '../../hooks/useStore';
 import {usePalette} from '../../hooks/usePalette';
+import {useIsReadOnly} from '../../hooks/useStore';
+import {useToday} from '../../hooks/useToday';
 import DatePicker, {IS_DATE_DIALOG} from '../../native/DatePicker';
 import {dismissKeyboard} from '../../native/keyboard';
 import {useSetCardDueDateMutation} from '../../store/boardsApi';

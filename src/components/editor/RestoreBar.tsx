@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useEditorState} from '../../hooks/editor/useEditor';
-import {useIsReadOnly} from '../../hooks/useStore';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {useIsReadOnly} from '../../hooks/useStore';
 import Button from '../Button';
 import Typography from '../Typography';
 

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {useIsReadOnly} from '../../hooks/useStore';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {placeInCycle} from '../../services/focus/timerRules';
 import {useCommandTimerMutation} from '../../store/focusApi';
 import {SHADOWS} from '../../theme/shadows';

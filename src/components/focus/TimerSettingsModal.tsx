@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useIsReadOnly} from '../../hooks/useStore';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {useIsReadOnly} from '../../hooks/useStore';
 import {announce} from '../../native/announce';
 import {
   useSaveTimerSettingsMutation,

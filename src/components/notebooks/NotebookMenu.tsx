@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
+import {deleteNotebookWithUndo} from '../../store/notebookEdits';
 import {
   useRecolorNotebookMutation,
   useRenameNotebookMutation,
   useSetAddsAtTopMutation,
 } from '../../store/notebooksApi';
-import {deleteNotebookWithUndo} from '../../store/notebookEdits';
 import {notebookNameSchema} from '../../types/notebooks';
 import type {Notebook} from '../../types/notebooks';
 import ColorPicker from '../ColorPicker';

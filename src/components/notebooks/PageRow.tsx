@@ -3,8 +3,8 @@ import {useIsPageUnsaved} from '../../hooks/editor/useDrafts';
 import {useFormatWhen} from '../../hooks/useToday';
 import type {PageSummary} from '../../types/notebooks';
 import ListRow from '../ListRow';
-import Typography from '../Typography';
 import OptionsButton from '../OptionsButton';
+import Typography from '../Typography';
 
 const HOLD_TO_DRAG_MS = 300;
 

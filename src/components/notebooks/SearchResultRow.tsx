@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {useOpenPage} from '../../hooks/editor/useOpenPage';
-import {useFormatWhen} from '../../hooks/useToday';
 import {usePalette} from '../../hooks/usePalette';
+import {useFormatWhen} from '../../hooks/useToday';
 import {dismissKeyboard} from '../../native/keyboard';
 import type {FoundPage} from '../../types/notebooks';
 import Icon from '../Icon';

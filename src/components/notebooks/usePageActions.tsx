@@ -1,11 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
-import {useNotebooksQuery} from '../../store/notebooksApi';
 import {
   deletePageWithUndo,
   sendPageToNotebook,
 } from '../../store/notebookEdits';
+import {useNotebooksQuery} from '../../store/notebooksApi';
 import {useAddPageMutation, usePageSummaryQuery} from '../../store/pagesApi';
 import type {PageSummary} from '../../types/notebooks';
 import {countOf} from '../../utils/countOf';

@@ -1,5 +1,5 @@
-import {useFormatWhen} from '../../hooks/useToday';
 import {useIsReadOnly} from '../../hooks/useStore';
+import {useFormatWhen} from '../../hooks/useToday';
 import {useTransfer} from '../../hooks/useTransfer';
 import {useLastExportTimeQuery} from '../../store/settingsApi';
 import GroupedRow from './GroupedRow';

@@ -6,9 +6,9 @@
  * those tables must keep this working; the tests of test/releases check that.
  */
 import {foldForSearch} from '../../../common/foldText';
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import type {Line} from '../../../common/pageLines';
 import {sharedEnds} from '../../../common/sharedEnds';
-import {readLinesOf} from '../../../common/html/readLinesOf';
 import {reportError} from '../../utils/reportError';
 import type {Connection} from '../Connection';
 import {bodyOf, spliceBody} from '../pages/pageBody';

@@ -8,8 +8,8 @@ import DayHeading from '../../components/focus/DayHeading';
 import SessionRow from '../../components/focus/SessionRow';
 import WeekBars from '../../components/focus/WeekBars';
 import ReadState from '../../components/ReadState';
-import {useToday} from '../../hooks/useToday';
 import {useIsReadOnly} from '../../hooks/useStore';
+import {useToday} from '../../hooks/useToday';
 import {
   useDeleteSessionMutation,
   useFocusHistoryInfiniteQuery,

@@ -6,15 +6,15 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import DeletedList from '../../components/notebooks/DeletedList';
 import {useUnsavedPageIds} from '../../hooks/editor/useDrafts';
-import {useFormatWhen} from '../../hooks/useToday';
 import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
+import {useFormatWhen} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/routes';
+import {restoreDeletedNotebook} from '../../store/notebookEdits';
 import {
   useDeleteNotebookForGoodMutation,
   useDeletedNotebooksQuery,
   useNotebookContentsQuery,
 } from '../../store/notebooksApi';
-import {restoreDeletedNotebook} from '../../store/notebookEdits';
 import type {Notebook, NotebookContents} from '../../types/notebooks';
 import {countOf} from '../../utils/countOf';
 

@@ -3,12 +3,12 @@ import {View} from 'react-native';
 import BackHeader from '../../components/BackHeader';
 import ConfirmModal from '../../components/ConfirmModal';
 import MenuModal from '../../components/MenuModal';
-import PageRow from '../../components/notebooks/PageRow';
 import DeletedList from '../../components/notebooks/DeletedList';
+import PageRow from '../../components/notebooks/PageRow';
 import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {useNotebookQuery} from '../../store/notebooksApi';
 import {restoreDeletedPage} from '../../store/notebookEdits';
+import {useNotebookQuery} from '../../store/notebooksApi';
 import {
   useDeletePageForGoodMutation,
   useDeletedPagesQuery,

@@ -10,6 +10,7 @@ import {
   ReanimatedLogLevel,
   configureReanimatedLogger,
 } from 'react-native-reanimated';
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import {PAGE_TOO_LARGE_MESSAGE} from '../../../common/pageLines';
 import {changeAppState} from '../../../test/fakes/appState';
 import {pass, startPage} from '../../../test/playEditorPage';
@@ -20,9 +21,8 @@ import {bodyOf} from '../../database/pages/pageBody';
 import ScreenStack from '../../navigation/ScreenStack';
 import {createNotebook} from '../../services/notebooks/NotebookService';
 import {savePage} from '../../services/notebooks/PageContentService';
-import {readLinesOf} from '../../../common/html/readLinesOf';
-import * as counting from '../../utils/countOf';
 import {addPage} from '../../services/notebooks/PageService';
+import * as counting from '../../utils/countOf';
 
 jest.mock('react-native-webview', () => require('../../../test/fakes/webView'));
 jest.useFakeTimers();

@@ -3,8 +3,8 @@ import BackHeader from '../../components/BackHeader';
 import EditorFrame from '../../components/editor/EditorFrame';
 import RestoreBar from '../../components/editor/RestoreBar';
 import {useEditor} from '../../hooks/editor/useEditor';
-import {useFormatWhen} from '../../hooks/useToday';
 import {useStoreDispatch} from '../../hooks/useStore';
+import {useFormatWhen} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/routes';
 import {
   useRestoreVersionMutation,

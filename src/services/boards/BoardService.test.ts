@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {openTestDatabase} from '../../../test/testDatabase';
+import {READ_ONLY_MESSAGE} from '../write';
 import {createBoard, listBoards, readBoard} from './BoardService';
 import {
   addCard,
@@ -17,7 +18,6 @@ import {
 } from './ColumnService';
 import {addComment} from './CommentService';
 import {addTag} from './TagService';
-import {READ_ONLY_MESSAGE} from '../write';
 
 const setUp = async () => {
   const database = await openTestDatabase();

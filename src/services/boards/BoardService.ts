@@ -1,10 +1,10 @@
 import {boardNameSchema} from '../../types/boards';
 import type {Board, BoardSummary, CardSummary, Tag} from '../../types/boards';
-import {changeInBoard} from './boardRecords';
-import {insertColumn} from './ColumnService';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {write} from '../write';
+import {changeInBoard} from './boardRecords';
+import {insertColumn} from './ColumnService';
 
 const DEFAULT_COLUMNS = ['To Do', 'In Progress', 'Done'];
 

@@ -5,11 +5,11 @@ import {
   dueDateSchema,
 } from '../../types/boards';
 import type {Card, CardPlace, Comment, Tag} from '../../types/boards';
-import {CARDS, changeInBoard, locate} from './boardRecords';
 import {closeSlot, countSiblings, openSlot, planReorder} from '../positions';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal} from '../write';
+import {CARDS, changeInBoard, locate} from './boardRecords';
 
 type CardRow = Omit<Card, 'boardColumns' | 'boardTags' | 'tagIds' | 'comments'>;
 

@@ -1,11 +1,11 @@
 import {z} from 'zod';
 import type {Statement} from '../../database/transaction';
 import {MAX_COLUMNS, columnNameSchema} from '../../types/boards';
-import {CARDS, COLUMNS, changeInBoard} from './boardRecords';
 import {closeSlot, countSiblings, planReorder} from '../positions';
 import type {Slot} from '../positions';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal} from '../write';
+import {CARDS, COLUMNS, changeInBoard} from './boardRecords';
 
 export const LAST_COLUMN_MESSAGE = 'A board needs at least one column';
 const TOO_MANY_COLUMNS_MESSAGE = `A board can have at most ${MAX_COLUMNS} columns`;

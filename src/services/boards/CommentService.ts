@@ -1,7 +1,7 @@
 import {commentSchema} from '../../types/boards';
-import {changeInBoard} from './boardRecords';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
+import {changeInBoard} from './boardRecords';
 
 export const addComment = async (
   context: ServiceContext,

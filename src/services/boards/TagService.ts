@@ -1,9 +1,9 @@
 import type {Statement} from '../../database/transaction';
 import {tagSchema} from '../../types/boards';
 import type {Tag} from '../../types/boards';
-import {changeInBoard} from './boardRecords';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal} from '../write';
+import {changeInBoard} from './boardRecords';
 
 const attach = (cardId: string, tagId: string, boardId: string): Statement => ({
   sql: `INSERT OR IGNORE INTO card_tags (card_id, tag_id)

@@ -1,3 +1,4 @@
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import type {Patch, Place} from '../../../common/syncMessages';
 import {
   bodyOf,
@@ -6,7 +7,6 @@ import {
   spliceBody,
 } from '../../database/pages/pageBody';
 import type {PageBody} from '../../database/pages/pageBody';
-import {readLinesOf} from '../../../common/html/readLinesOf';
 
 /** A page's title and text at one moment. It is replaced, and never changed. */
 export interface PageText {

@@ -1,8 +1,8 @@
 import {openTestDatabase} from '../../../test/testDatabase';
+import {READ_ONLY_MESSAGE} from '../write';
 import {placeInCycle, remainingMs} from './timerRules';
 import {commandTimer, completeDuePhase, readTimer} from './TimerService';
 import {readTimerSettings, saveTimerSettings} from './TimerSettingsService';
-import {READ_ONLY_MESSAGE} from '../write';
 
 const MINUTE = 60_000;
 let context, clock, sqlite;

@@ -1,11 +1,11 @@
 import type {Statement} from '../../database/transaction';
 import {timerCommandSchema} from '../../types/focus';
 import type {Timer, TimerCommand} from '../../types/focus';
-import {stepTimer} from './timerRules';
 import type {ServiceContext} from '../ServiceContext';
-import {sessionInsert} from './SessionService';
-import {readTimerSettings} from './TimerSettingsService';
 import {write} from '../write';
+import {sessionInsert} from './SessionService';
+import {stepTimer} from './timerRules';
+import {readTimerSettings} from './TimerSettingsService';
 
 export const readTimer = async (context: ServiceContext): Promise<Timer> => {
   const [timer] = await context.db.query<Timer>(

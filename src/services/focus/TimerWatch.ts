@@ -5,10 +5,10 @@ import {PHASE_LABELS} from '../../types/focus';
 import type {PhaseAlert, Timer, TimerSettings} from '../../types/focus';
 import {reportError} from '../../utils/reportError';
 import type {ServiceContext} from '../ServiceContext';
-import {completeDuePhase, readTimer} from './TimerService';
-import {readTimerSettings} from './TimerSettingsService';
 import {explainFailure} from '../write';
 import {afterCompleting, remainingMs} from './timerRules';
+import {completeDuePhase, readTimer} from './TimerService';
+import {readTimerSettings} from './TimerSettingsService';
 
 // Android sounds a notification in the foreground too, and an inexact one comes
 // late. So an open app withdraws it this long before the end and chimes itself.

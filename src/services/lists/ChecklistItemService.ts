@@ -6,11 +6,11 @@ import {
   itemTextsSchema,
 } from '../../types/checklists';
 import type {ChecklistItem} from '../../types/checklists';
-import {requireChecklist} from './ChecklistService';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal, write} from '../write';
 import type {Change} from '../write';
+import {requireChecklist} from './ChecklistService';
 
 // An item keeps its position for life and none is given out twice, so deleted
 // items can come back to their places in any order. New ones count down from -1.

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {openTestDatabase} from '../../../test/testDatabase';
 import {percentOf, progressOf} from '../../utils/progress';
+import {READ_ONLY_MESSAGE} from '../write';
 import {
   addItems,
   clearDone,
@@ -16,7 +17,6 @@ import {
   listChecklists,
   renameChecklist,
 } from './ChecklistService';
-import {READ_ONLY_MESSAGE} from '../write';
 
 const addItem = async (context, id, text) =>
   (await addItems(context, id, [text]))[0];

@@ -1,7 +1,7 @@
 import {foldForSearch} from '../../../common/foldText';
 import {MAX_PAGE_LENGTH} from '../../../common/pageLines';
-import type {Place} from '../../../common/syncMessages';
 import {storable} from '../../../common/storable';
+import type {Place} from '../../../common/syncMessages';
 import {bodyOf, bodyToHtml, isLongerThan} from '../../database/pages/pageBody';
 import type {PageBody} from '../../database/pages/pageBody';
 import {
@@ -12,10 +12,10 @@ import {
 import {readPagePieces} from '../../database/pages/storedPieces';
 import type {SqlRow, Statement} from '../../database/transaction';
 import {pageTitleSchema} from '../../types/notebooks';
-import type {NewVersion} from './PageVersionService';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal, write} from '../write';
+import type {NewVersion} from './PageVersionService';
 
 export const PAGE_OVER_LIMIT_MESSAGE =
   "Couldn't save. This page is past its limit of 2,000,000 characters, formatting included. Move some text to another page.";

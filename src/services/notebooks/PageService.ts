@@ -1,14 +1,14 @@
 import {giveSpaceBack} from '../../database/giveSpaceBack';
 import type {Statement} from '../../database/transaction';
 import type {PageNeighbours, PageSummary} from '../../types/notebooks';
-import {DELETED_PAGES, slotAmongAll, slotAmongListed} from './deletedPages';
-import {requireNotebook} from './NotebookService';
-import {planNewPage} from './PageContentService';
 import {closeSlot, openSlot, planReorder} from '../positions';
 import type {Ordering, Slot} from '../positions';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal, write} from '../write';
+import {DELETED_PAGES, slotAmongAll, slotAmongListed} from './deletedPages';
+import {requireNotebook} from './NotebookService';
+import {planNewPage} from './PageContentService';
 
 export const PAGE_MISSING_MESSAGE = 'That page no longer exists.';
 

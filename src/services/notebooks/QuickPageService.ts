@@ -1,11 +1,11 @@
 import {inPageRange} from '../../database/pages/storedPieces';
 import type {Statement} from '../../database/transaction';
-import {planNewNotebook, readLastWrittenNotebook} from './NotebookService';
-import {planNewPage} from './PageContentService';
-import {planPageRemoval, planRoomForPages} from './PageService';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {write} from '../write';
+import {planNewNotebook, readLastWrittenNotebook} from './NotebookService';
+import {planNewPage} from './PageContentService';
+import {planPageRemoval, planRoomForPages} from './PageService';
 
 const FIRST_NOTEBOOK = {name: 'Notes', color: 'slate'} as const;
 

@@ -14,9 +14,9 @@ import {searchSchema} from '../../types/notebooks';
 import type {FoundPage, FoundPages, PageSearch} from '../../types/notebooks';
 import {reportError} from '../../utils/reportError';
 import type {ServiceContext} from '../ServiceContext';
+import {checkChange} from '../write';
 import {describeMatch} from './snippet';
 import type {Terms} from './snippet';
-import {checkChange} from '../write';
 
 export const RESULTS_AT_ONCE = 15;
 const PAGES_AT_ONCE = 500;

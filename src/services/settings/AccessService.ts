@@ -1,8 +1,8 @@
 import moment from 'moment';
 import type {Statement} from '../../database/transaction';
-import type {Subscription} from './BillingService';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
+import type {Subscription} from './BillingService';
 
 const TRIAL_HOURS = 168;
 const GRACE_HOURS = 72;

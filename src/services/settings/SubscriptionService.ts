@@ -1,8 +1,9 @@
 import {z} from 'zod';
-import {planVerification} from './AccessService';
-import type {Subscription} from './BillingService';
+import {reportError} from '../../utils/reportError';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal, write} from '../write';
+import {planVerification} from './AccessService';
+import type {Subscription} from './BillingService';
 
 const PATIENCE_MS = 15_000;
 
@@ -50,7 +51,8 @@ export const listPlans = (context: ServiceContext) =>
 
 /** Resolves to false if the user cancels. They may take as long as they like. */
 export const subscribe = async (context: ServiceContext, productId: string) => {
-  const answer = await context.billing.purchase(productId).catch(() => {
+  const answer = await context.billing.purchase(productId).catch(error => {
+    reportError('Buying a plan', error);
     throw new Refusal(UNREACHABLE);
   });
   if (!('failure' in answer)) {

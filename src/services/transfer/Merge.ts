@@ -31,9 +31,9 @@ import {placeInOrder, placeItems} from './mergeOrder';
 import type {Placed} from './mergeOrder';
 import {copyOf, mergePage, planImportedPage, readDeletedIds} from './mergePage';
 import type {FilePage} from './mergePage';
-import {TagMerge} from './TagMerge';
 import type {CheckedExport} from './readExport';
 import {readSettings} from './RecordReader';
+import {TagMerge} from './TagMerge';
 
 const IDS_PER_READ = 500;
 

@@ -1,3 +1,4 @@
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import {MAX_PAGE_LENGTH} from '../../../common/pageLines';
 import {
   bodyOf,
@@ -11,7 +12,6 @@ import {reportError} from '../../utils/reportError';
 import {planNewPage, readPage} from '../notebooks/PageContentService';
 import type {PageChange} from '../notebooks/PageContentService';
 import {readHasVersion} from '../notebooks/PageVersionService';
-import {readLinesOf} from '../../../common/html/readLinesOf';
 import type {ServiceContext} from '../ServiceContext';
 import type {FileRecord} from './exportFormat';
 

@@ -1,3 +1,4 @@
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import {editDraft} from '../../../test/editDraft';
 import {
   EVERY_FORMAT,
@@ -11,7 +12,6 @@ import {deleteBoard} from '../boards/BoardService';
 import {createDraftStore} from '../editor/DraftStore';
 import {deleteNotebook, setAddsAtTop} from '../notebooks/NotebookService';
 import {savePage} from '../notebooks/PageContentService';
-import {readLinesOf} from '../../../common/html/readLinesOf';
 import {describeExport} from './describeTransfer';
 
 let context, clock, sqlite, ids, drafts;
