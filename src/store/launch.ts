@@ -24,6 +24,7 @@ import {messageOf} from '../utils/messageOf';
 import {reportError} from '../utils/reportError';
 import {createStore} from './createStore';
 import type {Store} from './createStore';
+import {loadLastTab} from './tabsApi';
 
 export type LaunchOutcome =
   | {
@@ -65,7 +66,9 @@ export const launch = async (): Promise<LaunchOutcome> => {
     markLaunched();
     removeSharedFiles();
     removePickedFiles();
-    return {store: createStore(context, {access, theme}), isDataMissing};
+    const store = createStore(context, {access, theme});
+    await store.dispatch(loadLastTab());
+    return {store, isDataMissing};
   } catch (error) {
     reportError('Opening the database', error);
     return {theme: flag, reason: messageOf(error)};
