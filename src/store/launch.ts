@@ -14,7 +14,7 @@ import {dropBlankQuickPages} from '../services/notebooks/QuickPageService';
 import {createServiceContext} from '../services/ServiceContext';
 import {
   beginTrial,
-  hasTrialBegun,
+  readHasTrialBegun,
   readAccess,
 } from '../services/settings/AccessService';
 import {createLocalBilling} from '../services/settings/localBilling';
@@ -46,7 +46,7 @@ export const launch = async (): Promise<LaunchOutcome> => {
     const billing = createLocalBilling({db, now});
     const context = createServiceContext({db, billing, now, newId});
     // The first launch to finish with a database is the one that starts its trial.
-    const isNew = !(await hasTrialBegun(context));
+    const isNew = !(await readHasTrialBegun(context));
     const isDataMissing = isNew && (await readHasLaunched());
     if (isNew) {
       await beginTrial(context);

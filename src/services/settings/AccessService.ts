@@ -26,7 +26,7 @@ interface EntitlementRow {
   status: 'trial' | 'active' | 'expired';
 }
 
-export const hasTrialBegun = async (context: ServiceContext) =>
+export const readHasTrialBegun = async (context: ServiceContext) =>
   (await context.db.query('SELECT 1 FROM entitlement')).length > 0;
 
 /** Starts the trial, unless this database has ever had one. */
