@@ -10,13 +10,19 @@ export type Pace = (fraction: number) => Promise<void>;
 export interface PaceOptions {
   onProgress?(fraction: number): void;
   signal?: AbortSignal;
+  /** Less than the usual, for work that runs while the user types. */
+  stretchMs?: number;
 }
 
 /** The pace reports progress, lets the screen run, and rejects with Cancelled. */
-export const createPace = ({onProgress, signal}: PaceOptions = {}): Pace => {
+export const createPace = ({
+  onProgress,
+  signal,
+  stretchMs = STRETCH_MS,
+}: PaceOptions = {}): Pace => {
   let restedAt = Date.now();
   return async fraction => {
-    if (Math.abs(Date.now() - restedAt) >= STRETCH_MS) {
+    if (Math.abs(Date.now() - restedAt) >= stretchMs) {
       onProgress?.(fraction);
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       restedAt = Date.now();

@@ -12,6 +12,8 @@ import {
 } from '../../database/pages/storedPieces';
 import {searchSchema} from '../../types/notebooks';
 import type {FoundPage, FoundPages, PageSearch} from '../../types/notebooks';
+import {createPace} from '../../utils/pace';
+import type {Pace} from '../../utils/pace';
 import {reportError} from '../../utils/reportError';
 import type {ServiceContext} from '../ServiceContext';
 import {checkChange} from '../write';
@@ -129,17 +131,6 @@ const unlessDamaged = <Result>(work: Promise<Result>) =>
     return null;
   });
 
-/** Awaiting its result lets other work run, if the thread has been held for long. */
-const createBreather = () => {
-  let since = Date.now();
-  return async () => {
-    if (Date.now() - since >= LONGEST_HOLD_MS) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
-      since = Date.now();
-    }
-  };
-};
-
 const byRankThenNewest = (one: Hit, other: Hit) =>
   one[1] - other[1] ||
   (one[2] === other[2] ? other[0] - one[0] : one[2] < other[2] ? 1 : -1);
@@ -150,7 +141,7 @@ const rankPages = async (
   terms: Terms,
   notebookId: string | null,
   count: number,
-  breathe: () => Promise<void>,
+  pace: Pace,
 ): Promise<Hit[]> => {
   let best: Hit[] = [];
   let newestTimes: string[] = [];
@@ -181,7 +172,7 @@ const rankPages = async (
   );
   for (let last = newest ?? 0; last > 0; last -= PAGES_AT_ONCE) {
     await scan(last - PAGES_AT_ONCE + 1, last);
-    await breathe();
+    await pace(0);
   }
   return best;
 };
@@ -240,14 +231,15 @@ export const findPages = async (
     return {results: [], nextOffset: null};
   }
   const terms = {typed, phrase: foldPhrase(typed), words};
-  const breathe = createBreather();
+  // A search shows no progress, so the pace only gives other work its turn.
+  const pace = createPace({stretchMs: LONGEST_HOLD_MS});
   const end = offset + RESULTS_AT_ONCE;
   const hits = await rankPages(
     context,
     terms,
     notebookId ?? null,
     end + 1,
-    breathe,
+    pace,
   );
 
   const results: FoundPage[] = [];
@@ -256,7 +248,7 @@ export const findPages = async (
     if (result) {
       results.push(result);
     }
-    await breathe();
+    await pace(0);
   }
   return {results, nextOffset: hits.length > end ? end : null};
 };
