@@ -71,6 +71,8 @@ test('two swiped items come back to their places in either order', async ({
   await createList({app, page}, names);
   for (const order of ['AB', 'BA']) {
     await swipe(item(page, 'A'), LEFT);
+    // B moves up once A has gone, and must be found where it then is.
+    await expectItems(page, ['Top', 'B', 'End']);
     await swipe(item(page, 'B'), LEFT);
     await expectItems(page, ['Top', 'End']);
     for (const name of order) {

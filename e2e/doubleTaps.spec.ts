@@ -1,14 +1,9 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, test} from './support';
 import {Editor} from './support/editor';
+import {centreOf} from './support/touch';
 
 const GAPS_MS = [60, 300];
-
-const centreOf = async target => {
-  await target.tap({trial: true});
-  const {x, y, width, height} = await target.boundingBox();
-  return {x: x + width / 2, y: y + height / 2};
-};
 
 /** Taps the spots in turn, whatever has come to lie there. Then lets the app settle. */
 const tapSpots = async (page, spots, gapMs) => {

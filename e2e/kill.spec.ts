@@ -1,3 +1,4 @@
+import {spawnSync} from 'node:child_process';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {chromium} from '@playwright/test';
 import {App, expect, test} from './support';
@@ -14,15 +15,15 @@ const launch = async (profile, {launchOptions, baseURL, viewport}) => {
     viewport,
   });
   const cdp = await context.browser().newBrowserCDPSession();
-  const {processInfo} = await cdp.send('SystemInfo.getProcessInfo');
-  const pid = processInfo.find(({type}) => type === 'browser').id;
   const app = new App(context.pages()[0]);
   await app.open();
+  const {processInfo} = await cdp.send('SystemInfo.getProcessInfo');
+  const pids = processInfo.map(({id}) => String(id));
 
-  // Playwright starts the browser as the leader of a process group of its own.
+  // Every process goes at once, so that none has time to finish a write.
   const kill = async () => {
     const closed = context.waitForEvent('close');
-    process.kill(-pid, 'SIGKILL');
+    spawnSync('sh', ['-c', 'kill -KILL "$@"', 'kill', ...pids]);
     await closed;
   };
   return {app, editor: new Editor(app), context, kill};

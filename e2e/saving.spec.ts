@@ -142,6 +142,7 @@ test('an editor that is late changes nothing, in the background or on leaving', 
   await editor.seed(PAGES);
   const before = await editor.stored();
   await editor.openNotebook();
+  await editor.waitForWebView();
   await delayBridge(page, {toApp: 3000});
   await editor.row('A').tap();
   await expect(editor.title).toHaveValue('A');
@@ -158,6 +159,7 @@ test('an editor that never loads offers Retry, and changes nothing', async ({
   await editor.seed(PAGES);
   const before = await editor.stored();
   await editor.openNotebook();
+  await editor.waitForWebView();
   await page.clock.install();
   await delayBridge(page, {toApp: Infinity});
   await editor.row('A').tap();
@@ -222,7 +224,15 @@ test('text removed by holding Backspace is in Earlier versions, whole', async ({
   await expect(editor.text).toHaveText(text);
 });
 
-test('a restore or a rename that cannot be written says so once, and changes nothing', async ({
+/** Going to the background writes whatever a draft still holds. */
+const storedOnceWritesWork = async editor => {
+  await hinderWrites(editor.app.page, {});
+  await editor.app.setInBackground(true);
+  await editor.app.page.waitForTimeout(300);
+  return editor.stored();
+};
+
+test('a restore that cannot be written says so once, and changes nothing', async ({
   app,
   page,
 }) => {
@@ -238,7 +248,18 @@ test('a restore or a rename that cannot be written says so once, and changes not
   await expect(editor.text).toHaveText('older');
   await expect(editor.status).toHaveText('Saved');
   await editor.leave();
+  expect(await storedOnceWritesWork(editor)).toEqual(before);
+});
 
+test('a rename that cannot be written says so once, and changes nothing', async ({
+  app,
+  page,
+}) => {
+  const editor = await startTyping(app, '<p>old</p>');
+  await page.keyboard.type('er');
+  await editor.leave();
+  const before = await editor.stored();
+  await hinderWrites(page, {isFailing: true});
   await app.button('Options for A').tap();
   await app.button('Rename').tap();
   const field = page.getByRole('textbox', {name: 'Title', exact: true});
@@ -246,12 +267,7 @@ test('a restore or a rename that cannot be written says so once, and changes not
   await app.button('Rename').tap();
   await expect(page.getByRole('alert')).toHaveText([SAVE_FAILED]);
   await expect(field).toHaveValue('Z');
-
-  // Going to the background writes whatever a draft still holds.
-  await hinderWrites(page, {});
-  await app.setInBackground(true);
-  await page.waitForTimeout(300);
-  expect(await editor.stored()).toEqual(before);
+  expect(await storedOnceWritesWork(editor)).toEqual(before);
 });
 
 test('Back waits for a paste that is slow to cross', async ({app, page}) => {

@@ -1,6 +1,8 @@
+import {createServer} from 'node:http';
 import {expect} from '@playwright/test';
 import {htmlToLines, linesToHtml} from '../../common/pageHtml';
 import {applySplice} from '../../common/pageLines';
+import {listenOnLoopback} from '../../scripts/loopback';
 import {EDITOR_PAGE} from '../../src/native/editorPage.generated';
 import {PALETTES} from '../../src/theme/palettes';
 
@@ -9,6 +11,7 @@ const HOST = `<script>
   window.posted = [];
   window.problems = [];
   window.onerror = message => problems.push(message);
+  addEventListener('focusin', () => (window.focusedAt = Date.now()));
   window.tell = message =>
     dispatchEvent(new MessageEvent('message', {data: JSON.stringify(message)}));
   window.ReactNativeWebView = {postMessage: json => {
@@ -19,7 +22,22 @@ const HOST = `<script>
     }
   }};
 </script>`;
-export const HOSTED_PAGE = EDITOR_PAGE.replace('<head>', `<head>${HOST}`);
+const HOSTED_PAGE = EDITOR_PAGE.replace('<head>', `<head>${HOST}`);
+
+/** A fixture that serves the page for as long as a worker lives. */
+export const editorUrl = [
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern
+  async ({}, run) => {
+    const server = createServer((_, response) =>
+      response.setHeader('content-type', 'text/html').end(HOSTED_PAGE),
+    );
+    await run(await listenOnLoopback(server));
+    server.close();
+  },
+  {scope: 'worker'},
+];
+
+const BACKWARD_KEYS = /Home|ArrowUp|ArrowLeft/;
 
 /** 10,000 words, so that one on each side makes a page long. */
 export const FILLER =
@@ -95,6 +113,9 @@ export class HostedEditor {
   async type(text) {
     for (const [index, part] of text.split(/[{}]/).entries()) {
       if (index % 2) {
+        if (BACKWARD_KEYS.test(part)) {
+          await this.outwaitFocus();
+        }
         await this.browser.keyboard.press(part);
         // The browser reports a moved selection a moment after the key.
         await this.nextFrame();
@@ -102,6 +123,24 @@ export class HostedEditor {
         await this.browser.keyboard.type(part);
       }
     }
+  }
+
+  /** For 200 ms after a focus, ProseMirror takes back a move to the page's start. */
+  outwaitFocus() {
+    return this.browser.evaluate(
+      () =>
+        new Promise(resolve =>
+          setTimeout(resolve, window.focusedAt + 210 - Date.now()),
+        ),
+    );
+  }
+
+  /** The page goes to its caret again when its fonts arrive, so this waits for them. */
+  scrollTo(y) {
+    return this.browser.evaluate(
+      top => document.fonts.ready.then(() => scrollTo(0, top)),
+      y,
+    );
   }
 
   nextFrame() {

@@ -119,11 +119,10 @@ for (const [size, padding] of Object.entries({short: '', long: FILLER})) {
     test('scrolling away in mid-word leaves it in place', async ({
       editor,
       ime,
-      page,
     }) => {
       await editor.edit(p('a '));
       await ime.compose('wo');
-      await page.evaluate(() => scrollTo(0, 1e7));
+      await editor.scrollTo(1e7);
       await editor.nextFrame();
       await ime.compose('word');
       await ime.commit('word');

@@ -120,7 +120,7 @@ const flows = {
   async 'typing goes to the caret after scrolling far from it'(editor) {
     const gap = p('gap').repeat(80);
     await editor.edit(p('a') + gap, {line: 0, offset: 1});
-    await editor.browser.evaluate(() => scrollTo(0, 1e7));
+    await editor.scrollTo(1e7);
     await editor.nextFrame();
     await editor.type('b');
     await editor.expectStored(p('ab') + gap);

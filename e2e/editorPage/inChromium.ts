@@ -1,12 +1,10 @@
-import {test as base} from '@playwright/test';
-import {HOSTED_PAGE, HostedEditor} from './HostedEditor';
+import {test as base} from '../support/keptTab';
+import {editorUrl, HostedEditor} from './HostedEditor';
 
 export const test = base.extend({
-  editor: async ({page}, run) => {
-    await page.route('/editor', route =>
-      route.fulfill({contentType: 'text/html', body: HOSTED_PAGE}),
-    );
-    await page.goto('/editor');
+  editorUrl,
+  editor: async ({page, editorUrl: url}, run) => {
+    await page.goto(url);
     const editor = new HostedEditor(page);
     await run(editor);
     await editor.expectNoProblems();

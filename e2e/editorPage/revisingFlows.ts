@@ -26,7 +26,7 @@ export const revisingFlows = {
       ['undo', open],
       ['redo', done],
     ]) {
-      await editor.browser.evaluate(() => scrollTo(0, 0));
+      await editor.scrollTo(0);
       await editor.command(name);
       await editor.expectStored(p('a') + GAP + ul(item('milk')));
       expect(await editor.isInView('[role=checkbox]')).toBe(true);

@@ -98,7 +98,7 @@ export const titleFlows = {
     editor.title = 'Plan';
     await editor.load(p('gap').repeat(80));
     expect(await editor.isInView('textarea')).toBe(true);
-    await editor.browser.evaluate(() => scrollTo(0, 300));
+    await editor.scrollTo(300);
     expect(await editor.isInView('textarea')).toBe(false);
   },
 

@@ -125,7 +125,7 @@ test('a toast does not pull back a reader who scrolled away', async ({
   page,
 }) => {
   await editor.edit(p('line').repeat(80));
-  await page.evaluate(() => scrollTo(0, 0));
+  await editor.scrollTo(0);
   await page.setViewportSize({width: 390, height: 700});
   await editor.nextFrame();
   expect(await page.evaluate(() => scrollY)).toBe(0);

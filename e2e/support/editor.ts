@@ -116,6 +116,11 @@ export class Editor {
     return expect(this.app.button('Page menu')).toBeEnabled({timeout: 20_000});
   }
 
+  /** The app sends its theme as soon as it hears from the waiting web view. */
+  waitForWebView() {
+    return expect(this.frame.locator('html.is-themed')).toBeAttached();
+  }
+
   /** Puts the caret at the end of the page. */
   async focusEnd() {
     await this.text.focus();

@@ -5,7 +5,7 @@ const HOLD_MS = 700;
 const STEPS = 12;
 const FRAME_MS = 20;
 
-const centreOf = async (target: Locator) => {
+export const centreOf = async (target: Locator) => {
   await target.tap({trial: true});
   const {x, y, width, height} = await target.boundingBox();
   return {x: x + width / 2, y: y + height / 2};
