@@ -1,4 +1,4 @@
-import {test as base} from '@playwright/test';
+import {test as base} from './keptTab';
 import {App} from './App';
 
 export {expect} from '@playwright/test';
