@@ -1,5 +1,15 @@
 // Rules and editor code need no React Native, so they skip its slow preset.
 const plainTypeScript = {
+  // Reading a global is slow in Jest's sandbox, and the property tests read many.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Reflect',
+    'String',
+  ],
   transform: {
     '\\.[jt]s$': [
       'babel-jest',
@@ -33,6 +43,10 @@ const phone = (platform, testMatch) => ({
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch,
+  // This is the preset's own pattern, so it takes the place of babel-jest there.
+  transform: {
+    '^.+\\.(js|ts|tsx)$': '<rootDir>/test/compiling/jestTransformer.js',
+  },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/setup.js',
@@ -40,9 +54,9 @@ const phone = (platform, testMatch) => ({
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.js'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/fakes/stylesheet.js',
-    // Metro loads this library's source, which is what patches/ changes.
-    '^react-native-draggable-flatlist$':
-      '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+    // Metro loads these libraries' source, which is also what patches/ changes.
+    '^(react-native-draggable-flatlist|@gorhom/bottom-sheet)$':
+      '<rootDir>/node_modules/$1/src/index',
   },
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@exodus|@gorhom|@notifee|@reduxjs|nativewind|react-redux|immer|standard-navigation|uuid)',

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
 import {join, relative, sep} from 'node:path';
 
 const HERMESC_BY_SYSTEM: Partial<Record<NodeJS.Platform, string>> = {
@@ -25,10 +26,17 @@ const refuseBrowserCode = (sourceMap: string) => {
   assert.deepEqual(found, [], `Browser-only code in ${sourceMap}`);
 };
 
-const run = (program: string, ...args: string[]) =>
-  execFileSync(program, args, {stdio: 'inherit'});
+const sharedModules = mkdtempSync(join(tmpdir(), 'phone-modules-'));
+process.on('exit', () => rmSync(sharedModules, {recursive: true}));
 
-// As the release builds do it: Metro without minifying, then hermesc.
+const run = (program: string, ...args: string[]) =>
+  execFileSync(program, args, {
+    stdio: 'inherit',
+    env: {...process.env, SHARED_MODULES_DIR: sharedModules},
+  });
+
+// As the release builds do it: Metro without minifying, then hermesc. They also
+// optimise, which takes four times as long and turns down no more code.
 for (const platform of ['android', 'ios']) {
   const folder = join('dist', platform);
   const bundle = join(folder, 'index.bundle');
@@ -37,12 +45,12 @@ for (const platform of ['android', 'ios']) {
   run(
     process.execPath,
     ...['node_modules/react-native/cli.js', 'bundle', '--platform', platform],
+    ...['--config', 'test/compiling/metro.config.js'],
     ...['--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'],
     ...['--bundle-output', bundle, '--assets-dest', folder],
     ...['--sourcemap-output', `${bundle}.map`],
   );
   refuseBrowserCode(`${bundle}.map`);
-  run(hermesc, '-emit-binary', '-O', '-w', '-out', bytecode, bundle);
-  const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
-  console.log(`${bytecode}: ${megabytes} MB of Hermes bytecode`);
+  run(hermesc, '-emit-binary', '-O0', '-w', '-out', bytecode, bundle);
+  console.log(`${bundle} compiles to Hermes bytecode`);
 }

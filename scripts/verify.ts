@@ -42,7 +42,8 @@ const runTogether = (steps: Step[]) => {
       await run(step);
     }
   };
-  const lanes = Math.min(availableParallelism(), steps.length);
+  // The spare lane uses the time that a step spends waiting.
+  const lanes = Math.min(availableParallelism() + 1, steps.length);
   return Promise.all(Array.from({length: lanes}, lane));
 };
 
@@ -51,8 +52,10 @@ const hasWebKit = () =>
   aptInstall('webkit2gtk-driver', 'xvfb', 'xauth');
 
 const verify = async () => {
+  // Compilers make much short-lived garbage, and are quicker with room for it.
+  process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
   await run({name: 'Editor page', command: 'npm run -s build:editor'});
-  const chromium = findOrInstallChromium();
+  const chromium = findOrInstallChromium('chromium-headless-shell');
   const isWebKitRun = hasWebKit() || !!process.env.CI;
   if (!isWebKitRun) {
     console.log('\nWebKit tests not run: they need WebKitGTK, on Linux.');
@@ -63,7 +66,12 @@ const verify = async () => {
   console.log('\nRunning the bundles, Jest, WebKit, tsc, ESLint and Prettier…');
   await runTogether([
     {name: 'Phone bundles', command: 'npx tsx scripts/bundlePhones.ts'},
-    {name: 'Jest', command: 'npx jest --maxWorkers 2'},
+    // One process for both phones, so that React Native is compiled once.
+    {
+      name: 'Jest, screens',
+      command: 'npx jest -i --selectProjects ios android',
+    },
+    {name: 'Jest, rules', command: 'npx jest -i --ignoreProjects ios android'},
     {name: 'Web build', command: WEB_BUILD},
     ...(isWebKitRun ? [{name: 'WebKit', command: WEBKIT_TESTS}] : []),
     {name: 'Phone projects', command: 'npx tsx scripts/checkPhoneProjects.ts'},

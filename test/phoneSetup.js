@@ -47,6 +47,16 @@ jest.mock('react-native-get-random-values', () => {
   global.crypto = {getRandomValues: require('node:crypto').randomFillSync};
 });
 
+// A timer that outlives its file, as the store's cache leaves them, would find
+// Jest gone and fail the whole run.
+const timers = [];
+const {setTimeout: startTimer, clearTimeout: stopTimer} = global;
+global.setTimeout = (...args) => {
+  timers.push(startTimer(...args));
+  return timers.at(-1);
+};
+afterAll(() => timers.forEach(stopTimer));
+
 beforeEach(() => {
   mkdirSync(CachesDirectoryPath, {recursive: true});
 });

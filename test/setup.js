@@ -2,7 +2,8 @@
 delete Intl.Segmenter;
 delete Intl.RelativeTimeFormat;
 
-// Many tests make a write fail on purpose, and its report would bury other warnings.
+// These would bury other warnings. Many tests make a write fail on purpose, and
+// animations list their dependencies for the browser's sake.
+const EXPECTED = /^[\w ']+ failed\. |^\[Reanimated\] Dependencies should only/;
 const {warn} = console;
-console.warn = (...parts) =>
-  /^[\w ']+ failed\. /.test(String(parts[0])) || warn(...parts);
+console.warn = (...parts) => EXPECTED.test(String(parts[0])) || warn(...parts);
