@@ -1,8 +1,4 @@
-import {createElement} from 'react';
-import {createRoot} from 'react-dom/client';
-import App from '../App';
-import {holdTouchesForDragging} from './holdTouchesForDragging';
-import './page.css';
+import {openDatabaseEarly} from '../src/native/database.web';
 
-holdTouchesForDragging();
-createRoot(document.getElementById('root')!).render(createElement(App));
+openDatabaseEarly();
+import('./showApp');

@@ -29,7 +29,13 @@ const worklets = (id: RegExp[]): Plugin => ({
             ? ['typescript']
             : ['jsx', 'typescript'],
         },
-        plugins: ['react-native-worklets/plugin'],
+        plugins: [
+          // A browser has no UI thread to send a copy of each worklet to.
+          [
+            'react-native-worklets/plugin',
+            {omitNativeOnlyData: true, disableSourceMaps: true},
+          ],
+        ],
       });
       return {code: result?.code ?? code, map: null};
     },

@@ -1,11 +1,22 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
-import {EDITOR_PAGE} from './editorPage.generated';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {reportError} from '../utils/reportError';
 import type {EditorWebViewProps} from './EditorWebView';
 
 // What a phone's web view defines before the page's own script runs.
 const BRIDGE =
   "<script>window.ReactNativeWebView={postMessage:json=>parent.postMessage(json,'*')}</script>";
-const SOURCE = EDITOR_PAGE.replace(/^\s*(<!doctype html>)?/i, `$&${BRIDGE}`);
+
+/** The page is large and a launch does not need it, so it is kept out of the app's script. */
+const loadPage = async () => {
+  const {EDITOR_PAGE} = await import('./editorPage.generated');
+  return EDITOR_PAGE.replace(/^\s*(<!doctype html>)?/i, `$&${BRIDGE}`);
+};
 
 const FILL = {flex: 1, minHeight: 0, width: '100%', border: 0};
 
@@ -15,9 +26,19 @@ const EditorWebView = ({
   isDark,
   onMessage,
   onKilled,
+  onLoadError,
 }: EditorWebViewProps) => {
   const frame = useRef<HTMLIFrameElement>(null);
   const hasLoaded = useRef(false);
+  const [page, setPage] = useState<string>();
+
+  const handleLoadError = useEffectEvent((error: unknown) => {
+    reportError('Loading the editor', error);
+    onLoadError();
+  });
+  useEffect(() => {
+    loadPage().then(setPage, handleLoadError);
+  }, []);
 
   useImperativeHandle(
     ref,
@@ -48,11 +69,11 @@ const EditorWebView = ({
 
   // A frame is see-through only while its colour scheme is that of its page.
   const colorScheme = isDark ? 'dark' : 'light';
-  return (
+  return page === undefined ? null : (
     <iframe
       ref={frame}
       title="Editor"
-      srcDoc={SOURCE}
+      srcDoc={page}
       onLoad={handleLoad}
       style={{...FILL, backgroundColor, colorScheme}}
     />

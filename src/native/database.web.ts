@@ -46,7 +46,7 @@ const startWorker = () =>
     started.onerror = () => reject(new Error("The database didn't load."));
   });
 
-export const openDatabase = async (): Promise<Connection> => {
+const connect = async (): Promise<Connection> => {
   if (!isClaimed) {
     await claimForThisTab();
     isClaimed = true;
@@ -57,4 +57,19 @@ export const openDatabase = async (): Promise<Connection> => {
     transact: statements => ask({statements}),
     run: statements => ask({statements, isStep: true}),
   };
+};
+
+let early: Promise<Connection> | undefined;
+
+/** Lets the worker load SQLite while the app's own script is still loading. */
+export const openDatabaseEarly = () => {
+  early = connect().then(db => db.query('SELECT 1').then(() => db));
+  // The launch that takes this over reports its failure.
+  early.catch(() => {});
+};
+
+export const openDatabase = () => {
+  const opening = early ?? connect();
+  early = undefined;
+  return opening;
 };
