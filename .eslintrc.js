@@ -42,7 +42,7 @@ const EDITOR_ENGINE = {
 const climbing = (folders, ups = ['..', '../..', '../../..']) => ({
   group: folders.flatMap(folder => ups.map(up => `${up}/${folder}/*`)),
   message: 'Imports point one way: see the list in .eslintrc.js.',
-  // A screen names its route's type.
+  // Screens and their parts name their routes' types.
   allowTypeImports: folders.includes('navigation') && folders.length === 1,
 });
 

@@ -96,7 +96,7 @@ const insertClip = (span: LineSpan, {lines, areWhole}: Clip): LineEdit => {
   };
 };
 
-/** For the page that a cut left, the state that it was made in and where it left the caret. */
+/** Maps the page after a cut to the state before it, so that pasting back restores that. */
 const cuts = new WeakMap<Node, {before: EditorState; caret: Place}>();
 
 /** Removes the selection, as Cut does. */

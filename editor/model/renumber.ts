@@ -106,7 +106,7 @@ const createCounters = () => {
       : {parent, next: earlier ? 1 : count.start};
   };
 
-  /** The list follows the first of its items' counts, and the others merge into it. */
+  /** When a list's items were numbered in several sequences, all continue the first. */
   return (list: List, counts: readonly Count[]): Counter => {
     const counter = choose(list, counts[0]);
     counts.forEach(count => ofCount.set(count, counter));

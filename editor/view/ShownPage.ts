@@ -135,7 +135,7 @@ export class ShownPage {
     }
   }
 
-  /** With `height`, only a caret that a window of that height showed is followed. */
+  /** Given the window's earlier `height`, scrolls only if the caret was in view then. */
   keepCaretInView(height?: number) {
     const {view, title} = this;
     if (title.hasFocus() && window.scrollY === 0) {

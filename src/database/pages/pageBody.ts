@@ -123,7 +123,7 @@ export const joinPieces = (htmls: readonly string[]): string =>
 export const bodyToHtml = (body: PageBody): string =>
   joinPieces(body.map(piece => piece.html));
 
-/** Whether its HTML is longer than `limit`. Joining only shortens, so it is rarely needed. */
+/** Whether its HTML passes `limit`. It is never longer than its pieces, so they are summed first. */
 export const isLongerThan = (body: PageBody, limit: number): boolean =>
   body.reduce((sum, piece) => sum + piece.html.length, 0) > limit &&
   bodyToHtml(body).length > limit;

@@ -148,7 +148,7 @@ const insertRow = (row: NewRow): Statement => ({
   ],
 });
 
-/** The lists of pieces of the versions that come and go. */
+/** The piece numbers of each version that a save adds or drops. */
 export interface VersionChanges {
   added: number[][];
   dropped: number[][];

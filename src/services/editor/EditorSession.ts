@@ -83,7 +83,7 @@ export const createEditorSession = (drafts: DraftStore, onRest = () => {}) => {
   /** While turning pages, the old one stays until the new one is confirmed. */
   const onScreen = () => (!isCovered && view?.link.shown) || wanted?.page;
 
-  /** Any other draft was saved when it was left, and is on each later patch. */
+  /** Only the open page needs this. Others were saved on leaving, and a late patch saves them again. */
   const saveWanted = () =>
     wanted?.page instanceof Draft ? wanted.page.save() : undefined;
 

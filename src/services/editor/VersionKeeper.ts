@@ -79,7 +79,7 @@ export class VersionKeeper {
     this.lastEditAt = -Infinity;
   }
 
-  /** The page was given other text, of which the run so far says nothing. */
+  /** The page's text was replaced, so the count of removed characters starts again. */
   noteReplacement() {
     this.run = undefined;
     this.startVisit();
