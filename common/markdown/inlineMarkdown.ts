@@ -3,6 +3,7 @@
 // a format that starts or ends with a space, and an empty row.
 import {htmlToRuns} from '../inlineHtml';
 import type {MarkTag, Run} from '../inlineHtml';
+import {replaceMarkerSpaces} from './markerSpaces';
 import {getParser} from './parser';
 
 const SIGNS: Partial<Record<MarkTag, string>> = {
@@ -67,7 +68,9 @@ const toEntities = (spaces: string) =>
   spaces.replace(/[^]/g, space => `&#${space.charCodeAt(0)};`);
 
 const protectRow = (row: string) =>
-  row.replace(/^[ \t]|[ \t]$/g, toEntities).replace(BLOCK_START, '$&\\');
+  replaceMarkerSpaces(row, '&nbsp;')
+    .replace(/^[ \t]|[ \t]$/g, toEntities)
+    .replace(BLOCK_START, '$&\\');
 
 /** Two spaces end a row, except where Markdown has no way to: there `<br>` does. */
 const withBreaks = (text: string, isHeading: boolean) => {

@@ -10,6 +10,7 @@ const convert = text =>
 test.each([
   '- milk\n- eggs',
   '* milk\n* eggs',
+  '-\u00a0milk\n-\u00a0eggs',
   'Shopping:\n- milk\n- make dinner\n- do',
   '1. Mix\n2. Bake',
   '- [ ] call Sam',

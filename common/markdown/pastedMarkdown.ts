@@ -5,6 +5,7 @@ import type {Token} from 'markdown-it';
 import {isAddress} from '../addresses';
 import {runsToHtml} from '../inlineHtml';
 import {splitFrontMatter} from './frontMatter';
+import {replaceMarkerSpaces} from './markerSpaces';
 import {getParser} from './parser';
 
 const ANY_SIGN =
@@ -140,11 +141,12 @@ const skipsNumbers = (tokens: Token[]) => {
 };
 
 /** The HTML of a pasted text, if it is clearly Markdown. */
-export const htmlOfPastedMarkdown = (text: string): string | undefined => {
+export const htmlOfPastedMarkdown = (pasted: string): string | undefined => {
+  const text = replaceMarkerSpaces(pasted.replace(/\r\n?/g, '\n'), ' ');
   if (!ANY_SIGN.test(text) || OPENS_A_PROGRAM.test(text)) {
     return undefined;
   }
-  const {fields, body} = splitFrontMatter(text.replace(/\r\n?/g, '\n'));
+  const {fields, body} = splitFrontMatter(text);
   const parser = getParser();
   const env = {isPasted: true};
   const tokens = parser.parse(body, env);

@@ -9,6 +9,7 @@ const DIFFERENT = [
   ...[254, 263, 286, 287, 288, 290, 300, 320, 321, 325].map(
     number => `${number} formats`,
   ),
+  '353 words',
   '494 words',
 ];
 

@@ -34,6 +34,14 @@ describe('Markdown in', () => {
       p('&lt;script&gt; tags are risky') + p('<strong>Really</strong>'),
     ],
     ['a link with no scheme', '[a](www.a.org/b)', p('a (https://www.a.org/b)')],
+    [
+      'no-break spaces among markers',
+      '##_A\n\n-_[_]_b_c\n__1._d\n\n>_e\n\n__f'.replaceAll('_', '\u00a0'),
+      h2('A') +
+        ul(open('b\u00a0c', ol(li('d')))) +
+        quote(p('e')) +
+        p('\u00a0\u00a0f'),
+    ],
     ['a line end', 'a\nb<br>\nc', p('a<br />b<br />c')],
     [
       'marks',
@@ -180,6 +188,9 @@ describe('Markdown out', () => {
       '2) ',
       '- ',
       '[x] ',
+      '-\u00a0',
+      '#\u00a0',
+      '1.\u00a0',
       '[ ]',
       '• ',
       '☐ ',

@@ -2,6 +2,7 @@ import {parseHtml} from '../../../common/html/parseHtml';
 import {readVisibleHtml} from '../../../common/html/readHtml';
 import {htmlToText} from '../../../common/inlineHtml';
 import {splitFrontMatter} from '../../../common/markdown/frontMatter';
+import {replaceMarkerSpaces} from '../../../common/markdown/markerSpaces';
 import {getParser} from '../../../common/markdown/parser';
 import {EMPTY_LINE} from '../../../common/pageLines';
 import type {Line} from '../../../common/pageLines';
@@ -44,7 +45,7 @@ const leadingHeading = ([first]: Line[]) =>
 const readMarkdown = (name: string, text: string): Note => {
   const {title, otherFields, body} = splitFrontMatter(text);
   const {lines, simplified} = readVisibleHtml(
-    parseHtml(getParser().render(body)),
+    parseHtml(getParser().render(replaceMarkerSpaces(body, ' '))),
   );
   const heading = leadingHeading(lines);
   const isHeadingTheTitle = !!heading && (title ?? heading) === heading;
