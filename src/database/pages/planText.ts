@@ -145,6 +145,7 @@ export const planText = async (
   pageId: string,
   body: PageBody | undefined,
   newVersions: readonly DatedVersion[],
+  keepsAllVersions = false,
 ): Promise<TextPlan> => {
   const [page] = await db.query<{
     firstId: number;
@@ -166,7 +167,12 @@ export const planText = async (
     list: JSON.parse(page.pieces),
     isFoldedWhole: page.isFoldedWhole === 1,
   };
-  const versions = await planVersions(db, numbers, newVersions);
+  const versions = await planVersions(
+    db,
+    numbers,
+    newVersions,
+    keepsAllVersions,
+  );
   const {columns, statements} = planPieces(pageId, stored, body, versions);
   return {
     columns,

@@ -156,19 +156,21 @@ export interface VersionChanges {
 
 /**
  * Adds versions, each in place of any that is the same, and drops those past the
- * bound. The caller stores and frees their pieces.
+ * bound unless all are to be kept. The caller stores and frees their pieces.
  */
 export const planVersions = async (
   db: Connection,
   numbers: PieceNumbers,
   versions: readonly DatedVersion[],
+  keepsAll: boolean,
 ): Promise<VersionChanges & {statements: Statement[]}> => {
   const stored = versions.length > 0 ? await readRows(db, numbers) : [];
   let kept = stored;
   for (const version of versions) {
     const row = toRow(numbers, version);
     const same = await findSame(db, numbers, kept, row);
-    kept = withinBound([...kept.filter(other => other !== same), row]);
+    const all = [...kept.filter(other => other !== same), row];
+    kept = keepsAll ? all : withinBound(all);
   }
   const added = kept.filter(isNew);
   const dropped = stored.filter(row => !kept.includes(row));

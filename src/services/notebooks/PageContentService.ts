@@ -112,6 +112,8 @@ export interface PageChange {
   /** Costs only what differs, if it was made by editing a body that was read or saved. */
   body?: PageBody;
   versions?: readonly NewVersion[];
+  /** Lets the page pass its bound on versions, so that none is dropped. */
+  keepsAllVersions?: boolean;
   /** By default now, if the title or the text is given. */
   updatedAt?: string;
 }
@@ -119,7 +121,7 @@ export interface PageChange {
 const planChange = async (
   context: ServiceContext,
   pageId: string,
-  {place, title, body, versions = [], updatedAt}: PageChange,
+  {place, title, body, versions = [], keepsAllVersions, updatedAt}: PageChange,
 ) => {
   checkSize(body);
   const now = timestamp(context);
@@ -132,6 +134,7 @@ const planChange = async (
       title: storable(version.title),
       createdAt: version.createdAt ?? now,
     })),
+    keepsAllVersions,
   );
   const row = updatePageRow(pageId, {
     ...text.columns,

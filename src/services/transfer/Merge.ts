@@ -246,7 +246,10 @@ export class Merge {
     } else if (merge !== 'same') {
       this.summary.differingPages += 1;
       await this.transaction?.write(
-        await planPageChange(this.context, page.id, merge),
+        await planPageChange(this.context, page.id, {
+          ...merge,
+          keepsAllVersions: true,
+        }),
       );
     }
     return merge !== 'damaged';

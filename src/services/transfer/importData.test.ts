@@ -1,17 +1,20 @@
 import {copyFileSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {readLinesOf} from '../../../common/html/readLinesOf';
 import {addEveryRecord, dumpTables} from '../../../test/everyRecord';
 import {storedPage, storedVersions} from '../../../test/storedPages';
 import {openTestDatabase} from '../../../test/testDatabase';
 import {exportOf, importInto} from '../../../test/transfer';
+import {bodyOf} from '../../database/pages/pageBody';
 import {Cancelled} from '../../utils/pace';
 import {deleteCard} from '../boards/CardService';
 import {addColumn} from '../boards/ColumnService';
 import {addItems, listItems} from '../lists/ChecklistItemService';
 import {deleteNotebook} from '../notebooks/NotebookService';
+import {savePage} from '../notebooks/PageContentService';
 import {deletePage} from '../notebooks/PageService';
-import {listVersions} from '../notebooks/PageVersionService';
+import {MAX_VERSIONS, listVersions} from '../notebooks/PageVersionService';
 import {findPages} from '../notebooks/SearchService';
 import {readAccess} from '../settings/AccessService';
 import {READ_ONLY_MESSAGE} from '../write';
@@ -35,6 +38,7 @@ const changed = change => {
 };
 const withPage = fields =>
   changed(file => Object.assign(file.notebooks[0].pages[0], fields));
+const textOf = html => ({title: PAGE.title, body: bodyOf(readLinesOf(html))});
 const exported = async () => JSON.parse(await exportOf(context));
 
 /** Large enough to take many steps, and to spill out of SQLite's cache. */
@@ -120,6 +124,29 @@ test.each([
     expect((await findPages(context, {query: 'plums'})).results).toHaveLength(
       wins ? 1 : 0,
     );
+  },
+);
+
+test.each([
+  ['later', '2030-01-01T00:00:00Z'],
+  ['earlier', '2020-01-01T00:00:00Z'],
+])(
+  'importing a page that is %s drops no version, and the bound returns with the next one',
+  async (_, updatedAt) => {
+    await importInto(context, RELEASED);
+    const keep = html => savePage(context, PAGE.id, {versions: [textOf(html)]});
+    for (let visit = 0; visit < MAX_VERSIONS; visit += 1) {
+      await keep(`<p>Visit ${visit}</p>`);
+    }
+    const before = storedVersions(sqlite, PAGE.id);
+    await importInto(
+      context,
+      withPage({contentHtml: '<p>Plums</p>', updatedAt}),
+    );
+    expect(storedVersions(sqlite, PAGE.id).slice(0, -1)).toEqual(before);
+
+    await keep('<p>One more</p>');
+    expect(storedVersions(sqlite, PAGE.id)).toHaveLength(MAX_VERSIONS);
   },
 );
 
