@@ -105,6 +105,26 @@ export const planNewPage = (page: NewPage): Statement[] => {
   ];
 };
 
+const MAX_CLOCK_LEAD_MS = 30 * 86_400_000;
+
+/** Whether a time is too far in the future to say which of two texts came first. */
+export const isFarAhead = (time: string, now: string) =>
+  Date.parse(time) - Date.parse(now) > MAX_CLOCK_LEAD_MS;
+
+/** An edit is dated after the text that it follows, even if that came from a faster clock. */
+export const timeOfEdit = (previous: string, now: string) =>
+  Date.parse(previous) > Date.parse(now) && !isFarAhead(previous, now)
+    ? new Date(Date.parse(previous) + 1).toISOString()
+    : now;
+
+export const readUpdatedAt = async ({db}: ServiceContext, pageId: string) => {
+  const [{updatedAt}] = await db.query<{updatedAt: string}>(
+    'SELECT updated_at AS updatedAt FROM pages WHERE id = ?',
+    [pageId],
+  );
+  return updatedAt;
+};
+
 /** What to change in a page. A part that is left out stays as it is. */
 export interface PageChange {
   place?: Place;
@@ -114,7 +134,7 @@ export interface PageChange {
   versions?: readonly NewVersion[];
   /** Lets the page pass its bound on versions, so that none is dropped. */
   keepsAllVersions?: boolean;
-  /** By default now, if the title or the text is given. */
+  /** By default `timeOfEdit`, if the title or the text is given. */
   updatedAt?: string;
 }
 
@@ -140,7 +160,10 @@ const planChange = async (
     ...text.columns,
     ...(place && {place_line: place.line, place_offset: place.offset}),
     ...(title !== undefined && titleColumns(title)),
-    ...((title !== undefined || body) && {updated_at: updatedAt ?? now}),
+    ...((title !== undefined || body) && {
+      updated_at:
+        updatedAt ?? timeOfEdit(await readUpdatedAt(context, pageId), now),
+    }),
   });
   return {...text, statements: [row, ...text.statements]};
 };

@@ -18,7 +18,7 @@ import {MAX_VERSIONS, listVersions} from '../notebooks/PageVersionService';
 import {findPages} from '../notebooks/SearchService';
 import {readAccess} from '../settings/AccessService';
 import {READ_ONLY_MESSAGE} from '../write';
-import {describeImport} from './describeTransfer';
+import {changesAnything, describeImport} from './describeTransfer';
 import {DEFAULT_SETTINGS} from './exportFormat';
 import {readSettings} from './RecordReader';
 
@@ -27,6 +27,8 @@ const RELEASED = readFileSync(
   'utf8',
 );
 const PAGE = JSON.parse(RELEASED).notebooks[0].pages[0];
+
+const HOUR = 3_600_000;
 
 let context, sqlite, clock;
 beforeEach(async () => ({context, sqlite, clock} = await openTestDatabase()));
@@ -149,6 +151,73 @@ test.each([
     expect(storedVersions(sqlite, PAGE.id)).toHaveLength(MAX_VERSIONS);
   },
 );
+
+describe('writing in a page that is dated ahead of the clock', () => {
+  const importAhead = async (ms, contentHtml) => {
+    const updatedAt = new Date(clock.time + ms).toISOString();
+    const file = withPage({contentHtml, updatedAt});
+    await importInto(context, file);
+    return file;
+  };
+  const plumsToFigs = () => ({
+    ...textOf('<p>Figs</p>'),
+    versions: [textOf('<p>Plums</p>')],
+  });
+  const expectNoChangeFrom = async file => {
+    const before = dumpTables(sqlite);
+    expect(changesAnything(await importInto(context, file))).toBe(false);
+    expect(dumpTables(sqlite)).toEqual(before);
+  };
+
+  test.each([
+    ['new text', '<p>Plums</p>', plumsToFigs()],
+    ['the first text', '', textOf('<p>Figs</p>')],
+  ])('%s outlasts the same file, now and later', async (_, html, change) => {
+    const file = await importAhead(HOUR, html);
+    await savePage(context, PAGE.id, change);
+    await expectNoChangeFrom(file);
+    clock.time += 2 * HOUR;
+    await expectNoChangeFrom(file);
+  });
+
+  test('a new title outlasts the same file, though no version has the old one', async () => {
+    const file = await importAhead(HOUR, '<p>Plums</p>');
+    await savePage(context, PAGE.id, {title: 'Figs'});
+    await importInto(context, file);
+    expect(storedPage(sqlite, PAGE.id).title).toBe('Figs');
+  });
+
+  test('outlasts an export from before the clock was put back, and wins on another phone', async () => {
+    await importInto(context, RELEASED);
+    clock.time += 72 * HOUR;
+    await savePage(context, PAGE.id, textOf('<p>Plums</p>'));
+    const file = await exportOf(context);
+    clock.time -= 72 * HOUR;
+    await savePage(context, PAGE.id, plumsToFigs());
+    await expectNoChangeFrom(file);
+
+    const other = await openTestDatabase();
+    await importInto(other.context, file);
+    await importInto(other.context, await exportOf(context));
+    expect(storedPage(other.sqlite, PAGE.id).html).toBe('<p>Figs</p>');
+  });
+
+  test("by years gives it the clock's time, and outlasts the same file", async () => {
+    const file = await importAhead(50_000 * HOUR, '<p>Plums</p>');
+    await savePage(context, PAGE.id, plumsToFigs());
+    expect(Date.parse(storedPage(sqlite, PAGE.id).updatedAt)).toBe(clock.time);
+    await expectNoChangeFrom(file);
+  });
+});
+
+test('a page that was later put back to an earlier text follows the file', async () => {
+  await importInto(context, RELEASED);
+  for (const contentHtml of ['<p>Plums</p>', PAGE.contentHtml]) {
+    const updatedAt = new Date((clock.time += HOUR)).toISOString();
+    await importInto(context, withPage({contentHtml, updatedAt}));
+    expect(storedPage(sqlite, PAGE.id).html).toBe(contentHtml);
+  }
+});
 
 test('a record that the device has stays, and missing children return to their places', async () => {
   const ids = await addEveryRecord({context, clock});

@@ -9,9 +9,15 @@ import {
 import type {PageBody} from '../../database/pages/pageBody';
 import type {Statement} from '../../database/transaction';
 import {reportError} from '../../utils/reportError';
-import {planNewPage, readPage} from '../notebooks/PageContentService';
+import {
+  isFarAhead,
+  planNewPage,
+  readPage,
+  readUpdatedAt,
+} from '../notebooks/PageContentService';
 import type {PageChange} from '../notebooks/PageContentService';
 import {readHasVersion} from '../notebooks/PageVersionService';
+import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import type {FileRecord} from './exportFormat';
 
@@ -71,10 +77,7 @@ export const readDeletedIds = async ({db}: ServiceContext) => {
 
 const readOwnPage = async (context: ServiceContext, id: string) => {
   try {
-    const [{updatedAt}] = await context.db.query<{updatedAt: string}>(
-      'SELECT updated_at AS updatedAt FROM pages WHERE id = ?',
-      [id],
-    );
+    const updatedAt = await readUpdatedAt(context, id);
     const page = await readPage(context, id);
     return page && {...page, updatedAt, html: bodyToHtml(page.body)};
   } catch (error) {
@@ -113,7 +116,13 @@ export const mergePage = async (
   if (own.title === title && own.html === bodyToHtml(inFile.body)) {
     return 'same';
   }
-  const isFileLater = updatedAt > own.updatedAt;
+  // No edit is dated after a time that is far ahead, so only a version shows that one followed.
+  const isFileLater =
+    updatedAt > own.updatedAt &&
+    !(
+      isFarAhead(updatedAt, timestamp(context)) &&
+      (await readHasVersion(context, id, inFile))
+    );
   const [earlier, later] = isFileLater ? [own, inFile] : [inFile, own];
   const versions = (await isWorthKeeping(context, id, earlier, later))
     ? [{title: earlier.title, body: earlier.body, createdAt: earlier.updatedAt}]

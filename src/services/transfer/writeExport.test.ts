@@ -132,6 +132,15 @@ test('an export holds a draft that cannot be saved', async () => {
   });
 });
 
+test('unsaved text is dated after the stored text, though the clock was put back', async () => {
+  const stored = (await exported()).notebooks[0].pages[0].updatedAt;
+  sqlite.pragma('query_only = ON');
+  clock.time = Date.parse(stored) - 3_600_000;
+  await editDraft(drafts, ids.page, {title: 'Summer'});
+  const {updatedAt} = (await exported()).notebooks[0].pages[0];
+  expect(Date.parse(updatedAt)).toBe(Date.parse(stored) + 1);
+});
+
 test('a title that is over its limit is kept as text, so that the file imports', async () => {
   const title = 'Pasted <here> '.repeat(10);
   await editDraft(drafts, ids.page, {title});

@@ -12,6 +12,7 @@ import {localTime} from '../../utils/localDays';
 import type {Pace} from '../../utils/pace';
 import {reportError} from '../../utils/reportError';
 import type {DraftStore} from '../editor/DraftStore';
+import {timeOfEdit} from '../notebooks/PageContentService';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {
@@ -153,7 +154,7 @@ class ExportWriter {
       const {data: title} = pageTitleSchema.safeParse(draft.title);
       page.title = title ?? page.title ?? '';
       // Unsaved text is later than the stored time, and an import must see that.
-      page.updatedAt = this.exportedAt;
+      page.updatedAt = timeOfEdit(String(page.updatedAt), this.exportedAt);
       // A title that is over its limit becomes the first line, so that the file imports.
       return title === undefined
         ? [`<p>${runsToHtml([{text: draft.title, marks: []}])}</p>`, draft.html]
