@@ -13,10 +13,14 @@ import {
   type,
   ul,
 } from '../__tests__/markedPage';
+import {pasteInTitle} from '../commands/editTitle';
 import {insertText} from '../commands/insert';
-import {addressPlugin, removeAddresses} from '../view/addresses';
+import {createPageState} from '../model/pageState';
+import {titleOf} from '../model/title';
+import {addressPlugin} from '../view/addresses';
 import {clipboardProps, pasteText} from '../view/clipboard';
 import './readerScript';
+import {notePaste, removeAddresses} from './removeAddresses';
 
 /** Pastes through the view's own handler, with a state in place of the view. */
 const paste = (marked, text, html = '') => {
@@ -92,6 +96,38 @@ test('Remove addresses takes out those that the paste added, after typing too', 
   expect(toMarked(removed)).toBe(own + p('b, c (https://c.org) d!|'));
   expect(storedHtml(run(removed, undo))).toBe(storedHtml(typed));
   expect(removeAddresses(fromMarked(`${own}${p('|')}`))).toBe(false);
+});
+
+test("Remove addresses leaves the page's own, on the same line and after edits elsewhere", () => {
+  const own = 'a (https://a.org)';
+  const {state} = paste(
+    p('top') + p(own) + p(`${own} | ${own}`),
+    '',
+    '<a href="https://a.org">b</a>',
+  );
+  const edited = type(select(state, 2), 'x');
+  expect(storedHtml(run(edited, removeAddresses))).toBe(
+    p('xtop') + p(own) + p(`${own} b ${own}`),
+  );
+});
+
+test('Remove addresses does nothing once the paste is undone', () => {
+  const {state} = paste(
+    p('|a (https://a.org)|'),
+    '',
+    '<a href="https://a.org">b</a>',
+  );
+  expect(storedHtml(state)).toBe(p('b (https://a.org)'));
+  expect(removeAddresses(run(state, undo))).toBe(false);
+});
+
+test('Remove addresses reaches a paste in the title', () => {
+  const line = {kind: 'p', html: 'a (https://a.org)'};
+  const state = createPageState([line], '.');
+  notePaste(state, ['https://a.org'], {from: -1, to: -1});
+  const pasted = state.apply(pasteInTitle(state, [line], 0, 0));
+  const removed = run(pasted, removeAddresses);
+  expect([titleOf(removed), storedHtml(removed)]).toEqual(['a.', p(line.html)]);
 });
 
 describe('addresses in a page', () => {

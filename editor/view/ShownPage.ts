@@ -164,7 +164,12 @@ export class ShownPage {
 
   private pasteInTitle(data: DataTransfer) {
     const {state} = this.view;
-    const lines = pastedLines(data, state, this.owner.report);
+    const lines = pastedLines(
+      data,
+      state,
+      this.title.selected(),
+      this.owner.report,
+    );
     const isFromText = lines.length > 0 && !data.getData('text/html');
     const text = isFromText ? data.getData('text/plain') : '';
     const unconverted = text ? textToLines(text, state) : lines;

@@ -91,6 +91,15 @@ export class TitleField {
     this.reveal();
   }
 
+  /** Counted back from the title's end, as `select` takes it. */
+  selected(): TextRange {
+    const {value, selectionStart, selectionEnd} = this.field;
+    return {
+      from: selectionStart - value.length,
+      to: selectionEnd - value.length,
+    };
+  }
+
   select({from, to}: TextRange) {
     const {length} = this.field.value;
     this.focus(false);

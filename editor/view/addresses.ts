@@ -2,21 +2,18 @@
 // page never follows it: it only tells the app which address is at hand.
 import type {Node} from 'prosemirror-model';
 import {Plugin} from 'prosemirror-state';
-import type {Command, EditorState} from 'prosemirror-state';
+import type {EditorState} from 'prosemirror-state';
 import {Mapping, StepMap} from 'prosemirror-transform';
 import {Decoration, DecorationSet} from 'prosemirror-view';
 import type {EditorView} from 'prosemirror-view';
-import {findAddresses, inBrackets} from '../../common/addresses';
+import {findAddresses} from '../../common/addresses';
 import type {ControlToApp} from '../../common/controlMessages';
-import {asOwnUndoStep} from '../commands/lineCommand';
-import {spliceBetween} from '../model/docLines';
-import {positionOf} from '../model/places';
 
 /** Past this size of change, decorating afresh is quicker than mending. */
 const LARGE_CHANGE = 20_000;
 
 /** Calls `visit` with the text of each line in a range that could hold an address. */
-const visitLines = (
+export const visitLines = (
   doc: Node,
   from: number,
   to: number,
@@ -137,45 +134,4 @@ export const addressPlugin = (report: (message: ControlToApp) => void) => {
       destroy: () => offer(),
     }),
   });
-};
-
-// All the states of one page share its array of plugins, so that stands for the page.
-const lastPastes = new WeakMap<object, {before: Node; addresses: string[]}>();
-
-/** Notes the addresses that a paste into this state is about to add. */
-export const notePaste = ({plugins, doc}: EditorState, addresses: string[]) => {
-  if (addresses.length > 0) {
-    lastPastes.set(plugins, {before: doc, addresses});
-  }
-};
-
-/** Takes out the addresses that the last paste added after its links, and no others. */
-export const removeAddresses: Command = (state, dispatch) => {
-  const {doc, tr, plugins} = state;
-  const paste = lastPastes.get(plugins);
-  const changed = paste && spliceBetween(paste.before, doc);
-  if (!paste || !changed) {
-    return false;
-  }
-  const added = new Set(paste.addresses.map(inBrackets));
-  const lastLine = changed.from + changed.lines.length - 1;
-  const ranges: [number, number][] = [];
-  visitLines(
-    doc,
-    positionOf(doc, {line: changed.from, offset: 0}),
-    positionOf(doc, {line: Math.max(lastLine, 0), offset: Infinity}),
-    (text, start) => {
-      for (const match of text.matchAll(/ \((?:[^\s()]|\([^\s()]*\))*\)/g)) {
-        if (added.has(match[0])) {
-          const from = start + match.index;
-          ranges.push([from, from + match[0].length]);
-        }
-      }
-    },
-  );
-  ranges.reverse().forEach(range => tr.delete(...range));
-  if (tr.docChanged) {
-    dispatch?.(asOwnUndoStep(tr));
-  }
-  return tr.docChanged;
 };

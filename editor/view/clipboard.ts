@@ -2,6 +2,7 @@ import {TextSelection} from 'prosemirror-state';
 import type {EditorState} from 'prosemirror-state';
 import type {EditorProps, EditorView} from 'prosemirror-view';
 import type {ControlToApp} from '../../common/controlMessages';
+import type {TextRange} from '../../common/foldText';
 import type {ReadHtml} from '../../common/html/readHtml';
 import {
   holdsWholeLines,
@@ -14,7 +15,7 @@ import {insertText, textToLines} from '../commands/insert';
 import {cutClip, pasteClip, selectedClip} from '../commands/wholeLines';
 import {convertPasted, withEdgeSpaces} from '../paste/pasteCommands';
 import {isTooMuch, loadReader} from '../paste/readClipboard';
-import {notePaste} from './addresses';
+import {notePaste} from '../paste/removeAddresses';
 
 type Report = (message: ControlToApp) => void;
 
@@ -37,23 +38,29 @@ const readClipboard = (data: DataTransfer, report: Report) => {
   return {text, markdown: readPastedMarkdown(text)};
 };
 
-const tellOf = (read: ReadHtml, before: EditorState, report: Report) => {
-  notePaste(before, read.addresses);
+const tellOf = (
+  read: ReadHtml,
+  before: EditorState,
+  replaced: TextRange,
+  report: Report,
+) => {
+  notePaste(before, read.addresses, replaced);
   if (read.simplified.length > 0) {
     report({type: 'simplified', parts: read.simplified});
   }
 };
 
-/** The lines of a paste that the caller places itself. */
+/** The lines of a paste that the caller puts over `replaced` itself. */
 export const pastedLines = (
   data: DataTransfer,
   state: EditorState,
+  replaced: TextRange,
   report: Report,
 ): Line[] => {
   const {text, rich, markdown} = readClipboard(data, report) ?? {};
   const read = rich ?? markdown;
   if (read) {
-    tellOf(read, state, report);
+    tellOf(read, state, replaced, report);
   }
   return read?.lines ?? (text ? textToLines(text, state) : []);
 };
@@ -91,7 +98,7 @@ const paste = (view: EditorView, data: DataTransfer, report: Report) => {
   }
   const read = rich ?? markdown;
   if (read) {
-    tellOf(read, before, report);
+    tellOf(read, before, before.selection, report);
   }
 };
 
