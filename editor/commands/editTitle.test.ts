@@ -53,8 +53,8 @@ test('words pushed out by typing further up gather on one line, in order', () =>
 test.each([
   [
     h1('B') + p('<em>c</em>') + ul(li('d')),
-    'AB.',
-    p('<em>c</em>') + ul(li('d|')),
+    'AB',
+    p('<em>c</em>') + ul(li('d|.')),
   ],
   [ul(li('b'), li('c')), 'A.', ul(li('b'), li('c|'))],
   [ul(li('<em>b</em>')), 'Ab.', p('')],

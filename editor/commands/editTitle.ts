@@ -152,13 +152,15 @@ export const pasteInTitle = (
   const [first, ...others] = isBlock ? [plainLine(''), ...pasted] : pasted;
   const [head, tail] = [text.slice(0, from), text.slice(to)].map(plainLine);
   const {size} = toDocLine(others[others.length - 1] ?? first).node.content;
+  const lines: Line[] = [{kind: 'p', html: head.html + first.html}, ...others];
+  // The rest of the title follows what was pasted, so that words keep their order.
+  const last = isBlock ? 0 : others.length;
+  lines[last] = {...lines[last], html: lines[last].html + tail.html};
   return asOwnUndoStep(
-    flowFromTitle(
-      state,
-      state.tr,
-      [{kind: 'p', html: head.html + first.html + tail.html}, ...others],
-      {line: others.length, offset: others.length > 0 ? size : from + size},
-    ),
+    flowFromTitle(state, state.tr, lines, {
+      line: others.length,
+      offset: others.length > 0 ? size : from + size,
+    }),
   );
 };
 
