@@ -38,6 +38,17 @@ const spellingOf = (query: string) => {
   return new RegExp(`(?:${forms.join('|')})(?!\\p{M})`, 'giu');
 };
 
+const EMOJI =
+  /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]/u;
+
+/** Leaves out a part that is only a piece of one emoji, as 👩 is of a family. */
+const wholeEmoji = (text: string, parts: TextRange[]) => {
+  const characters = new Intl.Segmenter().segment(text);
+  const isEdge = (at: number) =>
+    (characters.containing(at)?.index ?? at) === at;
+  return parts.filter(({from, to}) => isEdge(from) && isEdge(to));
+};
+
 /** The parts of the matches in `text` that have the query's spelling. */
 const spelledParts = (
   text: string,
@@ -51,7 +62,7 @@ const spelledParts = (
       parts.push({from: from + at.index, to: from + spelling.lastIndex});
     }
   }
-  return parts;
+  return EMOJI.test(spelling.source) ? wholeEmoji(text, parts) : parts;
 };
 
 /** The new text takes the format of the first character that it replaces. */
