@@ -10,12 +10,13 @@ import type {
   Token,
 } from 'markdown-it';
 import {FROM_MARKDOWN, namesIn} from '../html/scope';
+import {keepLiteralSigns} from './literalSigns';
 
 const MAX_NESTING = 100;
 const TASK_BOX = /^\[([ xX])\]([ \t]+|$)/;
 const BREAK_TAG = /^<br\s*\/?>\s*$/i;
 const EMPTY_PARAGRAPH = `<p ${FROM_MARKDOWN}><br></p>`;
-const NEEDS_NO_END = namesIn('br dd dt hr img li p td th tr wbr');
+const NEEDS_NO_END = namesIn('br dd dt hr li p td th tr wbr');
 const SWALLOWS_TEXT = namesIn('iframe script style template textarea title');
 /** A row at least this long may have been wrapped by its writer. */
 const WRAPPED_ROW_LENGTH = 60;
@@ -112,7 +113,7 @@ const endTagsIn = (html: string) =>
     end.slice('</'.length),
   );
 
-/** In "List<String>" or "the <title> tag", a tag that never ends is a word. */
+/** Among text, a tag is a word if it never ends, as in "List<String>", or would hide words. */
 const keepLoneTags = (tokens: Token[]) => {
   let ended: Set<string> | undefined;
   const findEnded = () =>
@@ -127,49 +128,23 @@ const keepLoneTags = (tokens: Token[]) => {
     for (const token of (isAmongText && children) || []) {
       const tag =
         token.type === 'html_inline' &&
-        /^<([\w-]+)([^]*)>$/.exec(token.content);
-      const name = tag ? tag[1].toLowerCase() : '';
+        /^<(\/?)([\w-]+)([^]*)>$/.exec(token.content);
+      if (!tag) {
+        continue;
+      }
+      const [, slash, spelled, rest] = tag;
+      const name = spelled.toLowerCase();
       if (
-        tag &&
-        (SWALLOWS_TEXT.has(name) || !/[=/\n]/.test(tag[2])) &&
-        (!NEEDS_NO_END.has(name) || /\w/.test(tag[2])) &&
-        !(ended ??= findEnded()).has(name)
+        SWALLOWS_TEXT.has(name) ||
+        (!slash &&
+          !/[=/\n]/.test(rest) &&
+          (!NEEDS_NO_END.has(name) || /\w/.test(rest)) &&
+          !(ended ??= findEnded()).has(name))
       ) {
         token.type = 'text';
       }
     }
   }
-};
-
-// Each starts with the character before the signs.
-const LITERAL_SIGNS = new RegExp(
-  [
-    // Stars that multiply.
-    /[\da-z)]\*\*?(?=\d)|[\d)]\*\*?(?=[a-z(])|[a-z]\*(?=[a-z])/,
-    // Names such as __init__.py.
-    /[^]__\w+__(?=\.\w|\()/,
-    // TeX's brackets, and the backslashes of a Windows path.
-    /[^]\\[()]|[\w:]\\(?=\*\.|\.[a-z])/,
-  ]
-    .map(({source}) => source)
-    .join('|'),
-  'iy',
-);
-const LONGEST_LITERAL = 80;
-
-/** In pasted text, signs that are part of what it says are not read as Markdown. */
-const keepLiteralSigns = (state: StateInline, isSkipping: boolean) => {
-  LITERAL_SIGNS.lastIndex = 0;
-  const around =
-    (state.src[state.pos - 1] ?? ' ') +
-    state.src.slice(state.pos, state.pos + LONGEST_LITERAL);
-  const signs =
-    state.env.isPasted === true && LITERAL_SIGNS.exec(around)?.[0].slice(1);
-  if (signs) {
-    state.pending += isSkipping ? '' : signs;
-    state.pos += signs.length;
-  }
-  return !!signs;
 };
 
 const endTagsOf = new WeakMap<StateBlock, Set<string>>();

@@ -94,6 +94,13 @@ test.each([
   'So x**2 + y**2 is it',
   'Open __init__.py first',
   'Look in C:\\Users\\me\\*.txt',
+  'Copy C:\\Users\\me\\_backup to \\\\nas\\photos or \\\\nas',
+  'Look in C:\\Users\\%USERNAME% now',
+  'See src/__tests__/a.ts and a/_b_/c now',
+  'Match \\d+\\.\\d+ there',
+  'The set \\(\\{1, \\, 2\\}\\) is small',
+  'Use <img> for pictures',
+  'Put rules between <style> and </style> tags',
   'If a<b and c>d',
   'Use <s> to start',
   '[Ann]: 0123456',
@@ -102,4 +109,10 @@ test.each([
     `# Plan\n\nHere it is.\n\n- [ ] one\n- [ ] two\n\n${row}`,
   );
   expect(linesToText(htmlToLines(html).slice(-1))).toBe(row);
+});
+
+test('a backslash still escapes outside a path, and a path can be bold', () => {
+  expect(convert('- [ ] \\*a\\* C:\\\\b\\\\c **C:\\d\\_e**')).toContain(
+    '*a* C:\\b\\c <strong>C:\\d\\_e</strong>',
+  );
 });
