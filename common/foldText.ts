@@ -67,14 +67,11 @@ export const foldForSearch = (text: string): string =>
 export const foldPhrase = (query: string): string =>
   foldForSearch(query)
     .trim()
-    .replace(/^"(\S.*\S)"$/, '$1');
+    .replace(/^["„«»「](\S(?:.*\S)?)["»«」]$/, '$1');
 
-/** The folded words of a query, in order. A comma after one only parts it from the next. */
+/** The folded words of a query, in order. A comma parts words too, except inside a number. */
 export const foldWords = (query: string): string[] =>
-  foldPhrase(query)
-    .replace(/([^ ]), /g, '$1 ')
-    .split(' ')
-    .filter(Boolean);
+  foldPhrase(query).match(/(?:\d,(?=\d)|[^ ,])+|^,+$/g) ?? [];
 
 export interface TextRange {
   from: number;

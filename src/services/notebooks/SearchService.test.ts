@@ -54,6 +54,8 @@ test.each([
   ['un<strong>bel<em>iev</em></strong>able', 'believa', 'un[believa]ble'],
   ['one<br />two', 'one two', '[one] [two]'],
   ['100% a_b', '% a_', '100[%] [a_]b'],
+  ['1 of 1,500', '1,500', '1 of [1,500]'],
+  ['a, b', ',', 'a[,] b'],
   ['a*b? c', '*b?', 'a[*b?] c'],
   ['it’s "so" \\', 'it\'s "so" \\', '[it’s] ["so"] [\\]'],
   ['a &lt;p&gt; &amp; b', '<p> &', 'a [<p>] [&] b'],
@@ -121,13 +123,18 @@ test.each([
   expect((await search('dentist friday')).map(shown)).toEqual([expected]);
 });
 
-test.each(['dentist, friday', '"dentist on friday"'])(
-  'the punctuation in %j is not looked for',
-  async query => {
-    const {search} = await openLibrary('<p>Dentist on Friday</p>');
-    expect(await search(query)).toHaveLength(1);
-  },
-);
+test.each([
+  'dentist, friday',
+  'dentist,friday',
+  'dentist , friday',
+  'dentist,',
+  '"dentist on friday"',
+  '„dentist“',
+  '"y"',
+])('the punctuation in %j is not looked for', async query => {
+  const {search} = await openLibrary('<p>Dentist on Friday</p>');
+  expect(await search(query)).toHaveLength(1);
+});
 
 test('a page opens at the phrase, though its words come sooner', async () => {
   const {search} = await openLibrary([
