@@ -67,20 +67,18 @@ const CardForm = ({card}: CardFormProps) => {
         <FormSection label="Title" problem={title.problem}>
           <CardTextField
             label="Title"
-            value={title.text}
+            {...title.field}
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
-            onChangeText={text => title.change(onOneLine(text))}
-            onBlur={title.endEdit}
-            {...submitsOnReturn(title.endEdit)}
+            onChangeText={text => title.field.onChangeText(onOneLine(text))}
+            {...submitsOnReturn(title.field.onBlur)}
           />
         </FormSection>
         <FormSection label="Description" problem={description.problem}>
           <CardTextField
             label="Description"
-            value={description.text}
+            {...description.field}
             className="min-h-32"
-            onChangeText={description.change}
           />
         </FormSection>
         <DueDateField card={card} />

@@ -6,7 +6,8 @@ import type {Outcome} from '../../store/api';
 
 /**
  * A field that saves as often as a page does, on going to the background and on
- * unmounting. Text that is refused or fails to save stays in the field.
+ * unmounting. Text that is refused or fails to save stays in the field. Spread
+ * `field` on the input, as its blur ends the edit that a refusal would take back.
  */
 export const useSavedText = (
   initial: string,
@@ -53,7 +54,6 @@ export const useSavedText = (
       setText(next);
       timer.noteEdit();
     };
-    /** For when the field loses the focus. */
     const endEdit = () => {
       if (isValid(typed)) {
         beforeEdit = typed;
@@ -76,8 +76,9 @@ export const useSavedText = (
   }, [saver]);
 
   return {
-    ...saver,
-    text,
+    field: {value: text, onChangeText: saver.change, onBlur: saver.endEdit},
+    flush: saver.flush,
+    discard: saver.discard,
     isSaved: text === savedText,
     problem: schema.safeParse(text).error?.issues[0].message,
   };

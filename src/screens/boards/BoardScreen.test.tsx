@@ -193,6 +193,23 @@ test.each([
   },
 );
 
+test('what was cut from a description stays cut when a later edit is discarded', async () => {
+  const {context, cardId} = await openBoard(async ({sqlite}) =>
+    sqlite.exec("UPDATE cards SET description = 'Keep this. Old part.'"),
+  );
+  await press('Paint');
+  const field = screen.getByLabelText('Description');
+  fireEvent.changeText(field, 'Keep this.');
+  fireEvent(field, 'blur');
+  await act(async () => changeAppState('background'));
+  await act(async () => changeAppState('active'));
+  expect((await readCard(context, cardId)).description).toBe('Keep this.');
+  fireEvent.changeText(field, 'Keep this.' + 'x'.repeat(5000));
+  await press('Back');
+  await press('Discard');
+  expect((await readCard(context, cardId)).description).toBe('Keep this.');
+});
+
 test('a description typed without a pause is never more than 3 seconds ahead of what is stored', async () => {
   const {context, cardId} = await openBoard();
   await press('Paint');
