@@ -6,7 +6,7 @@ import {MAX_IMPORT_BYTES, MAX_IMPORT_MB} from './exportFormat';
 import type {Counts, ImportSummary} from './Merge';
 import type {ExportGaps} from './writeExport';
 
-/** These are named only when nothing larger is new. */
+/** An outline names these only when there is nothing larger. */
 const SMALL_KINDS = ['tag', 'column', 'comment', 'card tag'];
 const MAX_NAMED_PAGES = 100;
 
@@ -15,11 +15,13 @@ const listOf = (parts: string[]) =>
     ? `${parts.slice(0, -1).join(', ')} and ${parts[parts.length - 1]}`
     : parts.join('');
 
-const listCounts = (counts: Counts) => {
+const listCounts = (counts: Counts, nouns = Object.keys(counts)) =>
+  listOf(nouns.map(noun => countOf(counts[noun], noun)));
+
+const outline = (counts: Counts) => {
   const all = Object.keys(counts);
   const large = all.filter(noun => !SMALL_KINDS.includes(noun));
-  const nouns = large.length > 0 ? large : all;
-  return listOf(nouns.map(noun => countOf(counts[noun], noun)));
+  return listCounts(counts, large.length > 0 ? large : all);
 };
 
 export const changesAnything = ({
@@ -49,7 +51,7 @@ export const describeImport = (summary: ImportSummary): string[] => {
     settings,
   } = summary;
   return [
-    `This file holds ${listCounts(inFile) || 'only settings'}.` +
+    `This file holds ${outline(inFile) || 'only settings'}.` +
       (exportedAt ? ` Exported: ${formatWhen(exportedAt)}.` : ''),
     describeNews(summary),
     differing > 0 &&
@@ -61,7 +63,7 @@ export const describeImport = (summary: ImportSummary): string[] => {
     Object.keys(settings).length > 0 &&
       "Settings that you haven't changed will follow the file.",
     listCounts(summary.added) !== listCounts(inFile) &&
-      'Cards, items and names that this device already has stay as they are here, even if the file has them changed.',
+      "Cards, items and names that this device already has stay as they are here, except that a card gains any of the file's tags and comments that it lacks.",
     changesAnything(summary) && 'Nothing here will be removed.',
   ].filter((paragraph): paragraph is string => !!paragraph);
 };
@@ -71,7 +73,7 @@ export const describeImported = ({
   differingPages: differing,
 }: ImportSummary) => {
   const parts = [
-    listCounts(added) && `Imported ${listCounts(added)}.`,
+    outline(added) && `Imported ${outline(added)}.`,
     differing > 0 && `Merged ${countOf(differing, 'page')}.`,
   ];
   return parts.filter(Boolean).join(' ') || 'Imported the settings.';

@@ -235,6 +235,18 @@ test('a record that the device has stays, and missing children return to their p
   });
 });
 
+test('the question names every kind that joins a card, beside larger news too', async () => {
+  await importInto(context, RELEASED);
+  sqlite.exec('DELETE FROM card_tags; DELETE FROM comments');
+  const file = changed(({checklists}) =>
+    checklists.push({...checklists[0], id: 'new', items: []}),
+  );
+  expect(describeImport(await importInto(context, file)).slice(1, 3)).toEqual([
+    'New to this device: 2 card tags, 2 comments and 1 list.',
+    expect.stringMatching("a card gains any of the file's tags and comments"),
+  ]);
+});
+
 test('the question says which pages will stay among the deleted', async () => {
   await importInto(context, RELEASED);
   await deletePage(context, PAGE.id);
