@@ -7,6 +7,7 @@ import type {
 } from 'react';
 import {FlatList, View} from 'react-native';
 import type {ZodType} from 'zod';
+import {useIfInFront} from '../hooks/useIfInFront';
 import {useIsReadOnly} from '../hooks/useStore';
 import type {Outcome} from '../store/api';
 import type {ColorName} from '../types/colors';
@@ -62,6 +63,7 @@ const RecordsTab = <Item extends NamedRecord>({
   onOpen,
 }: RecordsTabProps<Item>) => {
   const isReadOnly = useIsReadOnly();
+  const ifInFront = useIfInFront();
   const [isCreating, setIsCreating] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
   const [step, setStep] = useState<MenuStep>();
@@ -70,8 +72,9 @@ const RecordsTab = <Item extends NamedRecord>({
   const handleNew = () => setIsCreating(true);
   const handleCreate = async (name: string, color: ColorName) => {
     const outcome = await onCreate(name, color);
-    if (outcome.data) {
-      onOpen(outcome.data);
+    const id = outcome.data;
+    if (id) {
+      ifInFront(() => onOpen(id));
     }
     return outcome;
   };

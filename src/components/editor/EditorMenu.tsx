@@ -7,6 +7,7 @@ import {
   useEditorMessage,
   useEditorState,
 } from '../../hooks/editor/useEditor';
+import {useIfInFront} from '../../hooks/useIfInFront';
 import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import {readClipboardText, writeClipboardText} from '../../native/clipboard';
 import {showToast} from '../../store/toastsSlice';
@@ -31,6 +32,7 @@ interface EditorMenuProps {
 const EditorMenu = ({pageId, onFind, onOpenNew}: EditorMenuProps) => {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
+  const ifInFront = useIfInFront();
   const editor = useEditor();
   const isReadOnly = useIsReadOnly();
   const isReady = useEditorState(({phase}) => phase === 'ready');
@@ -39,8 +41,8 @@ const EditorMenu = ({pageId, onFind, onOpenNew}: EditorMenuProps) => {
   const pageActions = usePageActions({
     // Its reads wait, so that the page's text comes first.
     pageId: useDeferredValue(isReady) ? pageId : null,
-    onOpenNew,
-    onDeleted: navigation.goBack,
+    onOpenNew: newId => ifInFront(() => onOpenNew(newId)),
+    onDeleted: () => ifInFront(navigation.goBack),
   });
   const handleClose = () => setSheet(undefined);
   const tell = (message: string) => dispatch(showToast({message}));

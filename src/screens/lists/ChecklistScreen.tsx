@@ -7,6 +7,7 @@ import ChecklistMenu from '../../components/lists/ChecklistMenu';
 import ReadOnlyBanner from '../../components/ReadOnlyBanner';
 import ReadState from '../../components/ReadState';
 import type {MenuStep} from '../../components/RecordMenu';
+import {useIfInFront} from '../../hooks/useIfInFront';
 import {useIsReadOnly, useStoreDispatch} from '../../hooks/useStore';
 import {KeyboardAvoidingView} from '../../native/keyboard';
 import type {ScreenProps} from '../../navigation/routes';
@@ -22,6 +23,7 @@ const ChecklistScreen = ({navigation, route}: ScreenProps<'Checklist'>) => {
   const {checklistId} = route.params;
   const dispatch = useStoreDispatch();
   const isReadOnly = useIsReadOnly();
+  const ifInFront = useIfInFront();
   const checklist = useChecklistsQuery().data?.find(
     ({id}) => id === checklistId,
   );
@@ -32,9 +34,9 @@ const ChecklistScreen = ({navigation, route}: ScreenProps<'Checklist'>) => {
   // Leaves once the body is gone, so that a half-typed item asks nothing.
   useEffect(() => {
     if (isDeleted) {
-      navigation.goBack();
+      ifInFront(navigation.goBack);
     }
-  }, [isDeleted, navigation]);
+  }, [ifInFront, isDeleted, navigation]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -3,6 +3,7 @@ import BackHeader from '../../components/BackHeader';
 import EditorFrame from '../../components/editor/EditorFrame';
 import RestoreBar from '../../components/editor/RestoreBar';
 import {useEditor} from '../../hooks/editor/useEditor';
+import {useIfInFront} from '../../hooks/useIfInFront';
 import {useStoreDispatch} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {restoreDeletedPage} from '../../store/notebookEdits';
@@ -16,6 +17,7 @@ const MISSING = {
 const DeletedPageScreen = ({navigation, route}: ScreenProps<'DeletedPage'>) => {
   const {pageId} = route.params;
   const dispatch = useStoreDispatch();
+  const ifInFront = useIfInFront();
   const editor = useEditor();
 
   const handleShow = useCallback(
@@ -25,9 +27,8 @@ const DeletedPageScreen = ({navigation, route}: ScreenProps<'DeletedPage'>) => {
 
   const handleRestore = async () => {
     const {error} = await dispatch(restoreDeletedPage(pageId));
-    // Back may have been tapped meanwhile, and must not happen twice.
-    if (!error && navigation.isFocused()) {
-      navigation.goBack();
+    if (!error) {
+      ifInFront(navigation.goBack);
     }
   };
 

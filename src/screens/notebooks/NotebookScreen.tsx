@@ -8,6 +8,7 @@ import PageList from '../../components/notebooks/PageList';
 import ReadState from '../../components/ReadState';
 import type {MenuStep} from '../../components/RecordMenu';
 import {useNotebookFiles} from '../../components/sharing/useNotebookFiles';
+import {useIfInFront} from '../../hooks/useIfInFront';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useIsReadOnly} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
@@ -17,6 +18,7 @@ import {useAddPageMutation, usePagesQuery} from '../../store/pagesApi';
 const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
   const {notebookId} = route.params;
   const isReadOnly = useIsReadOnly();
+  const ifInFront = useIfInFront();
   const {data: notebook} = useNotebookQuery(notebookId);
   const query = usePagesQuery(notebookId);
   const [addPage] = useAddPageMutation();
@@ -28,7 +30,9 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
     if (navigation.isFocused()) {
       const {data: pageId} = await addPage(notebookId);
       if (pageId) {
-        navigation.navigate('PageEditor', {pageId, isNew: true});
+        ifInFront(() =>
+          navigation.navigate('PageEditor', {pageId, isNew: true}),
+        );
       }
     }
   });
@@ -81,7 +85,7 @@ const NotebookScreen = ({navigation, route}: ScreenProps<'Notebook'>) => {
           step={step}
           fileActions={files.actions}
           onStep={setStep}
-          onDeleted={navigation.goBack}
+          onDeleted={() => ifInFront(navigation.goBack)}
         />
       )}
       {files.dialogs}

@@ -9,8 +9,11 @@ import SearchField from '../../components/notebooks/SearchField';
 import SearchResultList from '../../components/notebooks/SearchResultList';
 import UnsavedNotice from '../../components/notebooks/UnsavedNotice';
 import RecordsTab from '../../components/RecordsTab';
+import {useIfInFront} from '../../hooks/useIfInFront';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {useStoreDispatch} from '../../hooks/useStore';
 import {KeyboardAvoidingView} from '../../native/keyboard';
+import {dropPageIfBlank} from '../../store/notebookEdits';
 import {
   useCreateNotebookMutation,
   useNotebooksQuery,
@@ -23,6 +26,8 @@ const styles = StyleSheet.create({fill: {flex: 1}});
 
 const NotebooksScreen = () => {
   const navigation = useNavigation();
+  const ifInFront = useIfInFront();
+  const dispatch = useStoreDispatch();
   const query = useNotebooksQuery();
   const [create] = useCreateNotebookMutation();
   const [addQuickPage] = useAddQuickPageMutation();
@@ -43,7 +48,11 @@ const NotebooksScreen = () => {
     const {data: pageId} = await addQuickPage();
     if (pageId) {
       setSearch('');
-      navigation.navigate('PageEditor', {pageId, isQuick: true});
+      const open = () =>
+        navigation.navigate('PageEditor', {pageId, isQuick: true});
+      if (!ifInFront(open)) {
+        dispatch(dropPageIfBlank(pageId));
+      }
     }
   });
 

@@ -3,6 +3,7 @@ import BackHeader from '../../components/BackHeader';
 import EditorFrame from '../../components/editor/EditorFrame';
 import RestoreBar from '../../components/editor/RestoreBar';
 import {useEditor} from '../../hooks/editor/useEditor';
+import {useIfInFront} from '../../hooks/useIfInFront';
 import {useStoreDispatch} from '../../hooks/useStore';
 import {useFormatWhen} from '../../hooks/useToday';
 import type {ScreenProps} from '../../navigation/routes';
@@ -33,6 +34,7 @@ const describeRestored = (outcome: {
 const PageVersionScreen = ({navigation, route}: ScreenProps<'PageVersion'>) => {
   const {pageId, versionId} = route.params;
   const dispatch = useStoreDispatch();
+  const ifInFront = useIfInFront();
   const editor = useEditor();
   const formatWhen = useFormatWhen();
   const listed = useVersionsQuery(pageId).data?.find(
@@ -50,10 +52,7 @@ const PageVersionScreen = ({navigation, route}: ScreenProps<'PageVersion'>) => {
     const {data: outcome} = await restore({pageId, versionId});
     if (outcome) {
       dispatch(showToast({message: describeRestored(outcome)}));
-      // Back may have been tapped meanwhile, and must not happen twice.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      ifInFront(navigation.goBack);
     }
   };
 
