@@ -131,3 +131,49 @@ test('leaving the tab during Create opens nothing', async () => {
   await endWrites();
   expect(button('New list')).toBeOnTheScreen();
 });
+
+describe.each([
+  {
+    what: 'a comment',
+    tab: 'Boards',
+    path: [/^Home/, 'Paint'],
+    field: 'Comment',
+    send: 'Add comment',
+    table: 'comments',
+  },
+  {
+    what: 'an item',
+    tab: 'Lists',
+    path: [/^Shopping/],
+    field: 'Add item',
+    send: 'Add',
+    table: 'checklist_items',
+  },
+])('Back while $what is being added', ({tab, path, field, send, table}) => {
+  const sendAndLeave = async () => {
+    const launched = await launch();
+    await openTab(tab);
+    await press(...path);
+    await type(field, 'Oats');
+    await press(send, 'Back');
+    expect(button('Discard')).toBeNull();
+    return launched;
+  };
+
+  test('waits for the write, then leaves', async () => {
+    const {endWrites, count} = await sendAndLeave();
+    await endWrites();
+    expect(screen.queryByLabelText(field)).toBeNull();
+    expect(button('Discard')).toBeNull();
+    expect(count(table)).toBe(1);
+  });
+
+  test('asks once the write has failed', async () => {
+    const {endWrites, sqlite} = await sendAndLeave();
+    sqlite.pragma('query_only = 1');
+    await endWrites();
+    expect(screen.getByText(/hasn't been added/)).toBeOnTheScreen();
+    await press('Cancel');
+    expect(screen.getByLabelText(field)).toHaveDisplayValue('Oats');
+  });
+});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSavedText} from '../../hooks/boards/useSavedText';
@@ -6,6 +6,7 @@ import {useIsReadOnly} from '../../hooks/useStore';
 import {submitsOnReturn} from '../../native/browserProps';
 import FormScrollView from '../../native/FormScrollView';
 import {
+  useAddCommentMutation,
   useDeleteCardMutation,
   useSetCardDescriptionMutation,
   useSetCardTitleMutation,
@@ -35,6 +36,7 @@ const CardForm = ({card}: CardFormProps) => {
   const isReadOnly = useIsReadOnly();
   const [setTitle] = useSetCardTitleMutation();
   const [setDescription] = useSetCardDescriptionMutation();
+  const [addComment] = useAddCommentMutation();
   const [remove] = useDeleteCardMutation();
   const title = useSavedText(card.title, cardTitleSchema, text =>
     setTitle({id: card.id, text}),
@@ -43,8 +45,22 @@ const CardForm = ({card}: CardFormProps) => {
     setDescription({id: card.id, text}),
   );
   const [comment, setComment] = useState('');
+  const lastComment = useRef(Promise.resolve());
   const [isDeleting, setIsDeleting] = useState(false);
 
+  const handleAddComment = () => {
+    lastComment.current = addComment({cardId: card.id, body: comment}).then(
+      ({error}) => {
+        if (!error) {
+          // Keeps whatever was typed while the write was under way.
+          setComment(now =>
+            now.startsWith(comment) ? now.slice(comment.length) : now,
+          );
+        }
+      },
+    );
+    return lastComment.current;
+  };
   const discardTyping = () => {
     title.discard();
     description.discard();
@@ -83,7 +99,12 @@ const CardForm = ({card}: CardFormProps) => {
         </FormSection>
         <DueDateField card={card} />
         <TagsField card={card} />
-        <CommentThread card={card} draft={comment} onDraftChange={setComment} />
+        <CommentThread
+          card={card}
+          draft={comment}
+          onDraftChange={setComment}
+          onAdd={handleAddComment}
+        />
         {!isReadOnly && (
           <Tappable
             className="items-center justify-center rounded-lg border border-line py-2"
@@ -109,7 +130,9 @@ const CardForm = ({card}: CardFormProps) => {
           !description.isSaved && "The description isn't saved.",
           comment.trim() !== '' && "Your comment hasn't been added.",
         ]}
-        onLeaving={() => Promise.all([title.flush(), description.flush()])}
+        onLeaving={() =>
+          Promise.all([title.flush(), description.flush(), lastComment.current])
+        }
         onDiscard={discardTyping}
       />
     </FormScrollView>

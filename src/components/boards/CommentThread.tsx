@@ -1,14 +1,10 @@
 import {useState} from 'react';
-import type {Dispatch, SetStateAction} from 'react';
 import {View} from 'react-native';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useIsReadOnly} from '../../hooks/useStore';
 import {useFormatWhen} from '../../hooks/useToday';
 import {rowActions} from '../../native/rowActions';
-import {
-  useAddCommentMutation,
-  useDeleteCommentMutation,
-} from '../../store/boardsApi';
+import {useDeleteCommentMutation} from '../../store/boardsApi';
 import {commentSchema} from '../../types/boards';
 import type {Card, Comment} from '../../types/boards';
 import ConfirmModal from '../ConfirmModal';
@@ -21,25 +17,22 @@ import FormSection from './FormSection';
 interface CommentThreadProps {
   card: Card;
   draft: string;
-  onDraftChange: Dispatch<SetStateAction<string>>;
+  onDraftChange(draft: string): void;
+  onAdd(): Promise<void>;
 }
 
-const CommentThread = ({card, draft, onDraftChange}: CommentThreadProps) => {
+const CommentThread = ({
+  card,
+  draft,
+  onDraftChange,
+  onAdd,
+}: CommentThreadProps) => {
   const formatWhen = useFormatWhen();
   const isReadOnly = useIsReadOnly();
-  const [add] = useAddCommentMutation();
   const [remove] = useDeleteCommentMutation();
   const [toDelete, setToDelete] = useState<Comment>();
   const checked = commentSchema.safeParse(draft);
-
-  const handleAdd = useSingleFlight(async () => {
-    if (!(await add({cardId: card.id, body: draft})).error) {
-      // Keeps whatever was typed while the write was under way.
-      onDraftChange(now =>
-        now.startsWith(draft) ? now.slice(draft.length) : now,
-      );
-    }
-  });
+  const handleAdd = useSingleFlight(onAdd);
 
   const renderComment = (comment: Comment) => {
     const content = (
