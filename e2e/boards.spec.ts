@@ -270,6 +270,10 @@ test("a card's fields and tags fit their text on a narrow phone", async ({
   await app.button('New tag').tap();
   await submit(app, tag, 'Create');
   await app.button(`Tags: ${tag}`).tap();
+  // The sheet slides in, and a held finger needs its row to be at rest.
+  await expect(page.getByRole('dialog', {name: 'Tags'})).toBeInViewport({
+    ratio: 0.99,
+  });
   const {x, width} = await page
     .getByRole('checkbox')
     .getByText(tag)
