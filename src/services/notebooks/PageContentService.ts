@@ -16,6 +16,7 @@ import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {Refusal, write} from '../write';
 import type {NewVersion} from './PageVersionService';
+import {timeOfEdit} from './editTimes';
 
 export const PAGE_OVER_LIMIT_MESSAGE =
   "Couldn't save. This page is past its limit of 2,000,000 characters, formatting included. Move some text to another page.";
@@ -104,18 +105,6 @@ export const planNewPage = (page: NewPage): Statement[] => {
     ...statements,
   ];
 };
-
-const MAX_CLOCK_LEAD_MS = 30 * 86_400_000;
-
-/** Whether a time is too far in the future to say which of two texts came first. */
-export const isFarAhead = (time: string, now: string) =>
-  Date.parse(time) - Date.parse(now) > MAX_CLOCK_LEAD_MS;
-
-/** An edit is dated after the text that it follows, even if that came from a faster clock. */
-export const timeOfEdit = (previous: string, now: string) =>
-  Date.parse(previous) > Date.parse(now) && !isFarAhead(previous, now)
-    ? new Date(Date.parse(previous) + 1).toISOString()
-    : now;
 
 export const readUpdatedAt = async ({db}: ServiceContext, pageId: string) => {
   const [{updatedAt}] = await db.query<{updatedAt: string}>(

@@ -9,8 +9,8 @@ import {
 import type {PageBody} from '../../database/pages/pageBody';
 import type {Statement} from '../../database/transaction';
 import {reportError} from '../../utils/reportError';
+import {isFarAhead} from '../notebooks/editTimes';
 import {
-  isFarAhead,
   planNewPage,
   readPage,
   readUpdatedAt,

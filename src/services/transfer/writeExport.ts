@@ -12,7 +12,7 @@ import {localTime} from '../../utils/localDays';
 import type {Pace} from '../../utils/pace';
 import {reportError} from '../../utils/reportError';
 import type {DraftStore} from '../editor/DraftStore';
-import {timeOfEdit} from '../notebooks/PageContentService';
+import {timeOfEdit} from '../notebooks/editTimes';
 import {timestamp} from '../ServiceContext';
 import type {ServiceContext} from '../ServiceContext';
 import {
